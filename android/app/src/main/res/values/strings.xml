@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Szalonka</string>
+</resources>
