@@ -1,0 +1,58 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
+import {DeviceError} from '../DeviceError';
+import {readBase64} from '../readBase64';
+import type {DeviceServices} from '../types';
+
+async function chooseDocument() {
+  try {
+    // No type filter: phones label vCard and CSV files in too many ways.
+    const [document] = await pick();
+    return document;
+  } catch (error) {
+    const isCancelled =
+      isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
+    if (isCancelled) return null;
+    throw new DeviceError('file_unreadable', error);
+  }
+}
+
+async function openDocument(uri: string) {
+  try {
+    const response = await fetch(uri);
+    return await response.blob();
+  } catch (error) {
+    throw new DeviceError('file_unreadable', error);
+  }
+}
+
+export const files: DeviceServices['files'] = {
+  async pick(maxBytes) {
+    const document = await chooseDocument();
+    if (!document) return null;
+    const {uri, name, size} = document;
+    if (size && size > maxBytes) throw new DeviceError('file_too_large');
+
+    // Some cloud drives state no size until the file has been fetched.
+    const blob = await openDocument(uri);
+    if (blob.size > maxBytes) throw new DeviceError('file_too_large');
+
+    const base64 = await readBase64(blob);
+    return {fileName: name ?? '', size: blob.size, base64};
+  },
+
+  async save({fileName, mimeType, base64}) {
+    await Share.open({
+      // Only the plural options keep a file's name as it is on Android.
+      urls: [`data:${mimeType};base64,${base64}`],
+      // The name becomes part of a path, and may hold a client's name.
+      filenames: [fileName.replace(/\//g, '-')],
+      useInternalStorage: true,
+      failOnCancel: false,
+    });
+  },
+};

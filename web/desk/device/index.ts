@@ -1,0 +1,25 @@
+import {createContact} from '../../../src/services/device/createContact';
+import type {DeviceServices} from '../../../src/services/device/types';
+import {files} from './files';
+import {network} from './network';
+import {notifications} from './notifications';
+import {photos} from './photos';
+import {clipboard, share} from './share';
+
+async function openUrl(url: string) {
+  // A call, text or mail goes to another program and would leave a blank tab.
+  window.open(url, url.startsWith('http') ? '_blank' : '_self', 'noopener');
+}
+
+export function createBrowserDevice(): DeviceServices {
+  return {
+    network,
+    photos,
+    files,
+    share,
+    clipboard,
+    contact: createContact(openUrl),
+    notifications,
+    splash: {hide: () => document.getElementById('splash')?.remove()},
+  };
+}
