@@ -1,0 +1,4 @@
+<!-- Written by `npm run icons`. -->
+<resources>
+    <color name="page">#0B1220</color>
+</resources>
