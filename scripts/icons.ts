@@ -46,8 +46,12 @@ async function writeAndroid() {
   await writeAndroidColors('values', {
     ic_launcher_background: markTile.fill,
     page: palettes.light.colors.page,
+    accent: palettes.light.tones.accent.fill,
   });
-  await writeAndroidColors('values-night', {page: palettes.dark.colors.page});
+  await writeAndroidColors('values-night', {
+    page: palettes.dark.colors.page,
+    accent: palettes.dark.tones.accent.fill,
+  });
 }
 
 function writeIosSet(folder: string, entries: object) {

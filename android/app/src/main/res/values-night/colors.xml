@@ -1,4 +1,5 @@
 <!-- Written by `npm run icons`. -->
 <resources>
     <color name="page">#0B1220</color>
+    <color name="accent">#34C759</color>
 </resources>
