@@ -1,0 +1,19 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Nothing is laid out under Jest, and a list without a size draws no rows.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = height => () => ({x: 0, y: 0, width: 390, height});
+  return {
+    ...jest.requireActual(
+      '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(80),
+  };
+});
