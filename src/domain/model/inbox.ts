@@ -1,0 +1,25 @@
+import {z} from 'zod';
+
+import {instant} from './fields';
+import {record} from './record';
+
+export const inboxItem = record.extend({
+  /** The recipient, who alone can read it. */
+  staffId: z.string(),
+  kind: z.enum([
+    'new_request',
+    'online_booking',
+    'guest_moved',
+    'guest_cancelled',
+    'member_joined',
+  ]),
+  title: z.string(),
+  body: z.string(),
+  bookingId: z.string().nullable(),
+  /** Whose name it holds, so that deleting her finds it. */
+  clientId: z.string().nullable(),
+  read: z.boolean(),
+  createdAt: instant,
+});
+
+export type InboxItem = z.infer<typeof inboxItem>;

@@ -1,0 +1,39 @@
+import {z} from 'zod';
+
+import type {Instant} from '../salonClock';
+import {instant} from './fields';
+
+/** What every record that devices keep a copy of has. */
+export const record = z.object({id: z.string(), updatedAt: instant});
+
+/** What a deletion leaves, so that devices hear of it. */
+export const tombstone = record.extend({
+  deleted: z.literal(true),
+  /** On a client's: the members whose listeners have to match it. */
+  staffIds: z.array(z.string()).optional(),
+  /** On an inbox item's: likewise. */
+  staffId: z.string().optional(),
+});
+
+export type Versioned = z.infer<typeof record>;
+export type Tombstone = z.infer<typeof tombstone>;
+
+export const isLive = <T extends object>(
+  stored: T | Tombstone | undefined,
+): stored is T => stored !== undefined && !('deleted' in stored);
+
+/** Rises with every write, even within a millisecond or on a slow clock. */
+export const nextVersion = (before: Versioned | undefined, now: Instant) =>
+  Math.max(now, (before?.updatedAt ?? 0) + 1);
+
+export const revised = <T extends Versioned>(
+  before: T,
+  changes: NoInfer<Partial<T>>,
+  now: Instant,
+): T => ({...before, ...changes, updatedAt: nextVersion(before, now)});
+
+export const tombstoneOf = (before: Versioned, now: Instant): Tombstone => ({
+  id: before.id,
+  deleted: true,
+  updatedAt: nextVersion(before, now),
+});

@@ -1,0 +1,3 @@
+import type {StaffOperations} from './operation';
+
+export const accountOperations = {} satisfies StaffOperations;

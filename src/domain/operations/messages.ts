@@ -1,0 +1,3 @@
+import type {StaffOperations} from './operation';
+
+export const messageOperations = {} satisfies StaffOperations;

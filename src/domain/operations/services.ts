@@ -1,0 +1,75 @@
+import {z} from 'zod';
+
+import {
+  durationMin,
+  id,
+  isDistinct,
+  line,
+  name,
+  newId,
+  priceHuf,
+} from '../model/fields';
+import {because} from '../refusal';
+import {hasGap} from '../schedule/footprint';
+import {nothing, type StaffOperations} from './operation';
+
+export const MAX_SERVICES = 200;
+
+const extraMinutes = z.int().min(0).max(240).default(0);
+
+export const serviceInput = z
+  .strictObject({
+    id: newId,
+    name,
+    durationMin,
+    priceHuf,
+    category: line(40).default(''),
+    priceFrom: z.boolean().default(false),
+    bookableOnline: z.boolean().default(true),
+    gapStartMin: extraMinutes,
+    gapMin: extraMinutes,
+    cleanupMin: extraMinutes,
+  })
+  .refine(
+    service => service.gapMin === 0 || hasGap(service),
+    because('gap_outside_service', 'gapMin'),
+  );
+
+export const serviceOperations = {
+  'service.create': {
+    access: 'manageSettings',
+    input: serviceInput,
+    result: nothing,
+  },
+  'service.createMany': {
+    access: 'manageSettings',
+    input: z.strictObject({
+      services: z
+        .array(serviceInput)
+        .min(1)
+        .max(50)
+        .refine(all => isDistinct(all.map(one => one.id)), because('repeated')),
+    }),
+    result: nothing,
+  },
+  'service.update': {
+    access: 'manageSettings',
+    input: serviceInput,
+    result: nothing,
+  },
+  'service.setArchived': {
+    access: 'manageSettings',
+    input: z.strictObject({id, archived: z.boolean()}),
+    result: nothing,
+  },
+  'service.reorder': {
+    access: 'manageSettings',
+    input: z.strictObject({
+      ids: z
+        .array(id)
+        .max(MAX_SERVICES)
+        .refine(isDistinct, because('repeated')),
+    }),
+    result: nothing,
+  },
+} satisfies StaffOperations;

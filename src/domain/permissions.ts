@@ -1,0 +1,44 @@
+import type {Client} from './model/client';
+import type {Permissions, Role, Staff} from './model/staff';
+import {refuse} from './refusal';
+
+type Member = Pick<Staff, 'id' | 'role' | 'permissions'>;
+
+/** Who may do what. The server's gate and the app's screens both ask here. */
+const ABILITIES = {
+  work: () => true,
+  seeAllBookings: ({permissions}) => permissions.seeAllBookings,
+  manageClients: ({permissions}) => permissions.manageClients,
+  viewRevenue: ({permissions}) => permissions.viewRevenue,
+  manageSettings: ({permissions}) => permissions.manageSettings,
+  manageTeam: ({role}) => role !== 'staff',
+  recordExceptionDays: ({role}) => role !== 'staff',
+  ownSalon: ({role}) => role === 'owner',
+} satisfies Record<string, (member: Member) => boolean>;
+
+export type Ability = keyof typeof ABILITIES;
+
+export const can = (member: Member, ability: Ability): boolean =>
+  ABILITIES[ability](member);
+
+export const canSeeColumn = (member: Member, staffId: string) =>
+  member.id === staffId || can(member, 'seeAllBookings');
+
+export const canSeeClient = (
+  member: Member,
+  client: Pick<Client, 'staffIds'>,
+) => can(member, 'manageClients') || client.staffIds.includes(member.id);
+
+export function demand(allowed: boolean): asserts allowed {
+  if (!allowed) refuse('forbidden');
+}
+
+export function startingPermissions(role: Role): Permissions {
+  const leads = role !== 'staff';
+  return {
+    seeAllBookings: leads,
+    manageClients: leads,
+    viewRevenue: leads,
+    manageSettings: leads,
+  };
+}

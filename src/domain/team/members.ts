@@ -1,0 +1,52 @@
+import {type Contact, contactFields} from '../contacts';
+import type {OpeningHours, Salon} from '../model/salon';
+import type {Staff, WorkingHours} from '../model/staff';
+import {startingPermissions} from '../permissions';
+import type {Instant} from '../salonClock';
+
+/** Staff can fill a colleague's column before she has accepted. */
+export const takesBookings = (member: Staff) =>
+  member.hasColumn && member.status !== 'removed';
+
+export const hoursFollowing = (
+  opening: readonly OpeningHours[],
+): WorkingHours[] =>
+  opening.map(({weekday, isOpen, from, to}) => ({
+    weekday,
+    isWorking: isOpen,
+    from,
+    to,
+    followsSalon: true,
+    breaks: [],
+  }));
+
+type Newcomer = Pick<Staff, 'id' | 'name' | 'role'> & {
+  contact?: Contact | null;
+};
+
+/** A member with no log-in yet, who works the salon's hours. */
+export const newMember = (
+  {id, name, role, contact}: Newcomer,
+  salon: Pick<Salon, 'id' | 'hours'>,
+  now: Instant,
+): Staff => ({
+  id,
+  salonId: salon.id,
+  userId: null,
+  name,
+  ...contactFields(contact),
+  role,
+  status: 'active',
+  invitationExpiresAt: null,
+  permissions: startingPermissions(role),
+  color: 0,
+  hasColumn: true,
+  serviceIds: [],
+  ownTerms: [],
+  hours: hoursFollowing(salon.hours),
+  weekB: null,
+  dayChanges: [],
+  viewVersion: 0,
+  createdAt: now,
+  updatedAt: now,
+});
