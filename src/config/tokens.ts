@@ -128,6 +128,26 @@ export const scenery = {
   sky: ['#7FC0FA', '#E5F1FF', '#F9FAFE'],
   deepSky: ['#08356E', '#0D57AC', '#1767BF'],
   onDeepSky: '#FFFFFF',
+  street: {
+    farHill: '#E6F0FB',
+    nearHill: '#E1F3E7',
+    tree: '#C8E9D3',
+    wall: '#FFFFFF',
+    roof: '#CDDFF3',
+    glass: '#D9EAFB',
+    awning: '#BDE7CA',
+    awningStripe: '#EFF9F2',
+  },
+  deepStreet: {
+    farHill: '#125AAD',
+    nearHill: '#083A78',
+    tree: '#0B488F',
+    wall: '#0A4387',
+    roof: '#083A78',
+    glass: '#F4D58D',
+    awning: '#4FBF8B',
+    awningStripe: '#CFE6F5',
+  },
 } as const;
 
 export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
@@ -143,7 +163,8 @@ export const radii = {
 export const sizes = {
   target: 44,
   input: 48,
-  header: 56,
+  fab: 56,
+  header: 60,
   tabBar: 60,
   dialog: 400,
   readable: 720,
@@ -158,6 +179,7 @@ export const typeScale = {
   heading: {fontSize: 16, lineHeight: 22, fontWeight: '700'},
   input: {fontSize: 16, lineHeight: 22, fontWeight: '400'},
   button: {fontSize: 15, lineHeight: 20, fontWeight: '700'},
+  item: {fontSize: 15, lineHeight: 20, fontWeight: '600'},
   strong: {fontSize: 14, lineHeight: 20, fontWeight: '600'},
   body: {fontSize: 14, lineHeight: 20, fontWeight: '400'},
   hint: {fontSize: 13, lineHeight: 18, fontWeight: '400'},

@@ -1,0 +1,56 @@
+import {sumBy} from 'es-toolkit';
+import {StyleSheet, View} from 'react-native';
+import {memberTone, radii} from '../../config/tokens';
+import {useTheme} from '../../hooks/useTheme';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+type Props = {
+  name: string;
+  /** A member's colour. Anybody else gets a steady one from the name. */
+  colorIndex?: number;
+  size?: number;
+};
+
+export function Avatar({name, colorIndex, size = 40}: Props) {
+  const initials = initialsOf(name);
+  const {tint, text} = memberTone(
+    useTheme(),
+    colorIndex ?? sumBy(initials, letter => letter.charCodeAt(0)),
+  );
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.avatar,
+        {width: size, height: size, backgroundColor: tint},
+      ]}>
+      {initials.length > 0 ? (
+        <Text
+          variant="title"
+          allowFontScaling={false}
+          style={{color: text, fontSize: size * 0.38, lineHeight: size * 0.5}}>
+          {initials.join('')}
+        </Text>
+      ) : (
+        <Icon name="account" size={size * 0.55} color={text} />
+      )}
+    </View>
+  );
+}
+
+function initialsOf(name: string) {
+  return name
+    .replace(/^(dr|ifj|id|özv)\.\s*/i, '')
+    .split(/\s+/)
+    .flatMap(word => word.match(/\p{L}/u)?.[0].toUpperCase() ?? [])
+    .slice(0, 2);
+}
+
+const styles = StyleSheet.create({
+  avatar: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import {radii, type ToneName} from '../../config/tokens';
+import {useTheme} from '../../hooks/useTheme';
+import {Icon, type IconName} from './Icon';
+
+type Props = {icon: IconName; tone?: ToneName; size?: number};
+
+export function IconDisc({icon, tone = 'accent', size = 40}: Props) {
+  const backgroundColor = useTheme().tones[tone].tint;
+  return (
+    <View style={[styles.disc, {width: size, height: size, backgroundColor}]}>
+      <Icon name={icon} tone={tone} size={Math.round(size * 0.54)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,55 @@
+import {Platform, Pressable, StyleSheet, Switch} from 'react-native';
+import {palettes, sizes} from '../../config/tokens';
+import {useTheme} from '../../hooks/useTheme';
+import {Row} from './Row';
+import {RowText} from './RowText';
+
+export type SwitchRowProps = {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+};
+
+export function SwitchRow({
+  label,
+  hint,
+  value,
+  onChange,
+  disabled,
+}: SwitchRowProps) {
+  const {colors, tones} = useTheme();
+  return (
+    <Row gap="md">
+      {/* The text widens the target; the switch is what assistive tools use. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.text}>
+        <RowText title={label} hint={hint} />
+      </Pressable>
+      <Switch
+        aria-label={label}
+        value={value}
+        disabled={disabled}
+        onValueChange={onChange}
+        thumbColor={palettes.light.colors.card}
+        trackColor={{false: colors.controlBorder, true: tones.accent.fill}}
+        style={styles.switch}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: {
+    flex: 1,
+    minHeight: sizes.input,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  switch: Platform.select({web: {width: 48, height: 24}, default: {}}),
+});
