@@ -13,13 +13,13 @@ export function runCommand(main: () => Promise<number>): void {
 }
 
 /**
- * Settles when the process is asked to stop. From this call on a signal no
+ * Aborts when the process is asked to stop. From this call on a signal no
  * longer ends the process, so the caller has time to clean up.
  */
-export function stopRequested(): Promise<void> {
-  return new Promise(resolve => {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-      process.on(signal, () => resolve());
-    }
-  });
+export function stopSignal(): AbortSignal {
+  const controller = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => controller.abort(new SetupError('Stopped.')));
+  }
+  return controller.signal;
 }

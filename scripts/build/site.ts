@@ -1,0 +1,54 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import * as esbuild from 'esbuild';
+import * as vite from 'vite';
+import {viteConfig} from '../../web/desk/viteConfig';
+import {fromRoot} from '../support/paths';
+
+interface SiteOptions {
+  /** The folder with the index.html of the app's browser entry. */
+  deskEntry: string;
+  siteDir: string;
+  sourceMaps?: boolean;
+}
+
+export function bookingPageBundle(siteDir: string): esbuild.BuildOptions {
+  return {
+    entryPoints: [fromRoot('web/booking/main.tsx')],
+    outfile: path.join(siteDir, 'booking/page.js'),
+    bundle: true,
+    minify: true,
+    target: 'es2020',
+    jsxImportSource: 'preact',
+  };
+}
+
+/** Builds the files that the `site` function serves. */
+export async function buildSite({
+  deskEntry,
+  siteDir,
+  sourceMaps = false,
+}: SiteOptions): Promise<void> {
+  await Promise.all([
+    existsSync(fromRoot('web/booking/main.tsx')) &&
+      esbuild.build({
+        ...bookingPageBundle(siteDir),
+        sourcemap: sourceMaps && 'external',
+      }),
+    vite.build(
+      vite.mergeConfig(
+        viteConfig({
+          root: fromRoot(deskEntry),
+          outDir: path.join(siteDir, 'desk'),
+        }),
+        {
+          // The path that leads to the function differs from host to host.
+          base: './',
+          publicDir: fromRoot('web/desk/public'),
+          logLevel: 'warn',
+          build: {sourcemap: sourceMaps && 'hidden'},
+        },
+      ),
+    ),
+  ]);
+}
