@@ -10,6 +10,7 @@ import Animated, {
   useDerivedValue,
   withSpring,
 } from 'react-native-reanimated';
+import {Mark} from '../components/brand/Mark';
 import {Text} from '../components/common/Text';
 import {radii, shadows, sizes, spacing} from '../config/tokens';
 import {useLayout} from '../hooks/useLayout';
@@ -73,6 +74,7 @@ function Rail(props: BottomTabBarProps) {
       role="navigation"
       style={[styles.rail, {paddingTop: insets.top, marginLeft: insets.left}]}>
       <View style={styles.brand}>
+        <Mark size={32} />
         <Text variant="figure" tone="accent">
           {t('appName')}
         </Text>
@@ -124,7 +126,7 @@ const useStyles = themedStyles(({colors, tones}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
   railTabs: {gap: spacing.xs},
   railPill: {top: 0, left: 0, right: 0, height: sizes.input},

@@ -1,4 +1,4 @@
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {View} from 'react-native';
 import {radii, sizes, spacing} from '../../config/tokens';
 import {themedStyles} from '../../hooks/useTheme';
 import type {Action} from './Button';
@@ -15,7 +15,8 @@ type Props = Action & {
   dotColor?: string;
   disabled?: boolean;
   'aria-label'?: string;
-  style?: StyleProp<ViewStyle>;
+  /** Takes an equal share of its row. */
+  grow?: boolean;
 };
 
 export function Chip({
@@ -25,7 +26,7 @@ export function Chip({
   multiple,
   count,
   dotColor,
-  style,
+  grow,
   ...rest
 }: Props) {
   const styles = useStyles();
@@ -36,9 +37,14 @@ export function Chip({
     <Touchable
       role={selected === undefined ? 'button' : choiceRole}
       aria-checked={selected}
-      style={[styles.target, style]}
+      style={[styles.target, grow && styles.grow]}
       {...rest}>
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View
+        style={[
+          styles.chip,
+          grow && styles.tight,
+          selected && styles.selected,
+        ]}>
         {dotColor ? (
           <View style={[styles.dot, {backgroundColor: dotColor}]} />
         ) : null}
@@ -82,6 +88,8 @@ const useStyles = themedStyles(({colors, tones}) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
+  grow: {flex: 1},
+  tight: {paddingHorizontal: 0},
   selected: {
     borderColor: tones.accent.fill,
     backgroundColor: tones.accent.fill,
