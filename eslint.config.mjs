@@ -33,8 +33,8 @@ const directions = [
   {
     target: './src/domain',
     from: './src',
-    except: ['./domain'],
-    message: 'The domain stands alone.',
+    except: ['./domain', './i18n/locales/hu/errors'],
+    message: 'The domain stands alone, but for the list of refusal codes.',
   },
   {
     target: ['./functions', './web/booking'],
@@ -85,7 +85,7 @@ export default defineConfig(
       ],
     },
     rules: {
-      eqeqeq: 'error',
+      eqeqeq: ['error', 'always', {null: 'ignore'}],
       'import-x/no-duplicates': ['error', {'prefer-inline': true}],
       'import-x/no-restricted-paths': ['error', {zones: directions}],
       'import-x/order': [
