@@ -14,7 +14,7 @@ type Delivery = {
 };
 
 /** Holds no number and no text: both are read when it is sent. */
-export type GuestMessage = Delivery & {
+type GuestMessage = {
   channel: 'sms';
   kind: GuestMessageKind;
   bookingId: string;
@@ -22,7 +22,7 @@ export type GuestMessage = Delivery & {
   occurrences: number;
 };
 
-export type MemberPush = Delivery & {
+type MemberPush = {
   channel: 'push';
   kind: InboxItem['kind'];
   bookingId: string | null;
@@ -30,4 +30,7 @@ export type MemberPush = Delivery & {
   inboxId: string;
 };
 
-export type Notification = GuestMessage | MemberPush;
+export type Message = GuestMessage | MemberPush;
+
+/** A message in the queue, or the record of one that has left it. */
+export type Notification = Message & Delivery;

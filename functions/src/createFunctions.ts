@@ -1,0 +1,33 @@
+import {onRequest} from 'firebase-functions/https';
+import {onSchedule} from 'firebase-functions/scheduler';
+
+import {REGION} from '../../src/domain/operations/region';
+import type {Context} from './context';
+import {callable} from './gate/callable';
+import {routeGuestCall} from './gate/guestGate';
+import {routeStaffCall} from './gate/staffGate';
+import {requestCode, verifyCode} from './handlers/signIn';
+import {sendDueMessages} from './messaging/sendDueMessages';
+import {createSite} from './site/createSite';
+
+/** The whole server. Production and development differ only in `context`. */
+export const createFunctions = (context: Context) => ({
+  requestCode: callable(request => requestCode(context, request)),
+  verifyCode: callable(request => verifyCode(context, request)),
+  staffApi: callable(request => routeStaffCall(context, request)),
+  guestApi: callable(request => routeGuestCall(context, request)),
+  // Apart from the rest, so that decoding images cannot starve the diary.
+  uploadPhoto: callable(
+    request =>
+      routeStaffCall(context, {
+        ...request,
+        data: {op: 'photo.add', input: request.data},
+      }),
+    {memory: '512MiB', concurrency: 2},
+  ),
+  site: onRequest({region: REGION}, createSite(context)),
+  sendMessages: onSchedule(
+    {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},
+    () => sendDueMessages(context),
+  ),
+});

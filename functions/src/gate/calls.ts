@@ -1,0 +1,40 @@
+import type {z} from 'zod';
+
+import type {Staff} from '../../../src/domain/model/staff';
+import type {
+  AccessOf,
+  CheckedInput,
+  ResultOf,
+  StaffOp,
+} from '../../../src/domain/operations';
+import type {guestOperations} from '../../../src/domain/operations/guest';
+import type {Instant} from '../../../src/domain/salonClock';
+import type {Context} from '../context';
+import type {Account} from '../data/documents';
+import type {SalonScope} from '../data/salonScope';
+
+export type AccountCall = {context: Context; account: Account};
+
+export type MemberCall = SalonScope & {
+  /** The caller's record as it is now, whatever her token says. */
+  member: Staff;
+  /** When the database gave that record, by its own clock. */
+  databaseTime: Instant;
+};
+
+export type Handler<Op extends StaffOp> = (
+  input: CheckedInput<Op>,
+  call: AccessOf<Op> extends 'account' ? AccountCall : MemberCall,
+) => Promise<ResultOf<Op>>;
+
+/** A handler for each operation of an area's table. */
+export type Handlers<Table> = {[Op in keyof Table & StaffOp]: Handler<Op>};
+
+type GuestTable = typeof guestOperations;
+
+export type GuestHandlers = {
+  [Op in keyof GuestTable]: (
+    input: z.output<GuestTable[Op]['input']>,
+    context: Context,
+  ) => Promise<z.output<GuestTable[Op]['result']>>;
+};

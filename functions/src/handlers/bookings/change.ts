@@ -1,0 +1,73 @@
+import {isOpen} from '../../../../src/domain/bookings/status';
+import type {Act, Booking} from '../../../../src/domain/model/booking';
+import {canSeeColumn, demand} from '../../../../src/domain/permissions';
+import {refuse} from '../../../../src/domain/refusal';
+import {commitBookings} from '../../data/commitBookings';
+import {placeBookings} from '../../data/placeBookings';
+import {type SalonTransaction, transact} from '../../data/salonScope';
+import {digest} from '../../digest';
+import type {MemberCall} from '../../gate/calls';
+
+type Flag = 'following' | 'quiet' | 'override' | 'skipClashes';
+
+type ChangeRequest = Pick<Booking, 'id' | 'updatedAt'> &
+  Partial<Record<Flag, boolean | null>>;
+
+/** Gives a booking back untouched to leave it out. */
+type Change = (booking: Booking, act: Act) => Booking;
+
+export const actOf = ({member}: MemberCall, {now}: SalonTransaction): Act => ({
+  at: now,
+  by: {kind: 'member', staffId: member.id},
+});
+
+async function laterInSeries({data, read}: SalonTransaction, first: Booking) {
+  if (!first.seriesId) return [];
+  const {bookingIds} = await read.get(
+    data.series.doc(first.seriesId),
+    'booking_not_found',
+  );
+  const laterIds = bookingIds.slice(bookingIds.indexOf(first.id) + 1);
+  return Promise.all(laterIds.map(read.booking));
+}
+
+/**
+ * Changes the booking that the caller saw, and with `following` the open ones
+ * after it in its series. `prepare` reads what the change needs.
+ */
+export const changeBookings = (
+  input: ChangeRequest,
+  call: MemberCall,
+  prepare: (
+    first: Booking,
+    within: SalonTransaction,
+  ) => Change | Promise<Change>,
+) =>
+  transact(call, async transaction => {
+    const maySee = ({staffId}: Booking) => canSeeColumn(call.member, staffId);
+    const first = await transaction.read.booking(input.id);
+    demand(maySee(first));
+    const later = input.following
+      ? (await laterInSeries(transaction, first)).filter(maySee)
+      : [];
+
+    const request = digest(call.member.id, input);
+    if (first.updatedAt !== input.updatedAt) {
+      // A retry is stale too, by its own first attempt.
+      const bookings = [first, ...later].filter(
+        booking => booking.changedByRequest === request,
+      );
+      return bookings.includes(first) ? {bookings} : refuse('conflict');
+    }
+
+    const change = await prepare(first, transaction);
+    const act = actOf(call, transaction);
+    const changes = [first, ...later.filter(({status}) => isOpen(status))]
+      .map(before => ({before, after: change(before, act)}))
+      .filter(({before, after}) => before !== after);
+    if (changes.length === 0) return {bookings: [first]};
+
+    const options = {...input, isSeries: changes.length > 1, request};
+    const placed = await placeBookings(transaction, changes, options);
+    return {bookings: await commitBookings(transaction, placed, options)};
+  });

@@ -1,0 +1,49 @@
+import {omit, pick} from 'es-toolkit';
+
+import {edited} from '../../../../src/domain/bookings/edit';
+import {adjusted, linesFor} from '../../../../src/domain/bookings/lines';
+import {addDays, daysBetween} from '../../../../src/domain/time';
+import type {Handler} from '../../gate/calls';
+import {changeBookings} from './change';
+import {choicesOf} from './choices';
+
+export const updateBooking: Handler<'booking.update'> = (input, call) =>
+  changeBookings(input, call, async (first, transaction) => {
+    const {staffId = first.staffId, clientId, serviceIds} = input;
+    const choose = choicesOf(call.member, transaction);
+    // A former colleague's bookings can be corrected, though she gets no more.
+    const member = await (staffId === first.staffId
+      ? transaction.read.member(staffId)
+      : choose.column(staffId));
+    const services =
+      serviceIds && (await choose.services(serviceIds, first.services));
+    if (clientId) await choose.client(clientId);
+
+    const shiftDays = daysBetween(first.date, input.date ?? first.date);
+    const fields = pick(input, [
+      'clientId',
+      'walkInName',
+      'staffId',
+      'time',
+      'note',
+      'notify',
+      'formula',
+      'payment',
+    ]);
+    const seriesFields = omit(fields, ['formula', 'payment']);
+
+    return (booking, act) => {
+      const lines = services
+        ? linesFor(services, member, booking.services)
+        : booking.services;
+      return edited(
+        booking,
+        {
+          ...(booking === first ? fields : seriesFields),
+          date: addDays(booking.date, shiftDays),
+          services: adjusted(lines, input.adjustments),
+        },
+        act,
+      );
+    };
+  });

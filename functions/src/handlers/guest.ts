@@ -1,0 +1,3 @@
+import type {GuestHandlers} from '../gate/calls';
+
+export const guestHandlers: GuestHandlers = {};

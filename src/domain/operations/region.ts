@@ -1,0 +1,2 @@
+/** Where the functions run. */
+export const REGION = 'europe-west1';
