@@ -11,6 +11,8 @@ export type Tone = {
   tint: string;
   /** The ground of a whole card. */
   wash: string;
+  /** The outline of a tinted ground. */
+  line: string;
   /** Readable on the tint, the wash, the page and the sky. */
   text: string;
 };
@@ -22,7 +24,7 @@ function tone(
   wash: string,
   text: string,
 ): Tone {
-  return {vivid, fill, tint, wash, text};
+  return {vivid, fill, tint, wash, line: `${vivid}4D`, text};
 }
 
 const lightHues = {
@@ -87,7 +89,7 @@ const light = {
     border: '#E2E8F0',
     controlBorder: '#8894A6',
     onFill: '#FFFFFF',
-    glass: 'rgba(255, 255, 255, 0.96)',
+    glass: 'rgba(255, 255, 255, 0.98)',
     sheen: 'rgba(255, 255, 255, 0.6)',
     edge: 'rgba(255, 255, 255, 0.9)',
     scrim: 'rgba(11, 18, 32, 0.5)',

@@ -1,11 +1,11 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {TabBarLayoutContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../config/tokens';
 
 /** How much of the screen's foot the tab bar or the home bar covers. */
 export function useBottomInset() {
-  const tabBarHeight = useContext(BottomTabBarHeightContext) ?? 0;
+  const tabBarHeight = useContext(TabBarLayoutContext)?.height ?? 0;
   return Math.max(tabBarHeight, useSafeAreaInsets().bottom);
 }
 

@@ -1,5 +1,5 @@
 import {
-  BottomTabBarHeightCallbackContext,
+  TabBarLayoutCallbackContext,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import {useContext, useState} from 'react';
@@ -37,14 +37,14 @@ function usePillMotion(index: number, step: {x: number; y: number}) {
 function Capsule(props: BottomTabBarProps) {
   const {state, insets} = props;
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const reportLayout = useContext(TabBarLayoutCallbackContext);
   const [innerWidth, setInnerWidth] = useState(0);
   const width = innerWidth / state.routes.length;
   const motion = usePillMotion(state.index, {x: width, y: 0});
   return (
     <View
       role="navigation"
-      onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
+      onLayout={event => reportLayout?.(event.nativeEvent.layout)}
       style={[styles.dock, {paddingBottom: Math.max(insets.bottom, INSET)}]}>
       <View style={styles.capsule}>
         <Animated.View

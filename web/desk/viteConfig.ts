@@ -27,13 +27,14 @@ const moduleTypes = {'.js': 'jsx'} as const;
 
 const OWN_SOURCE = /^(?!.*\/node_modules\/).*\.tsx?$/;
 const ANIMATION_LIBRARY =
-  /\/node_modules\/react-native-(reanimated|worklets|gesture-handler|sortables)\/.*\.js$/;
+  /\/node_modules\/react-native-(gesture-handler|sortables)\/.*\.js$/;
 const MAY_HOLD_WORKLET =
   /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)|use(Animated|Derived)/;
 
 /**
  * Animations learn what they depend on from this Babel plugin. Babel is the
- * slow part of a build, so it sees only the files that can hold a worklet.
+ * slow part of a build, so it sees only the files that can hold a worklet, and
+ * not Reanimated itself, whose browser version works without it.
  */
 function worklets(): Rolldown.Plugin {
   return {

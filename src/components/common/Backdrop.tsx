@@ -3,7 +3,7 @@ import {memo, useId} from 'react';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {street, STREET_HEIGHT, TILE_WIDTH, tools} from '../../assets/scenery';
-import {scenery} from '../../config/tokens';
+import {scenery, sizes} from '../../config/tokens';
 import {useLayout} from '../../hooks/useLayout';
 import {useTheme} from '../../hooks/useTheme';
 
@@ -57,7 +57,7 @@ function Sky({deep, tiles}: LayerProps) {
       <G
         fill="none"
         stroke={scenery.onDeepSky}
-        strokeOpacity={deep ? 0.13 : 0.6}
+        strokeOpacity={deep ? 0.13 : 0.45}
         strokeWidth={1.6}
         strokeLinecap="round"
         strokeLinejoin="round">
@@ -76,9 +76,11 @@ function Sky({deep, tiles}: LayerProps) {
 }
 
 function Street({deep, tiles}: LayerProps) {
+  // The meadow under the shops is there to lie behind the tab bar.
+  const height = STREET_HEIGHT - (useLayout().isDesk ? sizes.tabBar : 0);
   const paints = deep ? scenery.deepStreet : scenery.street;
   return (
-    <Svg width="100%" height={STREET_HEIGHT} style={styles.street}>
+    <Svg width="100%" height={height} style={styles.street}>
       {tiles.map(left => (
         <G key={left} transform={`translate(${left} 0)`}>
           {street.map(({path, paint}) => (

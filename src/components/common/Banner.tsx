@@ -24,13 +24,19 @@ export function Banner({
   action,
   flush,
 }: Props) {
-  const backgroundColor = useTheme().tones[tone].tint;
+  const {tint, line} = useTheme().tones[tone];
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, !flush && styles.rounded, {backgroundColor}]}>
-      <Row gap="md" style={styles.message}>
+      style={[
+        styles.banner,
+        !flush && styles.rounded,
+        {backgroundColor: tint, borderColor: line},
+      ]}>
+      <Row
+        gap="md"
+        style={[styles.message, !!text && !flush && styles.longMessage]}>
         <Icon name={icon} size={22} tone={tone} />
         <View style={styles.texts}>
           <Text variant="strong" tone={tone}>
@@ -52,13 +58,20 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingHorizontal: spacing.xs,
   },
-  rounded: {paddingVertical: spacing.xs, borderRadius: radii.compact},
+  rounded: {
+    borderWidth: 1,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.compact,
+  },
   message: {
     flexGrow: 1,
-    flexBasis: 200,
+    flexShrink: 1,
+    flexBasis: 180,
     minHeight: sizes.target,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  // Wide enough to push the action onto a line of its own on a phone.
+  longMessage: {flexBasis: 280},
   texts: {flex: 1},
 });

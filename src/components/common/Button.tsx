@@ -44,7 +44,7 @@ export function Button({
   style,
 }: Props) {
   const theme = useTheme();
-  const {fill, tint} = theme.tones[tone];
+  const {fill, tint, line} = theme.tones[tone];
   const grounds = {
     primary: fill,
     danger: fill,
@@ -66,6 +66,7 @@ export function Button({
         grow && styles.grow,
         loading && styles.loading,
         {backgroundColor: grounds[variant]},
+        variant === 'secondary' && [styles.outlined, {borderColor: line}],
         style,
       ]}>
       {loading ? (
@@ -93,7 +94,8 @@ const styles = StyleSheet.create({
   },
   compact: {minHeight: sizes.target, gap: 6, paddingHorizontal: spacing.md},
   solid: {boxShadow: shadows.raised},
+  outlined: {borderWidth: 1},
   grow: {flexGrow: 1, flexShrink: 1},
-  loading: {opacity: 0.8},
+  loading: {opacity: 1},
   label: {flexShrink: 1},
 });

@@ -1,6 +1,12 @@
 import type {ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
-import {radii, shadows, spacing, type ToneName} from '../../config/tokens';
+import {
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  type ToneName,
+} from '../../config/tokens';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import type {IconName} from './Icon';
 import {Row} from './Row';
@@ -119,6 +125,9 @@ const useStyles = themedStyles(({colors}) => ({
     pointerEvents: 'none',
   },
   actions: {
+    width: '100%',
+    maxWidth: sizes.dialog,
+    alignSelf: 'flex-end',
     marginTop: -spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,

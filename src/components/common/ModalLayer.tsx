@@ -2,6 +2,7 @@ import {useEffect, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   type StyleProp,
   type ViewStyle,
@@ -15,6 +16,9 @@ import Animated, {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii, shadows, sizes, spacing} from '../../config/tokens';
 import {themedStyles} from '../../hooks/useTheme';
+import {createLayerStack} from './createLayerStack';
+
+const useIsTopmostModal = createLayerStack();
 
 const ENTRANCE = {duration: 180, easing: Easing.out(Easing.cubic)};
 const RISE = {bottom: 160, center: 16};
@@ -40,6 +44,7 @@ export function ModalLayer({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTopmost = useIsTopmostModal();
   const progress = useSharedValue(0);
   const rise = RISE[placement];
   const fading = useAnimatedStyle(() => ({opacity: progress.get()}));
@@ -55,12 +60,18 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.OS === 'web' && !isTopmost}
       onRequestClose={onClose}>
       {/* A bare responder, since a pressable scrim would take the focus. */}
       <Animated.View
         aria-hidden
         onStartShouldSetResponder={() => true}
-        onResponderRelease={() => onClose()}
+        onResponderRelease={event => {
+          // Or a touch browser goes on to click what lay beneath.
+          event.preventDefault();
+          onClose();
+        }}
         style={[StyleSheet.absoluteFill, styles.scrim, fading]}
       />
       <KeyboardAvoidingView
@@ -99,7 +110,7 @@ const useStyles = themedStyles(({colors}) => ({
   panel: {
     flexShrink: 1,
     backgroundColor: colors.card,
-    boxShadow: shadows.floating,
+    boxShadow: `0 0 0 1px ${colors.edge}, ${shadows.floating}`,
   },
   bottom: {
     width: '100%',

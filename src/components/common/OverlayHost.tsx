@@ -1,10 +1,9 @@
-import {useEffect, useId} from 'react';
-import {create} from 'zustand';
 import {useOpenQuestion} from '../../hooks/useConfirm';
 import {ConfirmModal} from './ConfirmModal';
+import {createLayerStack} from './createLayerStack';
 import {ToastHost} from './ToastHost';
 
-const useHosts = create<{ids: string[]}>(() => ({ids: []}));
+const useIsTopmostHost = createLayerStack();
 
 type Props = {
   /** The app's own host, which lies under those of all sheets. */
@@ -17,19 +16,8 @@ type Props = {
  * host too, and the topmost one speaks.
  */
 export function OverlayHost({root}: Props) {
-  const id = useId();
-  const isTopmost = useHosts(({ids}) => ids.at(-1) === (root ? undefined : id));
+  const isTopmost = useIsTopmostHost({isBase: root});
   const open = useOpenQuestion();
-
-  useEffect(() => {
-    if (root) {
-      return;
-    }
-    useHosts.setState(({ids}) => ({ids: [...ids, id]}));
-    return () =>
-      useHosts.setState(({ids}) => ({ids: ids.filter(other => other !== id)}));
-  }, [id, root]);
-
   if (!isTopmost) {
     return null;
   }

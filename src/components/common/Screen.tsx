@@ -1,5 +1,5 @@
 import {createContext, useContext, type ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../../config/tokens';
 import {useBottomInset, useContentPadding} from '../../hooks/useContentPadding';
@@ -81,7 +81,11 @@ export function Screen({
         ) : (
           <View style={[column, styles.fill]}>{children}</View>
         )}
-        {fab ? <View style={[column, styles.fabLayer]}>{fab}</View> : null}
+        {fab ? (
+          <View style={[StyleSheet.absoluteFill, styles.passThrough]}>
+            <View style={[column, styles.fill, styles.passThrough]}>{fab}</View>
+          </View>
+        ) : null}
         {footer ? (
           <View style={[styles.footer, {paddingBottom: bottomInset}]}>
             <View style={[column, styles.footerContent]}>{footer}</View>
@@ -107,12 +111,7 @@ const useStyles = themedStyles(({colors}) => ({
   scroller: {flex: 1, outlineOffset: -2},
   content: {flexGrow: 1, gap: spacing.md},
   aboveFooter: {paddingBottom: spacing.lg},
-  fabLayer: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    pointerEvents: 'box-none',
-  },
+  passThrough: {pointerEvents: 'box-none'},
   footer: {
     borderTopWidth: 1,
     borderColor: colors.border,

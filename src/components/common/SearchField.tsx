@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useTranslation} from 'react-i18next';
+import {TextInput, View, type StyleProp, type ViewStyle} from 'react-native';
 import {radii, spacing} from '../../config/tokens';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import {Icon} from './Icon';

@@ -4,6 +4,13 @@ import {useTheme} from '../../hooks/useTheme';
 import {Row} from './Row';
 import {RowText} from './RowText';
 
+const THUMB = palettes.light.colors.card;
+
+// The browser's switch has no size of its own, and turns teal when on.
+const browserLook = Platform.select({
+  web: {activeThumbColor: THUMB, style: {width: 48, height: 24}},
+});
+
 export type SwitchRowProps = {
   label: string;
   hint?: string;
@@ -36,9 +43,9 @@ export function SwitchRow({
         value={value}
         disabled={disabled}
         onValueChange={onChange}
-        thumbColor={palettes.light.colors.card}
+        thumbColor={THUMB}
         trackColor={{false: colors.controlBorder, true: tones.accent.fill}}
-        style={styles.switch}
+        {...browserLook}
       />
     </Row>
   );
@@ -51,5 +58,4 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
-  switch: Platform.select({web: {width: 48, height: 24}, default: {}}),
 });

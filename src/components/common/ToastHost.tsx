@@ -1,15 +1,15 @@
 import {useEffect, useRef} from 'react';
-import {AccessibilityInfo, View, type Animated} from 'react-native';
+import {AccessibilityInfo, StyleSheet, View, type Animated} from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
-import {radii, shadows, sizes, spacing} from '../../config/tokens';
-import {themedStyles, useTheme} from '../../hooks/useTheme';
+import {palettes, shadows, sizes, spacing} from '../../config/tokens';
+import {SchemeContext} from '../../hooks/useTheme';
 import {dismissToast, toastStore} from '../../utils/toast';
+import {Button} from './Button';
 import {Icon, toneIcons} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 const GLANCE_MS = 2500;
 const READ_MS = 6000;
@@ -54,65 +54,52 @@ function slideIn(progress: Animated.Value) {
   return {transform: [{translateY}]};
 }
 
+/** Dark in both schemes, so it stands off the header that it covers. */
 function ToastCard() {
-  const {tones} = useTheme();
-  const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const {toast} = useStore(toastStore);
   if (!toast) {
     return null;
   }
-  const {text, tone = 'accent', action} = toast;
+  const {id, text, tone = 'accent', action} = toast;
   return (
-    <View
-      role="alert"
-      style={[
-        styles.toast,
-        {marginTop: top + spacing.xs, backgroundColor: tones[tone].fill},
-      ]}>
-      <Row style={styles.message}>
-        <Icon name={toneIcons[tone]} size={22} tone="onFill" />
-        <Text variant="strong" tone="onFill" style={styles.text}>
-          {text}
-        </Text>
-      </Row>
-      {action && (
-        <Touchable
-          onPress={() => {
-            dismissToast(toast.id);
-            action.onPress();
-          }}
-          style={styles.action}>
-          <Text variant="strong" tone={tone}>
-            {action.label}
+    <SchemeContext value="dark">
+      <View role="alert" style={[styles.toast, {marginTop: top + 6}]}>
+        <Row style={styles.message}>
+          <Icon name={toneIcons[tone]} size={22} tone={tone} />
+          <Text variant="strong" style={styles.text}>
+            {text}
           </Text>
-        </Touchable>
-      )}
-    </View>
+        </Row>
+        {action && (
+          <Button
+            variant="quiet"
+            label={action.label}
+            onPress={() => {
+              dismissToast(id);
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </SchemeContext>
   );
 }
 
 // Only the action takes touches: the header beneath stays usable.
-const useStyles = themedStyles(({colors}) => ({
+const styles = StyleSheet.create({
   toast: {
-    width: '96%',
-    maxWidth: 480,
-    minHeight: 52,
+    maxWidth: '94%',
+    minHeight: sizes.input,
     alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs,
-    borderRadius: radii.compact,
-    boxShadow: shadows.floating,
+    paddingRight: spacing.xs,
+    borderRadius: sizes.input / 2,
+    backgroundColor: palettes.dark.colors.border,
+    boxShadow: `${shadows.raised}, ${shadows.floating}`,
     pointerEvents: 'box-none',
   },
-  message: {flex: 1, padding: spacing.sm, pointerEvents: 'none'},
-  text: {flex: 1},
-  action: {
-    minHeight: sizes.target,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.input,
-    backgroundColor: colors.card,
-  },
-}));
+  message: {flexShrink: 1, padding: spacing.md, pointerEvents: 'none'},
+  text: {flexShrink: 1},
+});

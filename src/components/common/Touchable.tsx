@@ -1,4 +1,6 @@
+import type {KeyboardEvent} from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -29,9 +31,21 @@ export function Touchable({
         style,
         pressed && styles.pressed,
       ]}
+      {...(role !== 'button' && !disabled && pressOnSpace(onPress))}
       {...rest}
     />
   );
+}
+
+/** In a browser, Space presses buttons only; choices should take it too. */
+function pressOnSpace(onPress?: () => void) {
+  const onKeyDown = (event: KeyboardEvent) => {
+    if (event.key === ' ') {
+      event.preventDefault();
+      onPress?.();
+    }
+  };
+  return Platform.select({web: {onKeyDown}});
 }
 
 const styles = StyleSheet.create({
