@@ -36,11 +36,11 @@ const MAY_HOLD_WORKLET =
  * slow part of a build, so it sees only the files that can hold a worklet, and
  * not Reanimated itself, whose browser version works without it.
  */
-function worklets(): Rolldown.Plugin {
+function worklets(...files: RegExp[]): Rolldown.Plugin {
   return {
     name: 'worklets',
     transform: {
-      filter: {id: [OWN_SOURCE, ANIMATION_LIBRARY], code: MAY_HOLD_WORKLET},
+      filter: {id: files, code: MAY_HOLD_WORKLET},
       async handler(source, filename) {
         const result = await transformAsync(source, {
           filename,
@@ -77,12 +77,12 @@ export function viteConfig({
     root,
     mode,
     define,
-    plugins: [react(), worklets()],
+    plugins: [react(), worklets(OWN_SOURCE, ANIMATION_LIBRARY)],
     resolve: {alias, extensions},
     optimizeDeps: {
       rolldownOptions: {
         moduleTypes,
-        plugins: [worklets()],
+        plugins: [worklets(ANIMATION_LIBRARY)],
         resolve: {extensions},
         transform: {define},
       },
