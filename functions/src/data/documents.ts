@@ -1,12 +1,11 @@
 import type {RecurrenceRule} from '../../../src/domain/bookings/recurrence';
 import type {Contact} from '../../../src/domain/contacts';
+import type {Membership} from '../../../src/domain/model/staff';
 import type {Instant} from '../../../src/domain/salonClock';
 import type {LocalMonth} from '../../../src/domain/time';
 
 /** Firestore deletes it some time after `purgeAt`, so code never relies on it. */
 type ShortLived = {purgeAt: Instant};
-
-export type Membership = {salonId: string; staffId: string};
 
 export type Account = {
   uid: string;

@@ -21,10 +21,12 @@ const live = <T extends object>(stored: T | undefined): stored is Live<T> =>
  * Reads one salon, inside a transaction if given one. A document is fetched
  * once, and those asked for together share a round trip.
  */
-export function salonReader(data: SalonData, tx?: Transaction) {
+export function salonReader(data: SalonData, openTx?: () => Transaction) {
   const loader = new DataLoader(
     async (refs: readonly DocumentReference<unknown>[]) => {
-      const snapshots = await (tx ?? data.salon.firestore).getAll(...refs);
+      const snapshots = await (openTx?.() ?? data.salon.firestore).getAll(
+        ...refs,
+      );
       return snapshots.map(snapshot => snapshot.data());
     },
     {cacheKeyFn: ref => ref.path},
@@ -47,7 +49,7 @@ export function salonReader(data: SalonData, tx?: Transaction) {
   }
 
   async function list<T extends object>(query: Query<T>) {
-    const {docs} = await (tx ? tx.get(query) : query.get());
+    const {docs} = await (openTx?.().get(query) ?? query.get());
     return docs.map(snapshot => snapshot.data()).filter(live);
   }
 

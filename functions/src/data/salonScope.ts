@@ -25,13 +25,23 @@ export const transact = <T>(
   {context, salonId, data}: SalonScope,
   work: (transaction: SalonTransaction) => Promise<T>,
 ) =>
-  context.db.runTransaction(tx =>
-    work({
-      context,
-      salonId,
-      data,
-      read: salonReader(data, tx),
-      tx,
-      now: context.clock(),
-    }),
-  );
+  context.db.runTransaction(async tx => {
+    let isOver = false;
+    // A read left behind by a refusal would take locks that nothing releases.
+    const read = salonReader(data, () => {
+      if (isOver) throw new Error('The transaction is over.');
+      return tx;
+    });
+    try {
+      return await work({
+        context,
+        salonId,
+        data,
+        read,
+        tx,
+        now: context.clock(),
+      });
+    } finally {
+      isOver = true;
+    }
+  });

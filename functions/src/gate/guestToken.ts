@@ -1,10 +1,13 @@
 import jwt from 'jsonwebtoken';
+import {z} from 'zod';
 
 import {refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
 import {keyedDigest} from '../digest';
 
 const LIFETIME_S = 30 * 60;
+
+const guestClaims = z.object({sub: z.string()});
 
 const signingKey = (context: Context) => keyedDigest(context, 'guest token');
 const seconds = (context: Context) => Math.floor(context.clock() / 1000);
@@ -28,12 +31,12 @@ export function verifiedPhone(
   token: string,
 ): string {
   try {
-    const {sub} = jwt.verify(token, signingKey(context), {
+    const claims = jwt.verify(token, signingKey(context), {
       algorithms: ['HS256'],
       audience: salonId,
       clockTimestamp: seconds(context),
     });
-    return String(sub);
+    return guestClaims.parse(claims).sub;
   } catch {
     refuse('unauthenticated');
   }

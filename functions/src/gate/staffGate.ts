@@ -1,5 +1,4 @@
-import {z} from 'zod';
-
+import {membership} from '../../../src/domain/model/staff';
 import {staffOperations} from '../../../src/domain/operations';
 import {can, demand} from '../../../src/domain/permissions';
 import {refuse} from '../../../src/domain/refusal';
@@ -13,8 +12,6 @@ import {checked, openEnvelope} from './input';
 
 type Auth = NonNullable<Request['auth']>;
 type AnyHandler = (input: unknown, call: unknown) => Promise<unknown>;
-
-const membership = z.object({salonId: z.string(), staffId: z.string()});
 
 async function asAccount(context: Context, {uid}: Auth): Promise<AccountCall> {
   const stored = await rootData(context.db).accounts.doc(uid).get();

@@ -3,6 +3,7 @@ import {
   FORMAT_VERSION,
   type Salon,
 } from '../../../src/domain/model/salon';
+import type {Membership} from '../../../src/domain/model/staff';
 import type {CheckedInput} from '../../../src/domain/operations';
 import type {salonOperations} from '../../../src/domain/operations/salon';
 import {refuse} from '../../../src/domain/refusal';
@@ -11,7 +12,6 @@ import {newMember} from '../../../src/domain/team/members';
 import type {Context} from '../context';
 import {refreshClaims} from '../data/accounts';
 import {rootData} from '../data/collections';
-import type {Membership} from '../data/documents';
 import {salonScope, type SalonTransaction, transact} from '../data/salonScope';
 import {claimSlug, isSlugFree} from '../data/slugs';
 import type {Handlers} from '../gate/calls';

@@ -57,6 +57,10 @@ export const staff = record.extend({
   createdAt: instant,
 });
 
+/** Where an account works, as its token's claims say it. */
+export const membership = z.object({salonId: z.string(), staffId: z.string()});
+
+export type Membership = z.infer<typeof membership>;
 export type Role = z.infer<typeof role>;
 export type Permissions = z.infer<typeof permissions>;
 export type WorkingHours = z.infer<typeof workingHours>;

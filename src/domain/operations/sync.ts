@@ -1,3 +1,4 @@
+import type {Staff} from '../model/staff';
 import type {Instant} from '../salonClock';
 import {noInput, returns, type StaffOperations} from './operation';
 
@@ -7,6 +8,7 @@ export const syncOperations = {
     access: 'work',
     input: noInput,
     result: returns<{
+      member: Staff;
       /** On the clock that stamps `syncedAt`. */
       databaseTime: Instant;
       /** Where the booking pages are. */

@@ -15,6 +15,7 @@ import rota from './rota.json';
 import salon from './salon.json';
 import services from './services.json';
 import settings from './settings.json';
+import shell from './shell.json';
 import team from './team.json';
 import today from './today.json';
 
@@ -37,6 +38,7 @@ export const hu = {
   salon,
   services,
   settings,
+  shell,
   team,
   today,
 };

@@ -1,6 +1,7 @@
 import auth from './auth.json';
 import bookings from './bookings.json';
 import clients from './clients.json';
+import device from './device.json';
 import general from './general.json';
 import guest from './guest.json';
 import messages from './messages.json';
@@ -14,6 +15,7 @@ export const errors = {
   ...auth,
   ...bookings,
   ...clients,
+  ...device,
   ...general,
   ...guest,
   ...messages,

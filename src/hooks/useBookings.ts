@@ -1,0 +1,51 @@
+import {sortBy} from 'es-toolkit';
+import {useShallow} from 'zustand/react/shallow';
+import {type DateRange, isWithin} from '../domain/time';
+import {bookingsApi} from '../services/api/bookingsApi';
+import {receive, useSalonStore} from '../store/salonStore';
+import {useServerData} from './useServerData';
+import {useMe} from './useTeam';
+
+/** In time order and live. Dates outside the synced window are fetched once. */
+export function useBookings(range: DateRange) {
+  const me = useMe();
+  const isHeld = useSalonStore(
+    ({window}) =>
+      !!window && isWithin(range.from, window) && isWithin(range.to, window),
+  );
+  const {isLoading, failure, reload} = useServerData(
+    ['bookings', range],
+    async () => {
+      receive('bookings', await bookingsApi.between(me, range));
+      return null;
+    },
+    {enabled: !isHeld, staleTime: Infinity},
+  );
+  const bookings = useSalonStore(
+    useShallow(state =>
+      sortBy(
+        [...state.bookings.values()].filter(({date}) => isWithin(date, range)),
+        ['start', 'id'],
+      ),
+    ),
+  );
+  return {bookings, isLoading, failure, reload};
+}
+
+/** One booking, live, of whatever date. */
+export function useBooking(id: string | undefined) {
+  const me = useMe();
+  const booking = useSalonStore(({bookings}) =>
+    id ? bookings.get(id) : undefined,
+  );
+  const {isLoading, failure, reload} = useServerData(
+    ['booking', id],
+    async () => {
+      const found = id ? await bookingsApi.byId(me, id) : null;
+      if (found) receive('bookings', [found]);
+      return null;
+    },
+    {enabled: !!id && !booking},
+  );
+  return {booking, isLoading, failure, reload};
+}

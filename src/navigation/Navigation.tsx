@@ -1,0 +1,37 @@
+import {NavigationContainer} from '@react-navigation/native';
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTheme} from '../hooks/useTheme';
+import FirstSyncScreen from '../screens/FirstSyncScreen';
+import {device} from '../services';
+import {useSalonStore} from '../store/salonStore';
+import {useSessionStore} from '../store/sessionStore';
+import {linkingUnder} from './linking';
+import {navigationThemes} from './navigationTheme';
+import {RootStack} from './RootStack';
+
+type Props = {basePath?: string};
+
+export function Navigation({basePath}: Props) {
+  const {t} = useTranslation('shell');
+  const {scheme} = useTheme();
+  const identity = useSessionStore(state => state.identity);
+  const isReady = useSalonStore(state => state.isReady);
+  const linking = useMemo(() => linkingUnder(basePath), [basePath]);
+  const isRestored = identity !== undefined;
+
+  useEffect(() => {
+    if (isRestored) device().splash.hide();
+  }, [isRestored]);
+
+  if (!isRestored) return null;
+  if (identity?.membership && !isReady) return <FirstSyncScreen />;
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={navigationThemes[scheme]}
+      documentTitle={{formatter: () => t('appName')}}>
+      <RootStack />
+    </NavigationContainer>
+  );
+}

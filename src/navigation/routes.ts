@@ -1,0 +1,74 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {
+  CompositeScreenProps,
+  NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+/** Parameters are text, since each also stands in the desk's address bar. */
+type Optional<Name extends string> = Partial<Record<Name, string>> | undefined;
+
+export type TabRoutes = {
+  Today: undefined;
+  Calendar: Optional<'date' | 'view' | 'staffId'>;
+  Clients: undefined;
+  Overview: undefined;
+  Settings: undefined;
+};
+
+export type SalonRoutes = {
+  BookingForm: Optional<
+    | 'bookingId'
+    | 'mode'
+    | 'date'
+    | 'time'
+    | 'staffId'
+    | 'clientId'
+    | 'serviceIds'
+  >;
+  BookingDetail: {bookingId: string};
+  BookingList: Optional<
+    'from' | 'to' | 'staffId' | 'statuses' | 'serviceId' | 'source' | 'payment'
+  >;
+  ClientCard: {clientId: string};
+  ClientForm: Optional<'clientId'>;
+  ClientMerge: {clientId: string};
+  ClientImport: undefined;
+  DataExport: undefined;
+  Services: undefined;
+  ServiceForm: Optional<'serviceId'>;
+  Team: undefined;
+  Invite: Optional<'staffId'>;
+  Member: {staffId: string};
+  MemberHours: {staffId: string};
+  MemberServices: {staffId: string};
+  Rota: undefined;
+  AffectedBookings: Optional<'staffId' | 'from' | 'to'>;
+  ExceptionDays: undefined;
+  SalonProfile: undefined;
+  OpeningHours: undefined;
+  BookingSettings: undefined;
+  PublicPage: undefined;
+  Messages: undefined;
+  Inbox: undefined;
+  Account: undefined;
+};
+
+export type Routes = SalonRoutes & {
+  SignIn: undefined;
+  CreateSalon: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Help: undefined;
+  Privacy: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<Routes>
+>;

@@ -1,0 +1,48 @@
+import {FunctionsError, httpsCallableFromURL} from 'firebase/functions';
+import {z} from 'zod';
+import {backend} from '..';
+import type {InputOf, ResultOf, StaffOp} from '../../domain/operations';
+import {Refusal, type RefusalCode} from '../../domain/refusal';
+import {isRefusalCode} from '../../i18n/errorText';
+
+const USUAL_TIMEOUT_MS = 15_000;
+
+const refusalDetails = z.looseObject({
+  code: z.custom<RefusalCode>(isRefusalCode),
+});
+
+function toRefusal(error: unknown): Refusal {
+  if (!(error instanceof FunctionsError)) return new Refusal('unexpected');
+  const details = refusalDetails.safeParse(error.details).data;
+  if (details) return new Refusal(details.code, details);
+  // The SDK gives a crash and no answer the same code, but not the same message.
+  return new Refusal(
+    error.message.startsWith('INTERNAL') ? 'unexpected' : 'unreachable',
+  );
+}
+
+/** The one way to the server. It fails only with a `Refusal`. */
+export async function request<Result>(
+  name: string,
+  data: unknown,
+  timeout = USUAL_TIMEOUT_MS,
+): Promise<Result> {
+  const {functions, functionsUrl} = backend();
+  const call = httpsCallableFromURL<unknown, Result>(
+    functions,
+    `${functionsUrl}/${name}`,
+    {timeout},
+  );
+  try {
+    // The SDK would send an undefined field as null, which means "clear it".
+    return (await call(JSON.parse(JSON.stringify(data)))).data;
+  } catch (error) {
+    throw toRefusal(error);
+  }
+}
+
+/** A typed function for one of the staff's operations. */
+export const operation =
+  <Op extends StaffOp>(op: Op, timeout?: number) =>
+  (input: InputOf<Op>) =>
+    request<ResultOf<Op>>('staffApi', {op, input}, timeout);

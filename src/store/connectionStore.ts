@@ -1,0 +1,7 @@
+import {create} from 'zustand';
+
+type ConnectionState = {status: 'connecting' | 'online' | 'offline'};
+
+export const useConnectionStore = create<ConnectionState>(() => ({
+  status: 'connecting',
+}));

@@ -1,0 +1,10 @@
+import {browserLocalPersistence} from 'firebase/auth';
+import {connectEmulators} from '../../../dev/emulatorBackend';
+import {createBrowserDevice} from '../../../web/desk/device';
+import {mountDesk} from '../../../web/desk/mountDesk';
+
+// Each test has a server of its own, and leaves its addresses on the window.
+mountDesk({
+  backend: connectEmulators(window.testAddresses, browserLocalPersistence),
+  device: createBrowserDevice(),
+});

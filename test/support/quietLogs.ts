@@ -1,0 +1,4 @@
+import {noop} from 'es-toolkit';
+
+// firebase-functions logs each request here, and binds the method at import.
+console.debug = noop;
