@@ -8,7 +8,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undecided';
 
 /**
  * What the app asks of the phone or browser that it runs on. A failure that
- * the user can act on is a `DeviceError`.
+ * the user can act on is a `Refusal`.
  */
 export interface DeviceServices {
   network: {

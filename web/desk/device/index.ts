@@ -6,9 +6,10 @@ import {notifications} from './notifications';
 import {photos} from './photos';
 import {clipboard, share} from './share';
 
-async function openUrl(url: string) {
+function openUrl(url: string) {
   // A call, text or mail goes to another program and would leave a blank tab.
   window.open(url, url.startsWith('http') ? '_blank' : '_self', 'noopener');
+  return Promise.resolve();
 }
 
 export function createBrowserDevice(): DeviceServices {

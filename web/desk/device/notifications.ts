@@ -4,9 +4,9 @@ import type {DeviceServices} from '../../../src/services/device/types';
 const isSupported = 'Notification' in window;
 
 export const notifications: DeviceServices['notifications'] = {
-  async status() {
+  status() {
     const permission = isSupported ? Notification.permission : 'denied';
-    return permission === 'default' ? 'undecided' : permission;
+    return Promise.resolve(permission === 'default' ? 'undecided' : permission);
   },
   async request() {
     if (isSupported) await Notification.requestPermission();

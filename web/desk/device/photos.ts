@@ -1,4 +1,4 @@
-import {DeviceError} from '../../../src/services/device/DeviceError';
+import {refuse} from '../../../src/domain/refusal';
 import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
@@ -13,16 +13,16 @@ const FILTERS = {
 } as const;
 
 async function toSmallJpeg(file: File) {
-  const image = await createImageBitmap(file).catch((error: unknown) => {
-    throw new DeviceError('photo_unreadable', error);
-  });
+  const image = await createImageBitmap(file).catch((cause: unknown) =>
+    refuse('photo_unreadable', {cause}),
+  );
   const longSide = Math.max(image.width, image.height, PHOTO_LONG_SIDE);
   const width = Math.ceil((image.width * PHOTO_LONG_SIDE) / longSide);
   const height = Math.ceil((image.height * PHOTO_LONG_SIDE) / longSide);
 
   const canvas = new OffscreenCanvas(width, height);
   const context = canvas.getContext('2d');
-  if (!context) throw new DeviceError('photo_unreadable');
+  if (!context) refuse('photo_unreadable');
   // JPEG has no transparency, and would show it as black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);

@@ -4,7 +4,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
-import {DeviceError} from '../DeviceError';
+import {refuse} from '../../../domain/refusal';
 import {readBase64} from '../readBase64';
 import type {DeviceServices} from '../types';
 
@@ -17,7 +17,7 @@ async function chooseDocument() {
     const isCancelled =
       isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED;
     if (isCancelled) return null;
-    throw new DeviceError('file_unreadable', error);
+    refuse('file_unreadable', {cause: error});
   }
 }
 
@@ -26,7 +26,7 @@ async function openDocument(uri: string) {
     const response = await fetch(uri);
     return await response.blob();
   } catch (error) {
-    throw new DeviceError('file_unreadable', error);
+    refuse('file_unreadable', {cause: error});
   }
 }
 
@@ -35,11 +35,11 @@ export const files: DeviceServices['files'] = {
     const document = await chooseDocument();
     if (!document) return null;
     const {uri, name, size} = document;
-    if (size && size > maxBytes) throw new DeviceError('file_too_large');
+    if (size && size > maxBytes) refuse('file_too_large');
 
     // Some cloud drives state no size until the file has been fetched.
     const blob = await openDocument(uri);
-    if (blob.size > maxBytes) throw new DeviceError('file_too_large');
+    if (blob.size > maxBytes) refuse('file_too_large');
 
     const base64 = await readBase64(blob);
     return {fileName: name ?? '', size: blob.size, base64};

@@ -2,8 +2,8 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Share from 'react-native-share';
+import {refuse} from '../../../domain/refusal';
 import {createContact} from '../createContact';
-import {DeviceError} from '../DeviceError';
 import type {DeviceServices} from '../types';
 import {files} from './files';
 import {createNetwork} from './network';
@@ -14,7 +14,7 @@ async function openUrl(url: string) {
   try {
     await Linking.openURL(url);
   } catch (error) {
-    throw new DeviceError('no_app_for_link', error);
+    refuse('no_app_for_link', {cause: error});
   }
 }
 
@@ -27,7 +27,12 @@ export function createPhoneDevice(): DeviceServices {
       const {success} = await Share.open({message: text, failOnCancel: false});
       return success ? 'shared' : 'cancelled';
     },
-    clipboard: {copy: async text => Clipboard.setString(text)},
+    clipboard: {
+      copy(text) {
+        Clipboard.setString(text);
+        return Promise.resolve();
+      },
+    },
     contact: createContact(openUrl),
     notifications,
     splash: {hide: () => void BootSplash.hide({fade: true})},

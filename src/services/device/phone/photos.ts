@@ -6,7 +6,7 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
-import {DeviceError, type DeviceErrorCode} from '../DeviceError';
+import {refuse, type RefusalCode} from '../../../domain/refusal';
 import {PHOTO_LONG_SIDE, PHOTO_QUALITY} from '../photoSize';
 import type {DeviceServices} from '../types';
 
@@ -20,7 +20,7 @@ const OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
-const FAILURES: Record<ErrorCode, DeviceErrorCode> = {
+const FAILURES: Record<ErrorCode, RefusalCode> = {
   permission: 'camera_denied',
   camera_unavailable: 'camera_unavailable',
   others: 'photo_unreadable',
@@ -31,7 +31,7 @@ async function takePhoto() {
   // hands over to the camera app, which needs no permission of ours.
   if (Platform.OS === 'ios') {
     const permission = await request(PERMISSIONS.IOS.CAMERA);
-    if (permission === RESULTS.BLOCKED) throw new DeviceError('camera_denied');
+    if (permission === RESULTS.BLOCKED) refuse('camera_denied');
   }
   return launchCamera(OPTIONS);
 }
@@ -46,6 +46,6 @@ export const photos: DeviceServices['photos'] = {
 
     const base64 = assets?.[0]?.base64;
     if (base64) return {base64};
-    throw new DeviceError(FAILURES[errorCode ?? 'others'], errorMessage);
+    refuse(FAILURES[errorCode ?? 'others'], {cause: errorMessage});
   },
 };
