@@ -1,5 +1,5 @@
 import 'dayjs/locale/hu';
-
+import {upperFirst} from 'es-toolkit';
 import {
   addDays,
   calendarDay,
@@ -29,15 +29,17 @@ const DATE_STYLES = {
   weekdayShort: 'dd',
 };
 
-export const formatDate = (
+export function formatDate(
   date: LocalDate,
   style: keyof typeof DATE_STYLES = 'full',
-) =>
-  calendarDay(date)
+) {
+  const text = calendarDay(date)
     .locale('hu')
     .format(DATE_STYLES[style])
     // The one month that dayjs does not shorten as the spelling rules do.
     .replace('feb.', 'febr.');
+  return style === 'weekdayShort' ? upperFirst(text) : text;
+}
 
 export const formatWeekday = (
   weekday: number,
