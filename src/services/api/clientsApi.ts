@@ -1,0 +1,5 @@
+import {operation} from './request';
+
+export const clientsApi = {
+  create: operation('client.create'),
+};
