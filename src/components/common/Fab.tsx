@@ -10,7 +10,7 @@ type Props = Action & {iconOnly?: boolean};
 
 export function Fab({label, icon = 'plus', iconOnly, onPress}: Props) {
   const styles = useStyles();
-  const bottom = Math.max(useBottomInset(), spacing.md) + spacing.md;
+  const bottom = useBottomInset() + spacing.lg;
   return (
     <Touchable
       aria-label={label}
