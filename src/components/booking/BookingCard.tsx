@@ -1,0 +1,110 @@
+import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/tokens';
+import {isOpen} from '../../domain/bookings/status';
+import {serviceNamesOf} from '../../domain/diary/describe';
+import {formatDate, formatHuf, formatTime} from '../../domain/format';
+import type {Booking} from '../../domain/model/booking';
+import {visitSpan} from '../../domain/schedule/footprint';
+import {showFailure} from '../../hooks/useAction';
+import {useClient} from '../../hooks/useClient';
+import {useGuestName, useShortName} from '../../hooks/useGuestName';
+import {device} from '../../services';
+import {Avatar} from '../common/Avatar';
+import {Card} from '../common/Card';
+import {IconButton} from '../common/IconButton';
+import {Row} from '../common/Row';
+import {Text} from '../common/Text';
+import {GuestWarning} from './GuestWarning';
+import {IconLine} from './IconLine';
+import {MemberLabel} from './MemberLabel';
+import {statusLook} from './statusLook';
+import {StepButtons} from './StepButtons';
+import {TimingTag} from './TimingTag';
+
+type Props = {
+  booking: Booking;
+  showDate?: boolean;
+  onFinished?: (bookingId: string) => void;
+};
+
+/** A booking with its next steps. Tapping it opens the detail. */
+export const BookingCard = memo(function BookingCard({
+  booking,
+  showDate,
+  onFinished,
+}: Props) {
+  const {t} = useTranslation('booking');
+  const navigation = useNavigation();
+  const fullName = useGuestName(booking);
+  const name = useShortName(booking);
+  const phone = useClient(booking.clientId)?.phone;
+  const {id, status} = booking;
+  const {tone, ...tab} = statusLook(status);
+  const isAwaited = status === 'pending' || status === 'confirmed';
+
+  const actions = isOpen(status) && (
+    <Row wrap style={styles.fill}>
+      {isAwaited && phone ? (
+        <IconButton
+          icon="phone-outline"
+          tone={tone}
+          label={t('guest.callName', {name})}
+          onPress={() => void device().contact.call(phone).catch(showFailure)}
+        />
+      ) : null}
+      <StepButtons inCard booking={booking} onFinished={onFinished} />
+    </Row>
+  );
+
+  return (
+    <Card
+      stripe
+      tone={tone}
+      tab={tab}
+      actions={actions}
+      testID={`booking-${id}`}
+      contentStyle={styles.content}
+      onPress={() => navigation.navigate('BookingDetail', {bookingId: id})}>
+      <Row wrap style={styles.when}>
+        {showDate && (
+          <Text variant="item">{formatDate(booking.date, 'day')}</Text>
+        )}
+        <Text variant="name">
+          {formatTime(booking.time)}
+          <Text tone="muted">–{formatTime(visitSpan(booking).to)}</Text>
+        </Text>
+        <TimingTag booking={booking} />
+      </Row>
+      <Row gap="md">
+        <Avatar name={fullName} />
+        <View style={styles.fill}>
+          <Row justify="space-between">
+            <Text variant="name" style={styles.fill}>
+              {name}
+            </Text>
+            <Text variant="strong">{formatHuf(booking.totalPriceHuf)}</Text>
+          </Row>
+          <Row wrap justify="space-between" style={styles.details}>
+            <Text variant="hint" tone="muted" numberOfLines={2}>
+              {serviceNamesOf(booking)}
+            </Text>
+            <MemberLabel staffId={booking.staffId} />
+          </Row>
+        </View>
+      </Row>
+      <GuestWarning clientId={booking.clientId} />
+      <IconLine icon="note-text-outline" text={booking.note} lines={2} />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 14},
+  // Keeps clear of the status tab.
+  when: {marginRight: 100, rowGap: 0},
+  details: {rowGap: 0},
+  fill: {flex: 1},
+});

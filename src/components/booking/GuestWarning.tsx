@@ -1,0 +1,11 @@
+import {useClient} from '../../hooks/useClient';
+import {IconLine} from './IconLine';
+
+type Props = {clientId: string | null};
+
+/** The allergy or the like from her card. It is never cut short. */
+export function GuestWarning({clientId}: Props) {
+  return (
+    <IconLine icon="alert" tone="danger" text={useClient(clientId)?.warning} />
+  );
+}
