@@ -1,3 +1,0 @@
-import type {GuestHandlers} from '../gate/calls';
-
-export const guestHandlers: GuestHandlers = {};

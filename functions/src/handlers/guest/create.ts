@@ -1,0 +1,116 @@
+import {newBooking} from '../../../../src/domain/bookings/create';
+import {takeOffer} from '../../../../src/domain/guest/freeTimes';
+import {
+  type Appointment,
+  guestAct,
+  guestView,
+  onlineStatus,
+} from '../../../../src/domain/guest/guestBooking';
+import {
+  matchCard,
+  MAX_UPCOMING_BOOKINGS,
+  refuseIfBarred,
+  refuseIfOverLimit,
+} from '../../../../src/domain/guest/numberRules';
+import type {GuestInput} from '../../../../src/domain/operations/guest';
+import {refuse} from '../../../../src/domain/refusal';
+import {toLocal} from '../../../../src/domain/salonClock';
+import {commitBookings} from '../../data/commitBookings';
+import {attachManageLink, isStillHers} from '../../data/manageLinks';
+import {type SalonTransaction, transact} from '../../data/salonScope';
+import {scopeOfSlug} from '../../data/slugs';
+import {keyedDigest} from '../../digest';
+import type {GuestHandlers} from '../../gate/calls';
+import {verifiedPhone} from '../../gate/guestToken';
+import {readAppointment} from './manage';
+import {readCardsOfNumber, readOffers, readSearch} from './reads';
+
+type Request = GuestInput<'booking.create'> & {phone: string; digest: string};
+
+/** The cards with this number, provided that it may book once more. */
+async function admitNumber(transaction: SalonTransaction, phone: string) {
+  const {data, read, now} = transaction;
+  const cards = await readCardsOfNumber(transaction, phone);
+  refuseIfBarred(cards);
+  const upcoming = data.bookings
+    .where('source', '==', 'online')
+    .where('date', '>=', toLocal(now).date)
+    .limit(MAX_UPCOMING_BOOKINGS);
+  const bookings = await Promise.all(
+    cards.map(({id}) => read.list(upcoming.where('clientId', '==', id))),
+  );
+  refuseIfOverLimit(bookings.flat(), now);
+  return cards;
+}
+
+async function book(
+  transaction: SalonTransaction,
+  request: Request,
+): Promise<Appointment> {
+  const {salonId, data, now} = transaction;
+  const {id, date, time, fullName, phone} = request;
+  const [{salon, services, offers}, cardsOfNumber] = await Promise.all([
+    readOffers(transaction, request),
+    admitNumber(transaction, phone),
+  ]);
+  const {member, lines} = takeOffer(
+    await readSearch(transaction, offers, {from: date, to: date}),
+    request,
+    request.maxPriceHuf ?? undefined,
+  );
+  const smsOptIn = request.smsOptIn ?? true;
+  const {clientId, cards} = matchCard(
+    cardsOfNumber,
+    {id: data.clients.doc().id, salonId, fullName, phone, smsOptIn},
+    now,
+  );
+  const booking = newBooking(
+    {
+      id,
+      salonId,
+      clientId,
+      staffId: member.id,
+      date,
+      time,
+      services: lines,
+      status: onlineStatus(salon.settings),
+      source: 'online',
+      createdByRequest: request.digest,
+    },
+    guestAct(now),
+  );
+  await commitBookings(transaction, [{before: null, after: booking}], {cards});
+  return {booking, salon, member, services};
+}
+
+/** A retry gets what its first attempt made, and nobody else gets that. */
+async function bookOnce(transaction: SalonTransaction, request: Request) {
+  const {data, read} = transaction;
+  const stored = await read.find(data.bookings.doc(request.id));
+  if (!stored) return book(transaction, request);
+  return stored.createdByRequest === request.digest && isStillHers(stored, 0)
+    ? readAppointment(transaction, stored)
+    : refuse('already_saved');
+}
+
+export const createBooking: GuestHandlers['booking.create'] = async (
+  input,
+  context,
+) => {
+  const {fullName, serviceIds, staffId, date, time} = input;
+  const scope = await scopeOfSlug(context, input.slug);
+  const phone = verifiedPhone(context, scope.salonId, input.token);
+  const asked = [phone, fullName, serviceIds, staffId, date, time];
+  const request = {...input, phone, digest: keyedDigest(context, asked)};
+
+  return transact(scope, async transaction => {
+    const appointment = await bookOnce(transaction, request);
+    const {booking} = appointment;
+    return {
+      status: booking.status,
+      staffId: booking.staffId,
+      link: attachManageLink(transaction, booking),
+      booking: guestView(appointment, transaction.now),
+    };
+  });
+};
