@@ -4,6 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {useTheme} from '../hooks/useTheme';
 import FirstSyncScreen from '../screens/FirstSyncScreen';
 import {device} from '../services';
+import {useOnboardingStore} from '../store/onboardingStore';
+import {usePreferenceStore} from '../store/preferenceStore';
 import {useSalonStore} from '../store/salonStore';
 import {useSessionStore} from '../store/sessionStore';
 import {linkingUnder} from './linking';
@@ -12,13 +14,17 @@ import {RootStack} from './RootStack';
 
 type Props = {basePath?: string};
 
+const AFTER_CREATING = {routes: [{name: 'Tabs'}, {name: 'Services'}]};
+
 export function Navigation({basePath}: Props) {
   const {t} = useTranslation('shell');
   const {scheme} = useTheme();
   const identity = useSessionStore(state => state.identity);
   const isReady = useSalonStore(state => state.isReady);
   const linking = useMemo(() => linkingUnder(basePath), [basePath]);
-  const isRestored = identity !== undefined;
+  const isNewSalon = useOnboardingStore(state => state.isNewSalon);
+  const hasTheme = usePreferenceStore(state => state.isRestored);
+  const isRestored = identity !== undefined && hasTheme;
 
   useEffect(() => {
     if (isRestored) device().splash.hide();
@@ -29,6 +35,8 @@ export function Navigation({basePath}: Props) {
   return (
     <NavigationContainer
       linking={linking}
+      initialState={isNewSalon ? AFTER_CREATING : undefined}
+      onReady={() => useOnboardingStore.setState({isNewSalon: false})}
       theme={navigationThemes[scheme]}
       documentTitle={{formatter: () => t('appName')}}>
       <RootStack />

@@ -8,49 +8,63 @@ import {
   type serviceOperations,
 } from '../../../src/domain/operations/services';
 import {refuse} from '../../../src/domain/refusal';
-import {type SalonScope, transact} from '../data/salonScope';
+import {
+  type SalonScope,
+  type SalonTransaction,
+  transact,
+} from '../data/salonScope';
 import type {Handlers} from '../gate/calls';
+
+function save({tx, data}: SalonTransaction, services: Service[]) {
+  for (const service of services)
+    tx.set(data.services.doc(service.id), service);
+  return {services};
+}
 
 /** New services go to the end of the list, and everyone offers them. */
 const addServices = (
   scope: SalonScope,
   drafts: readonly CheckedInput<'service.create'>[],
 ) =>
-  transact(scope, async ({salonId, tx, data, read, now}) => {
+  transact(scope, async transaction => {
+    const {salonId, tx, data, read, now} = transaction;
     const [existing, team] = await Promise.all([
       read.list(data.services),
       read.team(),
     ]);
     const added = differenceBy(drafts, existing, ({id}) => id);
-    if (added.length === 0) return;
+    if (added.length === 0) return {services: []};
     if (existing.length + added.length > MAX_SERVICES) {
       refuse('too_many_services');
     }
 
-    added.forEach((draft, index) => {
-      tx.create(data.services.doc(draft.id), {
-        ...draft,
-        salonId,
-        sortOrder: existing.length + index,
-        archived: false,
-        updatedAt: now,
-      });
-    });
     const addedIds = added.map(({id}) => id);
     for (const member of team) {
       const serviceIds = union(member.serviceIds, addedIds);
       tx.set(data.staff.doc(member.id), revised(member, {serviceIds}, now));
     }
+    return save(
+      transaction,
+      added.map((draft, index) => ({
+        ...draft,
+        salonId,
+        sortOrder: existing.length + index,
+        archived: false,
+        updatedAt: now,
+      })),
+    );
   });
 
 const changeService = (
   changes: Pick<Service, 'id'> & Partial<Service>,
   scope: SalonScope,
 ) =>
-  transact(scope, async ({tx, data, read, now}) => {
-    const ref = data.services.doc(changes.id);
-    const service = await read.get(ref, 'service_not_found');
-    tx.set(ref, revised(service, changes, now));
+  transact(scope, async transaction => {
+    const services = await transaction.read.services([changes.id]);
+    return save(
+      transaction,
+      services.map(service => revised(service, changes, transaction.now)),
+    );
   });
 
 export const serviceHandlers: Handlers<typeof serviceOperations> = {
@@ -60,18 +74,18 @@ export const serviceHandlers: Handlers<typeof serviceOperations> = {
   'service.setArchived': changeService,
 
   'service.reorder': ({ids}, call) =>
-    transact(call, async ({tx, data, read, now}) => {
+    transact(call, async transaction => {
+      const {data, read, now} = transaction;
       const all = sortBy(await read.list(data.services), ['sortOrder']);
       const named = ids.map(
         id => all.find(each => each.id === id) ?? refuse('service_not_found'),
       );
       // Those left out, archived or added meanwhile, keep their order after it.
-      union(named, all).forEach((service, sortOrder) => {
-        if (service.sortOrder === sortOrder) return;
-        tx.set(
-          data.services.doc(service.id),
-          revised(service, {sortOrder}, now),
-        );
-      });
+      const moved = union(named, all).flatMap((service, sortOrder) =>
+        service.sortOrder === sortOrder
+          ? []
+          : [revised(service, {sortOrder}, now)],
+      );
+      return save(transaction, moved);
     }),
 };

@@ -1,18 +1,20 @@
 import {z} from 'zod';
 
-import {name} from '../model/fields';
+import {orBlank, phoneInput} from '../contacts';
+import {line, name, paragraph} from '../model/fields';
 import {salonType} from '../model/salon';
+import {markedStep} from '../setup/checklist';
 import {slugInput} from '../slug';
 import {openingHoursInput} from './openingHours';
-import {returns, type StaffOperations} from './operation';
+import {nothing, returns, type StaffOperations} from './operation';
+
+const basics = z.strictObject({name, type: salonType, city: name});
+const slugChoice = z.strictObject({slug: slugInput});
 
 export const salonOperations = {
   'salon.create': {
     access: 'account',
-    input: z.strictObject({
-      name,
-      type: salonType,
-      city: name,
+    input: basics.extend({
       slug: slugInput,
       ownerName: name,
       hours: openingHoursInput,
@@ -21,7 +23,31 @@ export const salonOperations = {
   },
   'salon.checkSlug': {
     access: 'account',
-    input: z.strictObject({slug: slugInput}),
+    input: slugChoice,
     result: returns<{available: boolean}>(),
+  },
+  'salon.update': {
+    access: 'manageSettings',
+    input: basics.extend({
+      address: line(120),
+      phone: orBlank(phoneInput),
+      houseRules: paragraph(1000),
+    }),
+    result: nothing,
+  },
+  'salon.setHours': {
+    access: 'manageSettings',
+    input: z.strictObject({hours: openingHoursInput}),
+    result: nothing,
+  },
+  'salon.setSlug': {
+    access: 'manageSettings',
+    input: slugChoice,
+    result: nothing,
+  },
+  'salon.markSetup': {
+    access: 'manageSettings',
+    input: z.strictObject({step: markedStep}),
+    result: nothing,
   },
 } satisfies StaffOperations;

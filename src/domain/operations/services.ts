@@ -9,9 +9,10 @@ import {
   newId,
   priceHuf,
 } from '../model/fields';
+import type {Service} from '../model/service';
 import {because} from '../refusal';
 import {hasGap} from '../schedule/footprint';
-import {nothing, type StaffOperations} from './operation';
+import {returns, type StaffOperations} from './operation';
 
 export const MAX_SERVICES = 200;
 
@@ -35,11 +36,13 @@ export const serviceInput = z
     because('gap_outside_service', 'gapMin'),
   );
 
+const changed = returns<{services: Service[]}>();
+
 export const serviceOperations = {
   'service.create': {
     access: 'manageSettings',
     input: serviceInput,
-    result: nothing,
+    result: changed,
   },
   'service.createMany': {
     access: 'manageSettings',
@@ -50,17 +53,17 @@ export const serviceOperations = {
         .max(50)
         .refine(all => isDistinct(all.map(one => one.id)), because('repeated')),
     }),
-    result: nothing,
+    result: changed,
   },
   'service.update': {
     access: 'manageSettings',
     input: serviceInput,
-    result: nothing,
+    result: changed,
   },
   'service.setArchived': {
     access: 'manageSettings',
     input: z.strictObject({id, archived: z.boolean()}),
-    result: nothing,
+    result: changed,
   },
   'service.reorder': {
     access: 'manageSettings',
@@ -70,6 +73,6 @@ export const serviceOperations = {
         .max(MAX_SERVICES)
         .refine(isDistinct, because('repeated')),
     }),
-    result: nothing,
+    result: changed,
   },
 } satisfies StaffOperations;

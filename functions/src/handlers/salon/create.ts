@@ -2,19 +2,22 @@ import {
   DEFAULT_SETTINGS,
   FORMAT_VERSION,
   type Salon,
-} from '../../../src/domain/model/salon';
-import type {Membership} from '../../../src/domain/model/staff';
-import type {CheckedInput} from '../../../src/domain/operations';
-import type {salonOperations} from '../../../src/domain/operations/salon';
-import {refuse} from '../../../src/domain/refusal';
-import {SALON_TIME_ZONE} from '../../../src/domain/salonClock';
-import {newMember} from '../../../src/domain/team/members';
-import type {Context} from '../context';
-import {refreshClaims} from '../data/accounts';
-import {rootData} from '../data/collections';
-import {salonScope, type SalonTransaction, transact} from '../data/salonScope';
-import {claimSlug, isSlugFree} from '../data/slugs';
-import type {Handlers} from '../gate/calls';
+} from '../../../../src/domain/model/salon';
+import type {Membership} from '../../../../src/domain/model/staff';
+import type {CheckedInput} from '../../../../src/domain/operations';
+import {refuse} from '../../../../src/domain/refusal';
+import {SALON_TIME_ZONE} from '../../../../src/domain/salonClock';
+import {newMember} from '../../../../src/domain/team/members';
+import type {Context} from '../../context';
+import {refreshClaims} from '../../data/accounts';
+import {rootData} from '../../data/collections';
+import {
+  salonScope,
+  type SalonTransaction,
+  transact,
+} from '../../data/salonScope';
+import {claimSlug} from '../../data/slugs';
+import type {Handler} from '../../gate/calls';
 
 /** Makes the salon, unless the account has one: either way, its membership. */
 async function found(
@@ -64,24 +67,18 @@ async function owns(context: Context, membership: Membership, slug: string) {
   return salon.slug === slug && member.role === 'owner';
 }
 
-export const salonHandlers: Handlers<typeof salonOperations> = {
-  async 'salon.create'(input, {context, account}) {
-    const salonId = rootData(context.db).salons.doc().id;
-    const membership = await transact(
-      salonScope(context, salonId),
-      transaction => found(transaction, account.uid, input),
-    );
-    // A retry finds the salon that its first attempt made.
-    if (!(await owns(context, membership, input.slug))) {
-      refuse('already_in_salon');
-    }
-    await refreshClaims(context, account.uid);
-    return membership;
-  },
-
-  async 'salon.checkSlug'({slug}, {context, account}) {
-    return {
-      available: await isSlugFree(context, slug, account.membership?.salonId),
-    };
-  },
+export const createSalon: Handler<'salon.create'> = async (
+  input,
+  {context, account},
+) => {
+  const salonId = rootData(context.db).salons.doc().id;
+  const membership = await transact(salonScope(context, salonId), transaction =>
+    found(transaction, account.uid, input),
+  );
+  // A retry finds the salon that its first attempt made.
+  if (!(await owns(context, membership, input.slug))) {
+    refuse('already_in_salon');
+  }
+  await refreshClaims(context, account.uid);
+  return membership;
 };

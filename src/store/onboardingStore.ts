@@ -1,0 +1,4 @@
+import {create} from 'zustand';
+
+/** Outlives the change of navigator that follows the making of a salon. */
+export const useOnboardingStore = create(() => ({isNewSalon: false}));
