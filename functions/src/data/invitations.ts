@@ -1,9 +1,9 @@
 import {maxBy} from 'es-toolkit';
 
-import type {Contact} from '../../../src/domain/contacts';
 import {revised} from '../../../src/domain/model/record';
 import type {Staff} from '../../../src/domain/model/staff';
 import type {InvitationOutcome} from '../../../src/domain/operations/auth';
+import {invitedContact} from '../../../src/domain/team/invitations';
 import {DAY_MS} from '../../../src/domain/time';
 import type {Context} from '../context';
 import {postToInbox} from '../messaging/inbox';
@@ -17,7 +17,6 @@ import {
   transact,
 } from './salonScope';
 
-const LIFETIME_MS = 7 * DAY_MS;
 /** An expired invitation stays this long, so that sign-in can say so. */
 const REMEMBERED_MS = 60 * DAY_MS;
 
@@ -26,25 +25,18 @@ const t = translate('inbox');
 const invitationRef = ({context, salonId}: SalonScope, staffId: string) =>
   rootData(context.db).invitations.doc(`${salonId}_${staffId}`);
 
-/** Saves the member as invited, for a week from now. */
-export function saveInvited(
-  transaction: SalonTransaction,
-  member: Staff,
-  contact: Contact,
-) {
-  const {tx, data, salonId, now} = transaction;
-  const expiresAt = now + LIFETIME_MS;
-  tx.set(
-    data.staff.doc(member.id),
-    revised(member, {status: 'invited', invitationExpiresAt: expiresAt}, now),
-  );
-  tx.set(invitationRef(transaction, member.id), {
-    salonId,
-    staffId: member.id,
-    contact,
-    expiresAt,
-    purgeAt: expiresAt + REMEMBERED_MS,
-  });
+/** Keeps what sign-in looks up in step with the member's record. */
+export function mirrorInvitation(transaction: SalonTransaction, member: Staff) {
+  const {tx, salonId} = transaction;
+  const ref = invitationRef(transaction, member.id);
+  const contact = invitedContact(member);
+  const expiresAt = member.invitationExpiresAt;
+  if (contact && expiresAt) {
+    const purgeAt = expiresAt + REMEMBERED_MS;
+    tx.set(ref, {salonId, staffId: member.id, contact, expiresAt, purgeAt});
+  } else {
+    tx.delete(ref);
+  }
 }
 
 async function join(

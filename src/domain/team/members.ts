@@ -1,8 +1,12 @@
+import {minBy, range} from 'es-toolkit';
+
 import {type Contact, contactFields} from '../contacts';
 import type {OpeningHours, Salon} from '../model/salon';
 import type {Staff, WorkingHours} from '../model/staff';
 import {startingPermissions} from '../permissions';
 import type {Instant} from '../salonClock';
+
+export const MEMBER_COLORS = range(8);
 
 /** Staff can fill a colleague's column before she has accepted. */
 export const takesBookings = (member: Staff) =>
@@ -19,6 +23,12 @@ export const hoursFollowing = (
     followsSalon: true,
     breaks: [],
   }));
+
+export const leastUsedColor = (team: readonly Pick<Staff, 'color'>[]) =>
+  minBy(
+    MEMBER_COLORS,
+    color => team.filter(member => member.color === color).length,
+  ) ?? 0;
 
 type Newcomer = Pick<Staff, 'id' | 'name' | 'role'> & {
   contact?: Contact | null;

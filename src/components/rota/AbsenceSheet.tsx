@@ -1,0 +1,128 @@
+import {useTranslation} from 'react-i18next';
+import {absence} from '../../domain/model/schedule';
+import {canManageAbsences} from '../../domain/team/access';
+import type {ClockTime} from '../../domain/time';
+import {
+  type AbsenceSubject,
+  hourFrom,
+  useAbsenceForm,
+} from '../../hooks/useAbsenceForm';
+import {useMe, useMember, useTeam} from '../../hooks/useTeam';
+import {Button} from '../common/Button';
+import {FormTextField} from '../common/FormTextField';
+import {Row} from '../common/Row';
+import {SegmentedControl} from '../common/SegmentedControl';
+import {SelectField} from '../common/SelectField';
+import {Sheet} from '../common/Sheet';
+import {SwitchRow} from '../common/SwitchRow';
+import {useFormField} from '../common/useFormField';
+import {DateRangeFields} from './DateRangeFields';
+import {TimeRangeFields} from './TimeRangeFields';
+
+const ALL_DAY = {from: null, to: null};
+
+type Props = AbsenceSubject & {onClose: () => void};
+
+export function AbsenceSheet({onClose, ...subject}: Props) {
+  const {t} = useTranslation(['rota', 'common']);
+  const me = useMe();
+  const team = useTeam();
+  const {control, formState, submit, deletion} = useAbsenceForm(
+    subject,
+    onClose,
+  );
+  const staffId = useFormField(control, 'staffId');
+  const kind = useFormField(control, 'kind');
+  const fromDate = useFormField(control, 'fromDate');
+  const toDate = useFormField(control, 'toDate');
+  const from = useFormField(control, 'from');
+  const to = useFormField(control, 'to');
+  const member = useMember(staffId.value);
+
+  const isNew = !('absence' in subject);
+  const isTeam = team.length > 1;
+  const choices = team.filter(({id}) => isNew && canManageAbsences(me, id));
+
+  function setTimes(times: Record<'from' | 'to', ClockTime | null>) {
+    from.onChange(times.from);
+    to.onChange(times.to);
+  }
+
+  return (
+    <Sheet
+      title={t('absence.title')}
+      subtitle={isTeam && choices.length < 2 ? member?.name : undefined}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <Row>
+          {!isNew && (
+            <Button
+              variant="secondary"
+              tone="danger"
+              label={t('common:delete')}
+              loading={deletion.isBusy}
+              onPress={deletion.run}
+            />
+          )}
+          <Button
+            grow
+            label={t('common:save')}
+            loading={formState.isSubmitting}
+            onPress={submit}
+          />
+        </Row>
+      }>
+      <SegmentedControl
+        label={t('absence.kind')}
+        options={absence.shape.kind.options.map(value => ({
+          value,
+          label: t(`kinds.${value}`),
+        }))}
+        value={kind.value}
+        onChange={value => {
+          kind.onChange(value);
+          if (value === kind.value) return;
+          setTimes(value === 'blocked' ? hourFrom() : ALL_DAY);
+        }}
+      />
+      {choices.length > 1 && (
+        <SelectField
+          label={t('absence.member')}
+          options={choices.map(({id, name}) => ({value: id, label: name}))}
+          value={staffId.value}
+          onChange={staffId.onChange}
+        />
+      )}
+      <DateRangeFields
+        value={{from: fromDate.value, to: toDate.value}}
+        error={fromDate.error ?? toDate.error}
+        onChange={range => {
+          fromDate.onChange(range.from);
+          toDate.onChange(range.to);
+        }}
+      />
+      <SwitchRow
+        label={t('absence.allDay')}
+        value={!from.value}
+        onChange={allDay => setTimes(allDay ? ALL_DAY : hourFrom())}
+      />
+      {from.value && to.value ? (
+        <TimeRangeFields
+          label={t('absence.times')}
+          value={{from: from.value, to: to.value}}
+          error={to.error}
+          onChange={setTimes}
+        />
+      ) : null}
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('absence.note')}
+        placeholder={t('absence.noteExample')}
+        hint={isTeam ? t('absence.noteHint') : undefined}
+        onSubmit={submit}
+      />
+    </Sheet>
+  );
+}
