@@ -5,7 +5,7 @@ import {REGION} from '../../src/domain/operations/region';
 import type {Context} from './context';
 import {callable} from './gate/callable';
 import {routeGuestCall} from './gate/guestGate';
-import {routeStaffCall} from './gate/staffGate';
+import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
 import {requestCode, verifyCode} from './handlers/signIn';
 import {sendDueMessages} from './messaging/sendDueMessages';
 import {createSite} from './site/createSite';
@@ -17,14 +17,10 @@ export const createFunctions = (context: Context) => ({
   staffApi: callable(request => routeStaffCall(context, request)),
   guestApi: callable(request => routeGuestCall(context, request)),
   // Apart from the rest, so that decoding images cannot starve the diary.
-  uploadPhoto: callable(
-    request =>
-      routeStaffCall(context, {
-        ...request,
-        data: {op: 'photo.add', input: request.data},
-      }),
-    {memory: '512MiB', concurrency: 2},
-  ),
+  uploadPhoto: callable(request => routePhotoUpload(context, request), {
+    memory: '512MiB',
+    concurrency: 2,
+  }),
   site: onRequest({region: REGION}, createSite(context)),
   sendMessages: onSchedule(
     {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},

@@ -31,7 +31,7 @@ export type SalonRoutes = {
     'from' | 'to' | 'staffId' | 'statuses' | 'serviceId' | 'source' | 'payment'
   >;
   ClientCard: {clientId: string};
-  ClientForm: Optional<'clientId'>;
+  ClientForm: Optional<'clientId' | 'searched'>;
   ClientMerge: {clientId: string};
   ClientImport: undefined;
   DataExport: undefined;

@@ -1,5 +1,7 @@
+import {omit} from 'es-toolkit';
+
 import {membership} from '../../../src/domain/model/staff';
-import {staffOperations} from '../../../src/domain/operations';
+import {type StaffOp, staffOperations} from '../../../src/domain/operations';
 import {can, demand} from '../../../src/domain/permissions';
 import {refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
@@ -29,9 +31,11 @@ async function asMember(context: Context, auth: Auth): Promise<MemberCall> {
 }
 
 /** The one gate: who is calling, may she, is the input right; then handle it. */
-export async function routeStaffCall(context: Context, request: Request) {
-  const auth = request.auth ?? refuse('unauthenticated');
-  const {op, input} = openEnvelope(staffOperations, request.data);
+async function admit(
+  context: Context,
+  auth: Auth,
+  {op, input}: {op: StaffOp; input: unknown},
+) {
   const {access, input: schema} = staffOperations[op];
   // The compiler cannot tell that the schema and the handler share one `op`.
   const handle = staffHandlers[op] as AnyHandler;
@@ -43,3 +47,18 @@ export async function routeStaffCall(context: Context, request: Request) {
   demand(can(call.member, access));
   return handle(checked(schema, input), call);
 }
+
+const signedIn = ({auth}: Request) => auth ?? refuse('unauthenticated');
+
+// Decoding an image takes more memory than the diary's instances have.
+const lightOperations = omit(staffOperations, ['photo.add']);
+
+export const routeStaffCall = (context: Context, request: Request) =>
+  admit(
+    context,
+    signedIn(request),
+    openEnvelope(lightOperations, request.data),
+  );
+
+export const routePhotoUpload = (context: Context, request: Request) =>
+  admit(context, signedIn(request), {op: 'photo.add', input: request.data});

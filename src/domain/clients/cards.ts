@@ -17,6 +17,7 @@ export const newClient = (draft: Draft, now: Instant): Client => ({
   visitDates: [],
   bookedDates: [],
   noShows: 0,
+  photoCount: 0,
   createdAt: now,
   updatedAt: now,
   ...draft,

@@ -23,7 +23,20 @@ export const client = record.extend({
   /** The dates of her open bookings, oldest first. */
   bookedDates: z.array(z.string()),
   noShows: z.number(),
+  photoCount: z.number(),
   createdAt: instant,
 });
 
+export const clientPhoto = z.object({
+  id: z.string(),
+  clientId: z.string(),
+  /** The treatment that it shows. */
+  bookingId: z.string().nullable(),
+  caption: z.string(),
+  /** A small square JPEG in base64. The large copy is the server's to give. */
+  thumbnail: z.string(),
+  takenAt: instant,
+});
+
 export type Client = z.infer<typeof client>;
+export type ClientPhoto = z.infer<typeof clientPhoto>;

@@ -13,6 +13,8 @@ export const tombstone = record.extend({
   staffIds: z.array(z.string()).optional(),
   /** On an inbox item's: likewise. */
   staffId: z.string().optional(),
+  /** On a merged card's: the card that took it in. */
+  mergedInto: z.string().optional(),
 });
 
 export type Versioned = z.infer<typeof record>;

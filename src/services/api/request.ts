@@ -11,8 +11,11 @@ const refusalDetails = z.looseObject({
   code: z.custom<RefusalCode>(isRefusalCode),
 });
 
-function toRefusal(error: unknown): Refusal {
-  if (!(error instanceof FunctionsError)) return new Refusal('unexpected');
+/** What a callable function's error means. */
+export function toRefusal(error: {
+  message: string;
+  details?: unknown;
+}): Refusal {
   const details = refusalDetails.safeParse(error.details).data;
   if (details) return new Refusal(details.code, details);
   // The SDK gives a crash and no answer the same code, but not the same message.
@@ -37,7 +40,9 @@ export async function request<Result>(
     // The SDK would send an undefined field as null, which means "clear it".
     return (await call(JSON.parse(JSON.stringify(data)))).data;
   } catch (error) {
-    throw toRefusal(error);
+    throw error instanceof FunctionsError
+      ? toRefusal(error)
+      : new Refusal('unexpected');
   }
 }
 

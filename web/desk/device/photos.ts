@@ -1,8 +1,8 @@
-import {refuse} from '../../../src/domain/refusal';
 import {
   PHOTO_LONG_SIDE,
   PHOTO_QUALITY,
-} from '../../../src/services/device/photoSize';
+} from '../../../src/domain/clients/photoLimits';
+import {refuse} from '../../../src/domain/refusal';
 import {readBase64} from '../../../src/services/device/readBase64';
 import type {DeviceServices} from '../../../src/services/device/types';
 import {chooseFile} from './chooseFile';

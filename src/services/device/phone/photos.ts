@@ -6,8 +6,11 @@ import {
   type OptionsCommon,
 } from 'react-native-image-picker';
 import {PERMISSIONS, RESULTS, request} from 'react-native-permissions';
+import {
+  PHOTO_LONG_SIDE,
+  PHOTO_QUALITY,
+} from '../../../domain/clients/photoLimits';
 import {refuse, type RefusalCode} from '../../../domain/refusal';
-import {PHOTO_LONG_SIDE, PHOTO_QUALITY} from '../photoSize';
 import type {DeviceServices} from '../types';
 
 const OPTIONS: OptionsCommon = {

@@ -1,0 +1,50 @@
+import {newClient} from '../../../../src/domain/clients/cards';
+import {collisionsOf} from '../../../../src/domain/clients/details';
+import {refuse} from '../../../../src/domain/refusal';
+import {commitBookings} from '../../data/commitBookings';
+import {type SalonScope, transact} from '../../data/salonScope';
+import type {Handler} from '../../gate/calls';
+import {choicesOf} from '../bookings/choices';
+import {bookingBatch, inBatches} from './batches';
+import {saveCard} from './saveCard';
+
+export const createClient: Handler<'client.create'> = (input, call) =>
+  transact(call, async transaction => {
+    const {salonId, data, read, now} = transaction;
+    const {member} = call;
+    if (await read.stored(data.clients.doc(input.id))) {
+      return {client: await choicesOf(member, transaction).client(input.id)};
+    }
+    const after = newClient({...input, salonId, staffIds: [member.id]}, now);
+    return {client: await saveCard(transaction, member, {before: null, after})};
+  });
+
+/** Committing a booking copies its card's name, so no other change is needed. */
+const renameBookings = (scope: SalonScope, clientId: string) =>
+  inBatches(scope, async transaction => {
+    const {read} = transaction;
+    const client = await read.client(clientId);
+    const outdated = await read.list(
+      bookingBatch(transaction, clientId).where(
+        'clientName',
+        '!=',
+        client.fullName,
+      ),
+    );
+    if (outdated.length === 0) return client;
+    const changes = outdated.map(before => ({before, after: before}));
+    await commitBookings(transaction, changes, {quiet: true});
+    return null;
+  });
+
+export const updateClient: Handler<'client.update'> = async (input, call) => {
+  const {id, changes} = input;
+  const saved = await transact(call, async transaction => {
+    const before = await choicesOf(call.member, transaction).client(id);
+    const fields = collisionsOf(before, input);
+    if (fields.length > 0) refuse('card_changed', {fields, client: before});
+    const after = {...before, ...changes};
+    return saveCard(transaction, call.member, {before, after});
+  });
+  return {client: changes.fullName ? await renameBookings(call, id) : saved};
+};
