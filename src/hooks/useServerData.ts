@@ -9,7 +9,7 @@ import {useSalonStore} from '../store/salonStore';
 
 type Options<Data> = Pick<
   UseQueryOptions<Data>,
-  'enabled' | 'staleTime' | 'placeholderData'
+  'enabled' | 'staleTime' | 'placeholderData' | 'refetchInterval'
 >;
 
 /** What the device's copy does not hold, asked of the server. */

@@ -5,6 +5,7 @@ import express from 'express';
 import {deleteApp, getApps, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
+import {GENEROUS_SMS_LIMITS} from '../../dev/smsLimits';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {serverSettings} from '../../functions/src/settings';
 import {fromRoot} from '../../scripts/support/paths';
@@ -46,6 +47,7 @@ export async function startServer({settings = {}, ...replaced} = {}) {
     publicUrl: `${url}/site`,
     siteDir: fromRoot('.cache/site'),
     codesPerCallerHourly: 10_000,
+    ...GENEROUS_SMS_LIMITS,
     ...settings,
   });
   const context = {

@@ -1,9 +1,7 @@
-import {formatDate, formatTime} from '../../../src/domain/format';
+import {isUrgent, recipientsOf} from '../../../src/domain/messages/inbox';
 import type {BookingChange} from '../../../src/domain/model/booking';
-import type {Staff} from '../../../src/domain/model/staff';
-import {can} from '../../../src/domain/permissions';
 import type {SalonTransaction} from '../data/salonScope';
-import {postToInbox} from './inbox';
+import {aboutBooking, postToInbox} from './inbox';
 import {translate} from './translate';
 
 const t = translate('inbox');
@@ -18,18 +16,6 @@ function kindOf({before, after}: BookingChange) {
   return before ? 'guest_moved' : 'online_booking';
 }
 
-/** Those who run the salon also hear of requests, and of whoever cannot. */
-function recipientsOf({after}: BookingChange, team: readonly Staff[]) {
-  const signedUp = team.filter(member => member.userId);
-  const booked = signedUp.find(({id}) => id === after.staffId);
-  const needsLead = !booked || after.status === 'pending';
-  return signedUp.filter(
-    member =>
-      member === booked ||
-      (needsLead && can(member, 'manageTeam') && can(member, 'seeAllBookings')),
-  );
-}
-
 /** Tells members what guests have done online. */
 export async function prepareGuestActivity(
   transaction: SalonTransaction,
@@ -39,19 +25,12 @@ export async function prepareGuestActivity(
   const team = changes.length > 0 ? await transaction.read.team() : [];
   return () => {
     for (const change of changes) {
-      const {id, clientId, clientName, date, time, services} = change.after;
       const kind = kindOf(change);
-      postToInbox(transaction, recipientsOf(change, team), {
+      postToInbox(transaction, recipientsOf(change.after, team), {
+        ...aboutBooking(change.after),
         kind,
         title: t(`titles.${kind}`),
-        body: t('booking', {
-          name: clientName,
-          date: formatDate(date, 'day'),
-          time: formatTime(time),
-          services: services.map(line => line.nameSnapshot).join(', '),
-        }),
-        bookingId: id,
-        clientId,
+        urgent: isUrgent(change, transaction.now),
       });
     }
   };

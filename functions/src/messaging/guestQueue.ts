@@ -3,14 +3,14 @@ import {chunk} from 'es-toolkit';
 import {
   newsFor,
   outdatesMessages,
-  reminderTimes,
+  remindersOf,
 } from '../../../src/domain/messages/plan';
 import type {BookingChange} from '../../../src/domain/model/booking';
 import type {SalonTransaction} from '../data/salonScope';
-import {enqueue} from './queue';
+import {enqueue, enqueueReminder} from './queue';
 
 /** The most values that Firestore takes in one `in` filter. */
-const IN_LIMIT = 30;
+export const IN_LIMIT = 30;
 
 export type NewsOptions = {
   /** One text speaks for all the changes. */
@@ -19,7 +19,7 @@ export type NewsOptions = {
   quiet?: boolean | null;
 };
 
-async function queuedTexts(
+export async function queuedTexts(
   {data, read}: SalonTransaction,
   bookingIds: string[],
 ) {
@@ -51,7 +51,7 @@ export async function prepareGuestMessages(
   const news = (quiet ? [] : changes).flatMap(change => {
     const bookingId = change.after.id;
     const unsent = outdated.find(
-      text => text.bookingId === bookingId && text.kind !== 'reminder',
+      text => text.bookingId === bookingId && text.kind !== 'reminder' && !text.leased,
     );
     const kind = newsFor(change, unsent?.kind, now);
     return kind ? [{kind, bookingId}] : [];
@@ -64,18 +64,8 @@ export async function prepareGuestMessages(
       enqueue(transaction, now, {...item, channel: 'sms', occurrences});
     }
     for (const {after} of changes) {
-      for (const dueAt of reminderTimes(
-        after,
-        settings.reminderOffsetsMin,
-        now,
-      )) {
-        enqueue(transaction, dueAt, {
-          channel: 'sms',
-          kind: 'reminder',
-          bookingId: after.id,
-          occurrences: 1,
-        });
-      }
+      const reminders = remindersOf(after, settings.reminderOffsetsMin, now);
+      for (const each of reminders) enqueueReminder(transaction, after.id, each);
     }
   };
 }

@@ -1,21 +1,43 @@
+import {
+  ALERT_AFTER_MS,
+  INBOX_KEPT_MS,
+} from '../../../src/domain/messages/inbox';
+import {formatWhen} from '../../../src/domain/messages/texts';
+import type {Booking} from '../../../src/domain/model/booking';
 import type {InboxItem} from '../../../src/domain/model/inbox';
 import type {Staff} from '../../../src/domain/model/staff';
 import type {SalonTransaction} from '../data/salonScope';
 import {enqueue} from './queue';
+import {translate} from './translate';
 
-type News = Pick<InboxItem, 'kind' | 'title' | 'body'> &
-  Partial<Pick<InboxItem, 'bookingId' | 'clientId'>>;
+type News = Pick<InboxItem, 'kind' | 'title' | 'body' | 'messageId'> &
+  Partial<Pick<InboxItem, 'bookingId' | 'clientId'>> & {
+    /** Whether it also goes by e-mail or SMS if it is left unread. */
+    urgent?: boolean;
+  };
+
+const t = translate('inbox');
+
+export const aboutBooking = (booking: Booking) => ({
+  bookingId: booking.id,
+  clientId: booking.clientId,
+  body: t('booking', {
+    name: booking.clientName,
+    when: formatWhen(booking),
+    services: booking.services.map(line => line.nameSnapshot).join(', '),
+  }),
+});
 
 /** Tells members something in their inbox, and by push where there is any. */
 export function postToInbox(
   transaction: SalonTransaction,
   recipients: readonly Staff[],
-  {bookingId = null, clientId = null, ...news}: News,
+  {bookingId = null, clientId = null, urgent, ...news}: News,
 ) {
   const {context, tx, data, now} = transaction;
   for (const {id: staffId} of recipients) {
     const ref = data.inbox.doc();
-    tx.create(ref, {
+    const item = {
       ...news,
       id: ref.id,
       staffId,
@@ -24,15 +46,14 @@ export function postToInbox(
       read: false,
       createdAt: now,
       updatedAt: now,
-    });
-    if (context.push) {
-      enqueue(transaction, now, {
-        channel: 'push',
-        kind: news.kind,
-        bookingId,
-        staffId,
-        inboxId: ref.id,
-      });
+      purgeAt: now + INBOX_KEPT_MS,
+    };
+    tx.create(ref, item);
+
+    const about = {kind: news.kind, bookingId, staffId, inboxId: ref.id};
+    if (context.push) enqueue(transaction, now, {...about, channel: 'push'});
+    if (urgent) {
+      enqueue(transaction, now + ALERT_AFTER_MS, {...about, channel: 'alert'});
     }
   }
 }

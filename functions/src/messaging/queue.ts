@@ -18,6 +18,22 @@ export function enqueue(
     dueAt,
     status: 'queued',
     attempts: 0,
+    leased: false,
+    reason: null,
+    settledAt: null,
     purgeAt: dueAt + KEPT_MS,
   });
 }
+
+export const enqueueReminder = (
+  transaction: SalonTransaction,
+  bookingId: string,
+  {dueAt, offsetMin}: {dueAt: Instant; offsetMin: number},
+) =>
+  enqueue(transaction, dueAt, {
+    channel: 'sms',
+    kind: 'reminder',
+    bookingId,
+    occurrences: 1,
+    offsetMin,
+  });

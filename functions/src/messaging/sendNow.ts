@@ -1,22 +1,36 @@
-import {type Contact, isEmail} from '../../../src/domain/contacts';
-import {refuse} from '../../../src/domain/refusal';
+import type {Failed} from '../../../src/domain/messages/delivery';
+import {type RefusalCode, refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
+import {
+  type ContactMessage,
+  type Outgoing,
+  toContact,
+  transmit,
+} from './outgoing';
+import {reserveSms} from './smsLimits';
 
-type DirectMessage = {
-  to: Contact;
-  subject: string;
-  text: string;
-  purpose: 'signInCode' | 'guestCode' | 'invitation';
-  salonId: string | null;
-};
+function codeOf({reason}: Failed, {via}: Outgoing): RefusalCode {
+  switch (reason) {
+    case 'unconfigured':
+      return via === 'sms' ? 'sms_unavailable' : 'mail_unavailable';
+    case 'country':
+      return 'sms_country';
+    case 'gateway':
+      return 'send_failed';
+    default:
+      return 'sms_capped';
+  }
+}
 
 /** For messages that someone is waiting for: a failure is theirs to see. */
-export async function sendNow(
-  {sms, mail}: Context,
-  {to, subject, text}: DirectMessage,
-) {
-  const result = await (isEmail(to)
-    ? mail.send(to, subject, text)
-    : sms.send(to, text));
-  if (result.status === 'failed') refuse('send_failed');
+export async function sendNow(context: Context, content: ContactMessage) {
+  const message = toContact(content);
+  const {refusals, giveBack} = await reserveSms(context, [message]);
+  const refusal = refusals.get(message);
+  if (refusal) refuse(codeOf(refusal, message));
+
+  const attempt = await transmit(context, message);
+  if (attempt.status === 'sent') return;
+  await giveBack([message]);
+  refuse(codeOf(attempt, message));
 }

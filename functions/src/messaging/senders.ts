@@ -1,7 +1,18 @@
 export type SendResult =
   | {status: 'sent'}
-  /** `permanent` when another attempt would fail in the same way. */
-  | {status: 'failed'; reason: string; permanent: boolean};
+  | {
+      status: 'failed';
+      /** Goes to the log, so it never quotes the request or the answer. */
+      reason: string;
+      /** Whether another attempt would fail in the same way. */
+      permanent: boolean;
+    };
+
+export const UNCONFIGURED = {
+  status: 'failed',
+  reason: 'not configured',
+  permanent: true,
+} satisfies SendResult;
 
 export type SmsSender = {
   send: (toE164: string, text: string) => Promise<SendResult>;

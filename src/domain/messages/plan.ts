@@ -19,16 +19,19 @@ const getsTexts = (booking: Booking, now: Instant) =>
   booking.source !== 'walkin' &&
   Date.parse(booking.start) > now;
 
-/** When the reminders that still lie ahead are due. */
-export function reminderTimes(
+export const reminderTime = (booking: Booking, offsetMin: number): Instant =>
+  Date.parse(booking.start) - offsetMin * MINUTE_MS;
+
+/** The reminders that still lie ahead. */
+export function remindersOf(
   booking: Booking,
   offsetsMin: readonly number[],
   now: Instant,
-): Instant[] {
+): {offsetMin: number; dueAt: Instant}[] {
   if (booking.status !== 'confirmed' || !getsTexts(booking, now)) return [];
   return offsetsMin
-    .map(offset => Date.parse(booking.start) - offset * MINUTE_MS)
-    .filter(dueAt => dueAt > now);
+    .map(offsetMin => ({offsetMin, dueAt: reminderTime(booking, offsetMin)}))
+    .filter(({dueAt}) => dueAt > now);
 }
 
 function newsOfConfirmed(

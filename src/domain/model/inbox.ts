@@ -12,12 +12,17 @@ export const inboxItem = record.extend({
     'guest_moved',
     'guest_cancelled',
     'member_joined',
+    'message_failed',
+    'allowance_low',
+    'allowance_spent',
   ]),
   title: z.string(),
   body: z.string(),
   bookingId: z.string().nullable(),
   /** Whose name it holds, so that deleting her finds it. */
   clientId: z.string().nullable(),
+  /** The text that did not go, which she can send herself. */
+  messageId: z.string().optional(),
   read: z.boolean(),
   createdAt: instant,
 });

@@ -4,33 +4,53 @@ import type {InboxItem} from './inbox';
 export type GuestMessageKind =
   'confirm' | 'decline' | 'move' | 'reassign' | 'cancel' | 'reminder';
 
-type Delivery = {
-  id: string;
-  salonId: string;
+/** Why a message was not to be sent. */
+export type SkipReason =
+  | 'no_phone'
+  | 'not_mobile'
+  | 'opted_out'
+  | 'too_late'
+  | 'superseded'
+  | 'outdated';
+
+/** Why a message that was to be sent did not go. */
+export type FailureReason =
+  'country' | 'daily_cap' | 'allowance' | 'unconfigured' | 'gateway';
+
+export type Delivery = {
+  status: 'queued' | 'sent' | 'failed' | 'skipped';
+  /** When the sender next takes it up. A lease and a retry both put this off. */
   dueAt: Instant;
-  status: 'queued' | 'sent' | 'failed';
   attempts: number;
-  purgeAt: Instant;
+  /** While a run of the sender holds it, it may already have arrived. */
+  leased: boolean;
+  reason: SkipReason | FailureReason | null;
+  /** When it left the queue. */
+  settledAt: Instant | null;
 };
 
 /** Holds no number and no text: both are read when it is sent. */
-type GuestMessage = {
+export type GuestMessage = {
   channel: 'sms';
   kind: GuestMessageKind;
   bookingId: string;
   /** How many bookings of a series it speaks for. */
   occurrences: number;
+  /** On a reminder: how long before the start it is meant for. */
+  offsetMin?: number;
 };
 
-type MemberPush = {
-  channel: 'push';
+/** An inbox item, pushed at once or sent as an `alert` when left unread. */
+export type MemberMessage = {
+  channel: 'push' | 'alert';
   kind: InboxItem['kind'];
   bookingId: string | null;
   staffId: string;
   inboxId: string;
 };
 
-export type Message = GuestMessage | MemberPush;
+export type Message = GuestMessage | MemberMessage;
 
 /** A message in the queue, or the record of one that has left it. */
-export type Notification = Message & Delivery;
+export type Notification = Message &
+  Delivery & {id: string; salonId: string; purgeAt: Instant};
