@@ -8,7 +8,7 @@ import {
 import {guestText} from '../../../src/domain/messages/texts';
 import type {GuestMessage} from '../../../src/domain/model/notification';
 import {isMobile} from '../../../src/domain/phones';
-import {manageLink} from '../data/manageLinks';
+import {issueManageLink} from '../data/manageLinks';
 import type {SalonScope} from '../data/salonScope';
 import {IN_LIMIT} from './guestQueue';
 import type {OutgoingSms} from './outgoing';
@@ -51,7 +51,7 @@ export function guestTextWriter(scope: SalonScope) {
     if (!isMobile(to)) return skipped('not_mobile');
     if (await optOuts.load(to)) return skipped('opted_out');
 
-    const link = await manageLink(scope, booking);
+    const link = await issueManageLink(context, booking);
     const text = guestText(t, message, {salon, booking, link});
     return {via: 'sms', to, text, purpose: 'booking', salonId};
   };
