@@ -3,11 +3,7 @@ import type {z} from 'zod';
 
 import {httpSms, smsGateway} from './messaging/adapters/httpSms';
 import {smtpMail, smtpServer} from './messaging/adapters/smtpMail';
-import {
-  type MailSender,
-  type SmsSender,
-  UNCONFIGURED,
-} from './messaging/senders';
+import {UNCONFIGURED} from './messaging/senders';
 import {serverSettings} from './settings';
 
 type Environment = Record<string, string | undefined>;
@@ -47,10 +43,10 @@ const unconfigured = {send: () => Promise.resolve(UNCONFIGURED)};
 
 /** A deployment's settings and senders, from its variables and secrets. */
 export function configure(env: Environment, siteDir: string) {
-  const sms: SmsSender = env.SMS_URL
+  const sms = env.SMS_URL
     ? httpSms(read(env, 'SMS', smsGateway))
     : unconfigured;
-  const mail: MailSender = env.SMTP_HOST
+  const mail = env.SMTP_HOST
     ? smtpMail(read(env, 'SMTP', smtpServer))
     : unconfigured;
   const settings = read(env, 'SZALONKA', serverSettings.omit({siteDir: true}));

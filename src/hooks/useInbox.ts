@@ -14,7 +14,10 @@ export function useInbox() {
   const inbox = useSalonStore(state => state.inbox);
   const today = useToday();
   return useMemo(() => {
-    const items = currentItems(inbox.values(), toInstant(today, MINUTES_IN_DAY));
+    const items = currentItems(
+      inbox.values(),
+      toInstant(today, MINUTES_IN_DAY),
+    );
     return {items, unread: items.filter(item => !item.read)};
   }, [inbox, today]);
 }

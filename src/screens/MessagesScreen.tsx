@@ -1,5 +1,46 @@
+import {useTranslation} from 'react-i18next';
+import {Card} from '../components/common/Card';
 import {Screen} from '../components/common/Screen';
+import {Section} from '../components/common/Section';
+import {SwitchRow} from '../components/common/SwitchRow';
+import {TextPreviewCard} from '../components/messages/TextPreviewCard';
+import {Unloaded} from '../components/messages/Unloaded';
+import {UsageCard} from '../components/messages/UsageCard';
+import {GUEST_MESSAGE_KINDS} from '../domain/model/notification';
+import {useAction} from '../hooks/useAction';
+import {useSmsUsage} from '../hooks/useMessages';
+import {useSalon} from '../hooks/useSalon';
+import type {ScreenProps} from '../navigation/routes';
+import {settingsApi} from '../services/api/settingsApi';
 
-export default function MessagesScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+export default function MessagesScreen({navigation}: ScreenProps<'Messages'>) {
+  const {t} = useTranslation('messages');
+  const {settings} = useSalon();
+  const {data: usage, failure, reload} = useSmsUsage();
+  const update = useAction(settingsApi.update);
+  return (
+    <Screen title={t('title')} onBack={() => navigation.goBack()}>
+      <Section title={t('usage.title')}>
+        {usage ? (
+          <UsageCard usage={usage} />
+        ) : (
+          <Unloaded failure={failure} reload={reload} />
+        )}
+      </Section>
+      <Section title={t('previews.title')} hint={t('previews.hint')}>
+        <Card>
+          <SwitchRow
+            label={t('accents.label')}
+            hint={t('accents.hint')}
+            value={settings.smsAccents}
+            disabled={update.isBusy}
+            onChange={smsAccents => update.run({smsAccents})}
+          />
+        </Card>
+        {GUEST_MESSAGE_KINDS.map(kind => (
+          <TextPreviewCard key={kind} kind={kind} />
+        ))}
+      </Section>
+    </Screen>
+  );
 }

@@ -51,7 +51,7 @@ async function dueWarning(scope: SalonScope) {
   ]);
   const kind = allowanceWarning(usage);
   const key = [thisMonth(scope), kind, usage.allowance].join();
-  return kind && key !== last?.key ? {...usage, kind, key} : null;
+  return kind && key !== last?.key ? ({...usage, kind, key} as const) : null;
 }
 
 export async function warnOfAllowance(scope: SalonScope) {

@@ -51,7 +51,10 @@ export async function prepareGuestMessages(
   const news = (quiet ? [] : changes).flatMap(change => {
     const bookingId = change.after.id;
     const unsent = outdated.find(
-      text => text.bookingId === bookingId && text.kind !== 'reminder' && !text.leased,
+      text =>
+        text.bookingId === bookingId &&
+        text.kind !== 'reminder' &&
+        !text.leased,
     );
     const kind = newsFor(change, unsent?.kind, now);
     return kind ? [{kind, bookingId}] : [];
@@ -65,7 +68,8 @@ export async function prepareGuestMessages(
     }
     for (const {after} of changes) {
       const reminders = remindersOf(after, settings.reminderOffsetsMin, now);
-      for (const each of reminders) enqueueReminder(transaction, after.id, each);
+      for (const each of reminders)
+        enqueueReminder(transaction, after.id, each);
     }
   };
 }

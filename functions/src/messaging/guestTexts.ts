@@ -21,7 +21,9 @@ const optOutLoader = ({data, read}: SalonScope) =>
   new DataLoader(
     async (phones: readonly string[]) => {
       const cards = await read.list(
-        data.clients.where('smsOptIn', '==', false).where('phone', 'in', phones),
+        data.clients
+          .where('smsOptIn', '==', false)
+          .where('phone', 'in', phones),
       );
       return phones.map(phone => cards.some(card => card.phone === phone));
     },

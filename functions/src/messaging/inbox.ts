@@ -1,8 +1,8 @@
+import {formatStart, serviceNamesOf} from '../../../src/domain/diary/describe';
 import {
   ALERT_AFTER_MS,
   INBOX_KEPT_MS,
 } from '../../../src/domain/messages/inbox';
-import {formatWhen} from '../../../src/domain/messages/texts';
 import type {Booking} from '../../../src/domain/model/booking';
 import type {InboxItem} from '../../../src/domain/model/inbox';
 import type {Staff} from '../../../src/domain/model/staff';
@@ -23,8 +23,8 @@ export const aboutBooking = (booking: Booking) => ({
   clientId: booking.clientId,
   body: t('booking', {
     name: booking.clientName,
-    when: formatWhen(booking),
-    services: booking.services.map(line => line.nameSnapshot).join(', '),
+    when: formatStart(booking),
+    services: serviceNamesOf(booking),
   }),
 });
 

@@ -1,6 +1,6 @@
+import {formatStart} from '../../../src/domain/diary/describe';
 import {type Skipped, skipped} from '../../../src/domain/messages/delivery';
 import {stillNeedsAlert} from '../../../src/domain/messages/inbox';
-import {formatWhen} from '../../../src/domain/messages/texts';
 import type {InboxItem} from '../../../src/domain/model/inbox';
 import type {MemberMessage} from '../../../src/domain/model/notification';
 import type {Staff} from '../../../src/domain/model/staff';
@@ -28,7 +28,7 @@ async function writeAlert(
     subject: item.title,
     text: t('alert', {
       title: item.title,
-      when: formatWhen(booking),
+      when: formatStart(booking),
       link: `${context.settings().publicUrl}/app/`,
     }),
     purpose: 'alert',

@@ -1,7 +1,8 @@
-import {differenceBy} from 'es-toolkit';
+import {differenceBy, xor} from 'es-toolkit';
 import {FieldPath} from 'firebase-admin/firestore';
 
 import {remindersOf} from '../../../src/domain/messages/plan';
+import type {BookingSettings} from '../../../src/domain/model/salon';
 import type {Instant} from '../../../src/domain/salonClock';
 import type {Context} from '../context';
 import {serverOnly} from '../data/converter';
@@ -26,8 +27,14 @@ const sweepRef = ({data}: SalonScope) =>
     .withConverter(serverOnly<Sweep>())
     .doc('current');
 
-/** Saved with the new times, so that no crash can leave them half applied. */
-export function startSweep(transaction: SalonTransaction) {
+/** Starts a sweep along with new times, so no crash leaves them half applied. */
+export function noteReminderTimes(
+  transaction: SalonTransaction,
+  before: BookingSettings,
+  after: BookingSettings,
+) {
+  const changed = xor(before.reminderOffsetsMin, after.reminderOffsetsMin);
+  if (changed.length === 0) return;
   const {tx, salonId, now} = transaction;
   tx.set(sweepRef(transaction), {
     salonId,

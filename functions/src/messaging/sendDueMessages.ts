@@ -83,7 +83,11 @@ async function drainQueue(context: Context) {
       const running = [];
       for (const task of tasks) {
         await slots.acquire();
-        running.push(task().catch(logFault).finally(() => slots.release()));
+        running.push(
+          task()
+            .catch(logFault)
+            .finally(() => slots.release()),
+        );
       }
       batches.push(Promise.all(running).then(finish).catch(logFault));
     }

@@ -30,7 +30,11 @@ function MessageList({booking}: Props) {
       ) : (
         <View role="list" style={styles.list}>
           {messages.map(message => (
-            <MessageRow key={message.id} message={message} isInTime={isInTime} />
+            <MessageRow
+              key={message.id}
+              message={message}
+              isInTime={isInTime}
+            />
           ))}
         </View>
       )}

@@ -1,10 +1,8 @@
-import {formatDate, formatTime} from '../format';
+import {formatStart} from '../diary/describe';
 import type {Booking} from '../model/booking';
 import type {GuestMessage} from '../model/notification';
 import type {BookingSettings} from '../model/salon';
 import {foldForSms} from './sms';
-
-type When = Pick<Booking, 'date' | 'time'>;
 
 type Topic = Pick<GuestMessage, 'kind' | 'occurrences'>;
 
@@ -20,13 +18,9 @@ type Phrasebook = (
 
 type Subject = {
   salon: {name: string; settings: Pick<BookingSettings, 'smsAccents'>};
-  booking: When;
+  booking: Pick<Booking, 'date' | 'time'>;
   link: string;
 };
-
-/** márc. 5., péntek 9:05 */
-export const formatWhen = ({date, time}: When) =>
-  `${formatDate(date, 'day')} ${formatTime(time)}`;
 
 /** The text exactly as the guest gets it. */
 export function guestText(
@@ -36,7 +30,7 @@ export function guestText(
 ) {
   const text = phrase(phraseKey(topic), {
     salon: salon.name,
-    when: formatWhen(booking),
+    when: formatStart(booking),
     link,
     occurrences: topic.occurrences,
   });

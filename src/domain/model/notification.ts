@@ -1,8 +1,16 @@
 import type {Instant} from '../salonClock';
 import type {InboxItem} from './inbox';
 
-export type GuestMessageKind =
-  'confirm' | 'decline' | 'move' | 'reassign' | 'cancel' | 'reminder';
+export const GUEST_MESSAGE_KINDS = [
+  'confirm',
+  'reminder',
+  'move',
+  'reassign',
+  'cancel',
+  'decline',
+] as const;
+
+export type GuestMessageKind = (typeof GUEST_MESSAGE_KINDS)[number];
 
 /** Why a message was not to be sent. */
 export type SkipReason =
