@@ -8,6 +8,9 @@ import {serverSettings} from './settings';
 
 type Environment = Record<string, string | undefined>;
 
+/** These come from Secret Manager, and the rest from an .env file. */
+export const SECRETS = ['SZALONKA_SECRET', 'SMTP_PASSWORD', 'SMS_KEY'];
+
 const JSON_VARIABLES = ['SZALONKA_SMS_DAILY_CAPS', 'SMS_HEADERS'];
 
 /** Names the variable and never its value, which may be a secret. */

@@ -6,10 +6,10 @@ import {getFirestore} from 'firebase-admin/firestore';
 import {setGlobalOptions} from 'firebase-functions/options';
 
 import {createFunctions} from './createFunctions';
-import {configure} from './environment';
+import {configure, SECRETS} from './environment';
 
 initializeApp();
-setGlobalOptions({secrets: ['SZALONKA_SECRET', 'SMTP_PASSWORD', 'SMS_KEY']});
+setGlobalOptions({secrets: SECRETS});
 
 // Not before the first request: the deploy tool loads this with no environment.
 const deployment = memoize(() =>

@@ -1,4 +1,4 @@
-import {mapValues} from 'es-toolkit';
+import {attempt, mapValues} from 'es-toolkit';
 import {z} from 'zod';
 
 import type {SendResult, SmsSender} from '../senders';
@@ -19,7 +19,10 @@ const BODY_TYPES = {
   },
 };
 
-const pattern = z.string().transform(source => new RegExp(source));
+const pattern = z
+  .string()
+  .transform(source => attempt(() => new RegExp(source))[1])
+  .pipe(z.instanceof(RegExp));
 
 /** Describes any HTTP gateway. functions/.env.example explains each field. */
 export const smsGateway = z.object({
