@@ -3,6 +3,7 @@ import {onSchedule} from 'firebase-functions/scheduler';
 
 import {REGION} from '../../src/domain/operations/region';
 import type {Context} from './context';
+import {finishErasures} from './data/erasure';
 import {callable} from './gate/callable';
 import {routeGuestCall} from './gate/guestGate';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
@@ -24,6 +25,8 @@ export const createFunctions = (context: Context) => ({
   site: onRequest({region: REGION}, createSite(context)),
   sendMessages: onSchedule(
     {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},
-    () => sendDueMessages(context),
+    async () => {
+      await Promise.all([sendDueMessages(context), finishErasures(context)]);
+    },
   ),
 });

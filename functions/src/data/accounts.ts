@@ -7,11 +7,14 @@ import {rootData} from './collections';
 import type {Account} from './documents';
 import {salonScope} from './salonScope';
 
-function ignoreExisting(error: unknown) {
-  const exists =
-    error instanceof FirebaseAuthError && error.code.endsWith('already-exists');
-  if (!exists) throw error;
-}
+const ignoring = (problem: string) => (error: unknown) => {
+  if (!(error instanceof FirebaseAuthError && error.code.endsWith(problem))) {
+    throw error;
+  }
+};
+
+const ignoreExisting = ignoring('already-exists');
+const ignoreDeleted = ignoring('user-not-found');
 
 /** The account of a contact that has just been proved, made if it is new. */
 export async function openAccount(
@@ -40,9 +43,18 @@ export async function openAccount(
 export async function refreshClaims(context: Context, uid: string) {
   const account = await rootData(context.db).accounts.doc(uid).get();
   const membership = account.data()?.membership;
-  if (!membership) return context.auth.setCustomUserClaims(uid, null);
+  if (!membership) {
+    return context.auth.setCustomUserClaims(uid, null).catch(ignoreDeleted);
+  }
 
   const {read} = salonScope(context, membership.salonId);
   const {role} = await read.member(membership.staffId);
   return context.auth.setCustomUserClaims(uid, {...membership, role});
+}
+
+/** Its own document goes last, as a retry needs that to pass the gate. */
+export async function deleteAccount({db, auth}: Context, uid: string) {
+  await db.collection('users').doc(uid).delete();
+  await auth.deleteUser(uid).catch(ignoreDeleted);
+  await rootData(db).accounts.doc(uid).delete();
 }
