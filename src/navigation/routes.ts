@@ -48,7 +48,7 @@ export type SalonRoutes = {
   SalonProfile: undefined;
   OpeningHours: undefined;
   BookingSettings: undefined;
-  PublicPage: undefined;
+  PublicPage: Optional<'step'>;
   Messages: undefined;
   Inbox: undefined;
   Account: undefined;

@@ -1,5 +1,92 @@
-import {Screen} from '../components/common/Screen';
+import {omit} from 'es-toolkit';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../components/common/Card';
+import {CheckRow} from '../components/common/CheckRow';
+import {Section} from '../components/common/Section';
+import {useFormField} from '../components/common/useFormField';
+import {FormScreen} from '../components/settings/FormScreen';
+import {
+  formatDays,
+  formatLeadTime,
+  USUAL_DEADLINES,
+  USUAL_HORIZONS,
+  USUAL_NOTICES,
+} from '../components/settings/leadTimes';
+import {LimitField} from '../components/settings/LimitField';
+import {ReminderField} from '../components/settings/ReminderField';
+import {formatDate} from '../domain/format';
+import {settingsInput} from '../domain/operations/settings';
+import {addDays} from '../domain/time';
+import {useToday} from '../hooks/useNow';
+import {useSalon} from '../hooks/useSalon';
+import {useScreenForm} from '../hooks/useScreenForm';
+import {settingsApi} from '../services/api/settingsApi';
 
 export default function BookingSettingsScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+  const {t} = useTranslation('settings', {keyPrefix: 'booking'});
+  const form = useScreenForm(settingsInput, useSalon().settings, settings =>
+    settingsApi.update(omit(settings, ['smsAccents'])),
+  );
+  const {control} = form;
+  const autoConfirm = useFormField(control, 'autoConfirm');
+  const reminders = useFormField(control, 'reminderOffsetsMin');
+  const lastDate = addDays(
+    useToday(),
+    useWatch({control, name: 'horizonDays'}),
+  );
+
+  return (
+    <FormScreen title={t('title')} form={form}>
+      <Section title={t('confirmation')}>
+        <Card compact>
+          <View role="radiogroup" aria-label={t('confirmation')}>
+            {(['auto', 'manual'] as const).map(way => (
+              <CheckRow
+                key={way}
+                radio
+                label={t(way)}
+                hint={t(`${way}Hint`)}
+                checked={autoConfirm.value === (way === 'auto')}
+                onChange={() => autoConfirm.onChange(way === 'auto')}
+              />
+            ))}
+          </View>
+        </Card>
+      </Section>
+      <Section title={t('reminders')}>
+        <Card>
+          <ReminderField {...reminders} />
+        </Card>
+      </Section>
+      <Section title={t('limits')} hint={t('limitsHint')}>
+        <Card>
+          <LimitField
+            control={control}
+            name="minNoticeMin"
+            label={t('notice')}
+            usual={USUAL_NOTICES}
+            format={min => (min ? formatLeadTime(min) : t('noNotice'))}
+          />
+          <LimitField
+            control={control}
+            name="horizonDays"
+            label={t('horizon')}
+            hint={t('horizonHint', {date: formatDate(lastDate, 'date')})}
+            usual={USUAL_HORIZONS}
+            format={formatDays}
+          />
+          <LimitField
+            control={control}
+            name="cancelDeadlineMin"
+            label={t('deadline')}
+            hint={t('deadlineHint')}
+            usual={USUAL_DEADLINES}
+            format={min => (min ? formatLeadTime(min) : t('noDeadline'))}
+          />
+        </Card>
+      </Section>
+    </FormScreen>
+  );
 }

@@ -4,20 +4,20 @@ import {clockTime, isDistinct, weekday} from '../model/fields';
 import type {OpeningHours} from '../model/salon';
 import {because} from '../refusal';
 
-const USUAL = {from: '09:00', to: '18:00'};
+export const USUAL_TIMES = {from: '09:00', to: '18:00'};
 
 /** Monday to Friday, 9 to 18. */
 export const USUAL_OPENING_HOURS: OpeningHours[] = Array.from(
   {length: 7},
-  (_, day) => ({weekday: day, isOpen: day >= 1 && day <= 5, ...USUAL}),
+  (_, day) => ({weekday: day, isOpen: day >= 1 && day <= 5, ...USUAL_TIMES}),
 );
 
-const openingDayInput = z
+export const openingDayInput = z
   .strictObject({
     weekday,
     isOpen: z.boolean(),
-    from: clockTime.default(USUAL.from),
-    to: clockTime.default(USUAL.to),
+    from: clockTime.default(USUAL_TIMES.from),
+    to: clockTime.default(USUAL_TIMES.to),
   })
   .refine(
     day => !day.isOpen || day.from < day.to,

@@ -15,8 +15,12 @@ import {hasGap} from '../schedule/footprint';
 import {returns, type StaffOperations} from './operation';
 
 export const MAX_SERVICES = 200;
+export const MAX_EXTRA_MIN = 240;
 
-const extraMinutes = z.int().min(0).max(240).default(0);
+/** A third of the service, in whole fives: for the gap, and the work before it. */
+export const proposeGap = (totalMin: number) => Math.floor(totalMin / 15) * 5;
+
+const extraMinutes = z.int().min(0).max(MAX_EXTRA_MIN).default(0);
 
 export const serviceInput = z
   .strictObject({

@@ -1,0 +1,62 @@
+import {upperFirst} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatWeekday} from '../../domain/format';
+import type {OpeningHours} from '../../domain/model/salon';
+import {openingDayInput} from '../../domain/operations/openingHours';
+import {errorText} from '../../i18n/errorText';
+import {CheckRow} from '../common/CheckRow';
+import {Field} from '../common/Field';
+import {Row} from '../common/Row';
+import {Text} from '../common/Text';
+import {TimeField} from '../common/TimeField';
+
+type Props = {day: OpeningHours; onChange: (day: OpeningHours) => void};
+
+export function OpeningDayRow({day, onChange}: Props) {
+  const {t} = useTranslation('salon');
+  const name = upperFirst(formatWeekday(day.weekday));
+  const problem = openingDayInput.safeParse(day).error?.issues[0];
+  return (
+    <Field label={name} hideLabel error={problem && errorText(problem.message)}>
+      <Row wrap gap="xs">
+        <View style={styles.name}>
+          <CheckRow
+            label={name}
+            checked={day.isOpen}
+            onChange={isOpen => onChange({...day, isOpen})}
+          />
+        </View>
+        {day.isOpen ? (
+          <Row gap="xs">
+            <TimeField
+              label={t('hours.from', {day: name})}
+              hideLabel
+              value={day.from}
+              onChange={from => onChange({...day, from})}
+              style={styles.time}
+            />
+            <TimeField
+              label={t('hours.to', {day: name})}
+              hideLabel
+              value={day.to}
+              onChange={to =>
+                onChange({...day, to: to === '00:00' ? '24:00' : to})
+              }
+              style={styles.time}
+            />
+          </Row>
+        ) : (
+          <Text tone="muted" align="center" style={styles.time}>
+            {t('hours.closed')}
+          </Text>
+        )}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {flexGrow: 1, flexBasis: 116},
+  time: {minWidth: 100},
+});

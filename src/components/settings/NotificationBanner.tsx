@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {showFailure} from '../../hooks/useAction';
+import {useNotificationPermission} from '../../hooks/useNotificationPermission';
+import {device} from '../../services';
+import {Banner} from '../common/Banner';
+
+export function NotificationBanner() {
+  const {t} = useTranslation('settings', {keyPrefix: 'notifications'});
+  const {status} = useNotificationPermission();
+  if (status !== 'denied') return null;
+  const {openSettings} = device().notifications;
+  return (
+    <Banner
+      tone="warning"
+      icon="bell-off-outline"
+      title={t('denied')}
+      text={t(openSettings ? 'deniedOnPhone' : 'deniedInBrowser')}
+      action={
+        openSettings && {
+          label: t('openSettings'),
+          onPress: () => void openSettings().catch(showFailure),
+        }
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import {useNavigation} from '@react-navigation/native';
+import type {DefaultValues, FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {showToast} from '../utils/toast';
+import {useCheckedForm} from './useCheckedForm';
+import {useLeaveGuard} from './useLeaveGuard';
+
+type Around<Checked> = (
+  values: Checked,
+  saveAndLeave: () => Promise<void>,
+) => Promise<void>;
+
+/** A form that is a whole screen: it guards what is typed, and goes once saved. */
+export function useScreenForm<Values extends FieldValues, Checked>(
+  schema: z.ZodType<Checked, Values>,
+  defaultValues: NoInfer<DefaultValues<Values>>,
+  save: (values: NoInfer<Checked>) => Promise<unknown>,
+  around: Around<NoInfer<Checked>> = (_, saveAndLeave) => saveAndLeave(),
+) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const form = useCheckedForm(schema, defaultValues, values =>
+    around(values, async () => {
+      await save(values);
+      showToast({text: t('saved')});
+      leave();
+    }),
+  );
+  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+
+  function leave(): void {
+    allowLeaving();
+    // She may have gone back herself while a slow save was on its way.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return {...form, leave};
+}
