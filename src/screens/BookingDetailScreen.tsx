@@ -1,5 +1,94 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {AfterVisitButtons} from '../components/booking/AfterVisitButtons';
+import {BookingHistory} from '../components/booking/BookingHistory';
+import {GuestCard} from '../components/booking/GuestCard';
+import {Lane, Lanes} from '../components/booking/Lanes';
+import {MoreActions} from '../components/booking/MoreActions';
+import {StatusBanner} from '../components/booking/StatusBanner';
+import {StepButtons} from '../components/booking/StepButtons';
+import {VisitCard} from '../components/booking/VisitCard';
+import {EmptyState} from '../components/common/EmptyState';
+import {ErrorState} from '../components/common/ErrorState';
+import {IconButton} from '../components/common/IconButton';
+import {Row} from '../components/common/Row';
 import {Screen} from '../components/common/Screen';
+import {Skeleton} from '../components/common/Skeleton';
+import {BookingMessages} from '../components/messages/BookingMessages';
+import {holdsSlot, isOpen} from '../domain/bookings/status';
+import {id} from '../domain/model/fields';
+import {useBooking} from '../hooks/useBookings';
+import {useClient} from '../hooks/useClient';
+import type {ScreenProps} from '../navigation/routes';
 
-export default function BookingDetailScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+const parameters = z.object({bookingId: id.optional()}).catch({});
+
+export default function BookingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'BookingDetail'>) {
+  const {t} = useTranslation(['booking', 'common']);
+  const {bookingId} = parameters.parse(route.params);
+  const {booking, isLoading, failure, reload} = useBooking(bookingId);
+  const card = useClient(booking?.clientId);
+  const header = {title: t('detail.title'), onBack: () => navigation.goBack()};
+
+  if (!booking) {
+    return (
+      <Screen {...header}>
+        {isLoading && <Skeleton />}
+        {failure ? <ErrorState hint={failure} onRetry={reload} /> : null}
+        {!isLoading && !failure && (
+          <EmptyState
+            icon="calendar-question"
+            tone="neutral"
+            title={t('detail.missing')}
+            hint={t('detail.missingHint')}
+            action={{
+              label: t('detail.toList'),
+              onPress: () => navigation.replace('BookingList'),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+
+  const hasNextSteps = holdsSlot(booking.status) || !!card;
+  return (
+    <Screen
+      {...header}
+      width="wide"
+      actions={
+        <IconButton
+          icon="pencil-outline"
+          label={t('common:edit')}
+          onPress={() => navigation.navigate('BookingForm', {bookingId})}
+        />
+      }
+      footer={
+        hasNextSteps && (
+          <Row wrap>
+            {isOpen(booking.status) ? (
+              <StepButtons booking={booking} />
+            ) : (
+              <AfterVisitButtons booking={booking} />
+            )}
+          </Row>
+        )
+      }>
+      <StatusBanner booking={booking} />
+      <Lanes>
+        <Lane>
+          <GuestCard booking={booking} />
+          <VisitCard booking={booking} />
+        </Lane>
+        <Lane>
+          <MoreActions booking={booking} />
+          <BookingMessages booking={booking} />
+          <BookingHistory booking={booking} />
+        </Lane>
+      </Lanes>
+    </Screen>
+  );
 }

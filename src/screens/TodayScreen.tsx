@@ -1,5 +1,76 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
+import {SetupChecklist} from '../components/setup/SetupChecklist';
+import {ActionDock} from '../components/today/ActionDock';
+import {DayBoard} from '../components/today/DayBoard';
+import {DayHead} from '../components/today/DayHead';
+import {EmptyDay} from '../components/today/EmptyDay';
+import {JustFinishedCard} from '../components/today/JustFinishedCard';
+import {MemberFilter} from '../components/today/MemberFilter';
+import {QueueGroup} from '../components/today/QueueGroup';
+import {greetingName} from '../domain/diary/greeting';
+import {formatDate} from '../domain/format';
+import {useBooking} from '../hooks/useBookings';
+import {useDayQueue} from '../hooks/useDayQueue';
+import {useToday} from '../hooks/useNow';
+import {useColumns, useMe} from '../hooks/useTeam';
+import type {TabScreenProps} from '../navigation/routes';
 
-export default function TodayScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
+  const {t} = useTranslation('today');
+  const me = useMe();
+  const today = useToday();
+  const columns = useColumns();
+  const [chosenId, setChosenId] = useState<string>();
+  const staffId = columns.find(({id}) => id === chosenId)?.id;
+  const {queue, visitsByMember} = useDayQueue(staffId);
+  const [finishedId, setFinishedId] = useState<string>();
+  const {booking: finished} = useBooking(finishedId);
+  const isAtTill = finished?.status === 'done' && finished.date === today;
+  const hasVisits = queue.visits.length > 0;
+
+  return (
+    <Screen
+      title={t('greeting', {name: greetingName(me.name)})}
+      subtitle={formatDate(today)}
+      width={hasVisits ? 'wide' : 'readable'}
+      actions={
+        <IconButton
+          icon="text-search"
+          label={t('list')}
+          onPress={() => navigation.navigate('BookingList')}
+        />
+      }
+      toolbar={
+        columns.length > 1 && (
+          <MemberFilter
+            value={staffId}
+            counts={visitsByMember}
+            onChange={setChosenId}
+          />
+        )
+      }
+      fab={
+        <ActionDock staffId={staffId}>
+          {isAtTill && (
+            <JustFinishedCard
+              booking={finished}
+              onClose={() => setFinishedId(undefined)}
+            />
+          )}
+        </ActionDock>
+      }>
+      <DayHead queue={queue} />
+      {hasVisits && <DayBoard queue={queue} onFinished={setFinishedId} />}
+      <SetupChecklist />
+      {!hasVisits && <EmptyDay staffId={staffId} />}
+      <QueueGroup title={t('group.dropped')} bookings={queue.dropped} />
+      {isAtTill && <View style={styles.underTill} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({underTill: {height: 170}});

@@ -3,7 +3,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import {isOpen} from '../../domain/bookings/status';
+import {holdsSlot} from '../../domain/bookings/status';
 import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatDate, formatHuf, formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
@@ -16,7 +16,9 @@ import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
 import {Row} from '../common/Row';
+import {Tag} from '../common/Tag';
 import {Text} from '../common/Text';
+import {AfterVisitButtons} from './AfterVisitButtons';
 import {GuestWarning} from './GuestWarning';
 import {IconLine} from './IconLine';
 import {MemberLabel} from './MemberLabel';
@@ -45,7 +47,7 @@ export const BookingCard = memo(function BookingCard({
   const {tone, ...tab} = statusLook(status);
   const isAwaited = status === 'pending' || status === 'confirmed';
 
-  const actions = isOpen(status) && (
+  const actions = holdsSlot(status) && (
     <Row wrap style={styles.fill}>
       {isAwaited && phone ? (
         <IconButton
@@ -55,7 +57,11 @@ export const BookingCard = memo(function BookingCard({
           onPress={() => void device().contact.call(phone).catch(showFailure)}
         />
       ) : null}
-      <StepButtons inCard booking={booking} onFinished={onFinished} />
+      {status === 'done' ? (
+        <AfterVisitButtons inCard booking={booking} />
+      ) : (
+        <StepButtons inCard booking={booking} onFinished={onFinished} />
+      )}
     </Row>
   );
 
@@ -77,18 +83,25 @@ export const BookingCard = memo(function BookingCard({
           <Text tone="muted">–{formatTime(visitSpan(booking).to)}</Text>
         </Text>
         <TimingTag booking={booking} />
+        {booking.payment && (
+          <Tag tone="accent" label={t(`payment.${booking.payment}`)} />
+        )}
       </Row>
       <Row gap="md">
         <Avatar name={fullName} />
         <View style={styles.fill}>
-          <Row justify="space-between">
+          <Row>
             <Text variant="name" style={styles.fill}>
               {name}
             </Text>
             <Text variant="strong">{formatHuf(booking.totalPriceHuf)}</Text>
           </Row>
-          <Row wrap justify="space-between" style={styles.details}>
-            <Text variant="hint" tone="muted" numberOfLines={2}>
+          <Row align="baseline">
+            <Text
+              variant="hint"
+              tone="muted"
+              numberOfLines={2}
+              style={styles.fill}>
               {serviceNamesOf(booking)}
             </Text>
             <MemberLabel staffId={booking.staffId} />
@@ -105,6 +118,6 @@ const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 14},
   // Keeps clear of the status tab.
   when: {marginRight: 100, rowGap: 0},
-  details: {rowGap: 0},
+
   fill: {flex: 1},
 });

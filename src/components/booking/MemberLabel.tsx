@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {memberTone, radii} from '../../config/tokens';
+import {guessShortName} from '../../domain/names';
 import {useColumns, useMember} from '../../hooks/useTeam';
 import {useTheme} from '../../hooks/useTheme';
 import {Row} from '../common/Row';
@@ -21,7 +22,7 @@ export function MemberLabel({staffId}: Props) {
         variant="label"
         numberOfLines={1}
         style={[styles.shrinking, {color: text}]}>
-        {member.name}
+        {guessShortName(member.name)}
       </Text>
     </Row>
   );

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {likelySteps, type Step} from '../../domain/diary/steps';
+import {isFarOff, likelySteps, type Step} from '../../domain/diary/steps';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingStatus} from '../../hooks/useBookingStatus';
 import {useNow} from '../../hooks/useNow';
@@ -20,7 +20,9 @@ export function StepButtons({booking, inCard = false, onFinished}: Props) {
   const {t} = useTranslation('booking');
   const {setStatus} = useBookingStatus();
   const [isDeclining, setDeclining] = useState(false);
-  const steps = likelySteps(booking, useNow().instant);
+  const now = useNow().instant;
+  const steps = likelySteps(booking, now);
+  const isCalm = inCard && isFarOff(booking, now);
   const tone =
     inCard && booking.status !== 'pending'
       ? statusLook(booking.status).tone
@@ -40,10 +42,10 @@ export function StepButtons({booking, inCard = false, onFinished}: Props) {
           <Button
             key={step}
             label={t(`step.${step}`)}
-            variant={isMain ? 'primary' : 'secondary'}
+            variant={isMain && !isCalm ? 'primary' : 'secondary'}
             tone={statusLook(step).tone === 'danger' ? 'danger' : tone}
             compact={inCard || steps.length > 2}
-            grow={isMain}
+            grow={isMain || steps.length > 2}
             onPress={() => take(step)}
           />
         );

@@ -1,3 +1,4 @@
+import {sumBy} from 'es-toolkit';
 import {formatDate, formatTime} from '../format';
 import type {Booking} from '../model/booking';
 
@@ -8,3 +9,6 @@ export const serviceNamesOf = ({services}: Pick<Booking, 'services'>) =>
 /** márc. 5., péntek 9:05 */
 export const formatStart = ({date, time}: Pick<Booking, 'date' | 'time'>) =>
   `${formatDate(date, 'day')} ${formatTime(time)}`;
+
+export const priceOf = (bookings: readonly Booking[]) =>
+  sumBy(bookings, booking => booking.totalPriceHuf);

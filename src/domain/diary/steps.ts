@@ -18,6 +18,10 @@ type Timed = Pick<Booking, 'status' | 'start' | 'end'>;
 const minutesSince = (moment: string, now: Instant) =>
   Math.floor((now - Date.parse(moment)) / MINUTE_MS);
 
+/** Agreed on, with nothing to do about it yet. */
+export const isFarOff = ({status, start}: Timed, now: Instant) =>
+  status === 'confirmed' && minutesSince(start, now) < -SOON_MIN;
+
 /** How the booking stands against the clock, where that is worth saying. */
 export function timingOf(booking: Timed, now: Instant): Timing | null {
   const sinceStart = minutesSince(booking.start, now);
@@ -28,7 +32,7 @@ export function timingOf(booking: Timed, now: Instant): Timing | null {
   if (booking.status !== 'confirmed') return null;
   if (sinceEnd >= 0) return {kind: 'missed', minutes: sinceStart};
   if (sinceStart >= GRACE_MIN) return {kind: 'late', minutes: sinceStart};
-  return sinceStart < 0 && sinceStart >= -SOON_MIN
+  return sinceStart < 0 && !isFarOff(booking, now)
     ? {kind: 'soon', minutes: -sinceStart}
     : null;
 }

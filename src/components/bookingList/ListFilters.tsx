@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import type {ListFilter} from '../../domain/diary/listFilter';
+import {useColumns, useMember} from '../../hooks/useTeam';
+import type {SalonRoutes} from '../../navigation/routes';
+import {useSalonStore} from '../../store/salonStore';
+import {CheckRow} from '../common/CheckRow';
+import {Chip} from '../common/Chip';
+import {ChipRow} from '../common/ChipRow';
+import {FilterChip} from './FilterChip';
+import {PeriodFilter} from './PeriodFilter';
+import {StatusFilter} from './StatusFilter';
+
+type Props = {
+  filter: ListFilter;
+  onChange: (parameters: NonNullable<SalonRoutes['BookingList']>) => void;
+};
+
+export function ListFilters({filter, onChange}: Props) {
+  const {t} = useTranslation(['bookingList', 'booking']);
+  const {staffId, serviceId, source, payment} = filter;
+  const columns = useColumns();
+  const member = useMember(staffId);
+  const service = useSalonStore(({services}) => services.get(serviceId ?? ''));
+  // These come only from a figure of the overview, so they can only be removed.
+  const given = {
+    serviceId: serviceId && (service?.name ?? t('unknown')),
+    source: source && t(`booking:source.${source}`),
+    payment: payment && t(`booking:payment.${payment}`),
+  };
+
+  return (
+    <ChipRow scroll label={t('filters')}>
+      {Object.entries(given).map(([name, label]) =>
+        label ? (
+          <Chip
+            key={name}
+            icon="close"
+            label={label}
+            aria-label={t('remove', {filter: label})}
+            onPress={() => onChange({[name]: undefined})}
+          />
+        ) : null,
+      )}
+      <PeriodFilter value={filter} onChange={onChange} />
+      {(columns.length > 1 || !!staffId) && (
+        <FilterChip
+          title={t('member.title')}
+          icon="account-outline"
+          value={staffId ? (member?.name ?? t('unknown')) : t('member.all')}>
+          {close => (
+            <View role="radiogroup" aria-label={t('member.title')}>
+              {[{id: undefined, name: t('member.all')}, ...columns].map(
+                ({id, name}) => (
+                  <CheckRow
+                    key={id ?? ''}
+                    radio
+                    label={name}
+                    checked={id === staffId}
+                    onChange={() => {
+                      close();
+                      onChange({staffId: id});
+                    }}
+                  />
+                ),
+              )}
+            </View>
+          )}
+        </FilterChip>
+      )}
+      <StatusFilter
+        value={filter.statuses}
+        onChange={statuses =>
+          onChange({statuses: statuses.join() || undefined})
+        }
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,39 @@
+import {sum} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {memberTone} from '../../config/tokens';
+import {guessShortName} from '../../domain/names';
+import {useColumns} from '../../hooks/useTeam';
+import {useTheme} from '../../hooks/useTheme';
+import {Chip} from '../common/Chip';
+import {ChipRow} from '../common/ChipRow';
+
+type Props = {
+  value: string | undefined;
+  counts: Record<string, number>;
+  onChange: (staffId: string | undefined) => void;
+};
+
+export function MemberFilter({value, counts, onChange}: Props) {
+  const {t} = useTranslation('today');
+  const theme = useTheme();
+  return (
+    <ChipRow scroll label={t('members')}>
+      <Chip
+        label={t('everyone')}
+        count={sum(Object.values(counts))}
+        selected={!value}
+        onPress={() => onChange(undefined)}
+      />
+      {useColumns().map(({id, name, color}) => (
+        <Chip
+          key={id}
+          label={guessShortName(name)}
+          count={counts[id] ?? 0}
+          dotColor={memberTone(theme, color).vivid}
+          selected={id === value}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </ChipRow>
+  );
+}

@@ -1,0 +1,54 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../domain/model/booking';
+import {BookingCard} from '../booking/BookingCard';
+import {Lane, Lanes} from '../booking/Lanes';
+import {Button} from '../common/Button';
+import {Section} from '../common/Section';
+
+type Props = {
+  title: string;
+  bookings: readonly Booking[];
+  /** Without it, an empty group is left out. */
+  emptyHint?: string;
+  /** How many cards show before she asks for the rest. */
+  limit?: number;
+  showDate?: boolean;
+  onFinished?: (bookingId: string) => void;
+};
+
+export function QueueGroup({
+  title,
+  bookings,
+  emptyHint,
+  limit = 30,
+  ...card
+}: Props) {
+  const {t} = useTranslation('today');
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? bookings : bookings.slice(0, limit);
+  if (bookings.length === 0) {
+    return emptyHint ? (
+      <Section title={title} count={0} hint={emptyHint} />
+    ) : null;
+  }
+  return (
+    <Section title={title} count={bookings.length}>
+      <Lanes>
+        {shown.map(booking => (
+          <Lane key={booking.id}>
+            <BookingCard booking={booking} {...card} />
+          </Lane>
+        ))}
+      </Lanes>
+      {shown.length < bookings.length && (
+        <Button
+          variant="quiet"
+          icon="chevron-down"
+          label={t('showMore', {number: bookings.length - shown.length})}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Section>
+  );
+}
