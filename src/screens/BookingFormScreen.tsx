@@ -1,5 +1,130 @@
+import {intersection} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {BookingForm} from '../components/bookingForm/BookingForm';
+import {EmptyState} from '../components/common/EmptyState';
+import {ErrorState} from '../components/common/ErrorState';
 import {Screen} from '../components/common/Screen';
+import {Skeleton} from '../components/common/Skeleton';
+import {draftOf, newDraft} from '../domain/bookings/draft';
+import {clockTime, id, localDate} from '../domain/model/fields';
+import {toClockTime} from '../domain/time';
+import {useBooking} from '../hooks/useBookings';
+import {useClient} from '../hooks/useClient';
+import {useNow} from '../hooks/useNow';
+import {useServices} from '../hooks/useServices';
+import {useColumns, useMe} from '../hooks/useTeam';
+import {errorText} from '../i18n/errorText';
+import type {ScreenProps} from '../navigation/routes';
+import {newId} from '../utils/newId';
 
-export default function BookingFormScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+const routeParams = z.object({
+  bookingId: id.optional().catch(undefined),
+  mode: z.enum(['walkIn', 'move']).optional().catch(undefined),
+  date: localDate.optional().catch(undefined),
+  time: clockTime.optional().catch(undefined),
+  staffId: id.optional().catch(undefined),
+  clientId: id.optional().catch(undefined),
+  serviceIds: z.string().catch(''),
+});
+
+type Props = {params: z.infer<typeof routeParams>; onClose: () => void};
+
+export default function BookingFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'BookingForm'>) {
+  const params = routeParams.parse(route.params ?? {});
+  const Form = params.bookingId ? ExistingBooking : NewBooking;
+  return (
+    <Form
+      key={JSON.stringify(params)}
+      params={params}
+      onClose={() => navigation.goBack()}
+    />
+  );
+}
+
+function NewBooking({params, onClose}: Props) {
+  const {t} = useTranslation('bookingForm');
+  const [bookingId] = useState(newId);
+  const now = useNow();
+  const me = useMe();
+  const columns = useColumns();
+  const client = useClient(params.clientId);
+  const offered = useServices().map(service => service.id);
+  const walkIn = params.mode === 'walkIn';
+  const mode = walkIn ? 'walkIn' : 'create';
+  const member =
+    columns.find(each => each.id === (params.staffId ?? me.id)) ?? columns[0];
+
+  if (!member) {
+    return (
+      <Screen title={t(`title.${mode}`)} onBack={onClose}>
+        <EmptyState
+          icon="calendar-remove-outline"
+          title={t('noColumn.title')}
+          hint={t('noColumn.hint')}
+        />
+      </Screen>
+    );
+  }
+  const start = newDraft({
+    id: bookingId,
+    walkIn,
+    clientId: client?.id ?? null,
+    staffId: member.id,
+    serviceIds: intersection(
+      [...new Set(params.serviceIds.split(','))],
+      offered,
+    ),
+    date: params.date ?? now.date,
+    time: params.time ?? (walkIn ? toClockTime(now.minute) : null),
+  });
+  return (
+    <BookingForm
+      mode={mode}
+      start={start}
+      isForAnyone={walkIn && !params.staffId}
+      onClose={onClose}
+    />
+  );
+}
+
+function ExistingBooking({params, onClose}: Props) {
+  const {t} = useTranslation('bookingForm');
+  const {
+    booking: live,
+    isLoading,
+    failure,
+    reload,
+  } = useBooking(params.bookingId);
+  // Kept, so that what was typed outlives the booking leaving her view.
+  const [booking, setBooking] = useState(live);
+  if (live && !booking) setBooking(live);
+  const mode = params.mode === 'move' ? 'move' : 'edit';
+
+  if (booking) {
+    return (
+      <BookingForm
+        mode={mode}
+        start={draftOf(booking)}
+        booking={booking}
+        onClose={onClose}
+      />
+    );
+  }
+  return (
+    <Screen title={t(`title.${mode}`)} onBack={onClose}>
+      {isLoading ? (
+        <Skeleton />
+      ) : (
+        <ErrorState
+          hint={failure ?? errorText('booking_not_found')}
+          onRetry={reload}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -101,3 +101,16 @@ export function likelyDuplicates(
     : [];
   return [...new Set([...namesakes, ...sameNumber])];
 }
+
+/** The cards last booked or edited, latest first, without sorting them all. */
+export function recentClients({cards}: Directory, limit: number): Client[] {
+  let recent: Client[] = [];
+  for (const client of cards.values()) {
+    if (client.updatedAt > (recent[limit - 1]?.updatedAt ?? 0)) {
+      recent = [client, ...recent]
+        .sort((a, b) => b.updatedAt - a.updatedAt)
+        .slice(0, limit);
+    }
+  }
+  return recent;
+}

@@ -1,3 +1,6 @@
+import {omit} from 'es-toolkit';
+
+import type {ClashPolicy} from '../../../../src/domain/bookings/placement';
 import {isOpen} from '../../../../src/domain/bookings/status';
 import type {Act, Booking} from '../../../../src/domain/model/booking';
 import {canSeeColumn, demand} from '../../../../src/domain/permissions';
@@ -15,6 +18,10 @@ type ChangeRequest = Pick<Booking, 'id' | 'updatedAt'> &
 
 /** Gives a booking back untouched to leave it out. */
 type Change = (booking: Booking, act: Act) => Booking;
+
+/** A retry starts over, without what was answered to a warning. */
+export const withoutAnswers = (input: ClashPolicy) =>
+  omit(input, ['override', 'skipClashes']);
 
 export const actOf = ({member}: MemberCall, {now}: SalonTransaction): Act => ({
   at: now,
@@ -51,7 +58,7 @@ export const changeBookings = (
       ? (await laterInSeries(transaction, first)).filter(maySee)
       : [];
 
-    const request = digest(call.member.id, input);
+    const request = digest(call.member.id, withoutAnswers(input));
     if (first.updatedAt !== input.updatedAt) {
       // A retry is stale too, by its own first attempt.
       const bookings = [first, ...later].filter(

@@ -1,5 +1,3 @@
-import {omit} from 'es-toolkit';
-
 import {newBooking} from '../../../../src/domain/bookings/create';
 import {adjusted, linesFor} from '../../../../src/domain/bookings/lines';
 import {occurrencesOf} from '../../../../src/domain/bookings/recurrence';
@@ -12,7 +10,7 @@ import {placeBookings} from '../../data/placeBookings';
 import {type SalonTransaction, transact} from '../../data/salonScope';
 import {digest} from '../../digest';
 import type {Handler} from '../../gate/calls';
-import {actOf} from './change';
+import {actOf, withoutAnswers} from './change';
 import {choicesOf} from './choices';
 
 type Input = CheckedInput<'booking.create'>;
@@ -50,7 +48,7 @@ export const createBooking: Handler<'booking.create'> = (input, call) =>
     const {id, clientId = null, recurrence, walkIn} = input;
     const {places, truncated} = planOccurrences(input);
     const choose = choicesOf(call.member, transaction);
-    const request = digest(omit(input, ['override', 'skipClashes']));
+    const request = digest(withoutAnswers(input));
 
     // All that the steps below will need, asked for in one round trip.
     const [stored, member, services] = await Promise.all([

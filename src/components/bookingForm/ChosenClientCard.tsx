@@ -1,0 +1,48 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../config/tokens';
+import {useClient} from '../../hooks/useClient';
+import {Avatar} from '../common/Avatar';
+import {Banner} from '../common/Banner';
+import {Button} from '../common/Button';
+import {Card} from '../common/Card';
+import {Row} from '../common/Row';
+import {Text} from '../common/Text';
+import {clientFacts} from './ClientRow';
+
+type Props = {
+  clientId: string;
+  /** Her name on the booking, for when the card is out of reach. */
+  knownAs?: string | null;
+  onChange: () => void;
+};
+
+export function ChosenClientCard({clientId, knownAs, onChange}: Props) {
+  const {t} = useTranslation('bookingForm');
+  const client = useClient(clientId);
+  const name = client?.fullName ?? knownAs ?? t('client.deleted');
+  return (
+    <Card compact contentStyle={styles.content}>
+      <Row gap="md">
+        <Avatar name={name} />
+        <View style={styles.texts}>
+          <Text variant="name">{name}</Text>
+          {client && (
+            <Text variant="hint" tone="muted">
+              {clientFacts(client, t)}
+            </Text>
+          )}
+        </View>
+        <Button variant="quiet" label={t('client.change')} onPress={onChange} />
+      </Row>
+      {client?.warning ? (
+        <Banner tone="warning" title={client.warning} />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {gap: spacing.sm},
+  texts: {flex: 1},
+});
