@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {type BookingDraft, updateFor} from '../domain/bookings/draft';
 import {isOpen} from '../domain/bookings/status';
-import {formatDate, formatTime} from '../domain/format';
+import {formatStart} from '../domain/diary/describe';
 import type {Booking} from '../domain/model/booking';
 import type {InputOf} from '../domain/operations';
 import {isRefusal, type RefusalCode} from '../domain/refusal';
@@ -32,10 +32,7 @@ export function useSaveBooking() {
       text:
         rest.length > 0
           ? t('saved.many', {number: rest.length + 1})
-          : t('saved.one', {
-              date: formatDate(first.date, 'day'),
-              time: formatTime(first.time),
-            }),
+          : t('saved.one', {start: formatStart(first)}),
     });
   }
 

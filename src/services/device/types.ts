@@ -47,6 +47,11 @@ export interface DeviceServices {
   };
   /** Absent unless the entry point has a push gateway to go with it. */
   pushToken?: () => Promise<string>;
+  /**
+   * Keeps a finger that is dragging from scrolling the page, until released.
+   * Absent on a phone, where an active gesture does so by itself.
+   */
+  holdScrolling?: () => () => void;
   splash: {
     hide(): void;
   };

@@ -12,6 +12,12 @@ function openUrl(url: string) {
   return Promise.resolve();
 }
 
+function holdScrolling() {
+  const prevent = (event: TouchEvent) => event.preventDefault();
+  document.addEventListener('touchmove', prevent, {passive: false});
+  return () => document.removeEventListener('touchmove', prevent);
+}
+
 export function createBrowserDevice(): DeviceServices {
   return {
     network,
@@ -21,6 +27,7 @@ export function createBrowserDevice(): DeviceServices {
     clipboard,
     contact: createContact(openUrl),
     notifications,
+    holdScrolling,
     splash: {hide: () => document.getElementById('splash')?.remove()},
   };
 }

@@ -1,0 +1,166 @@
+import {compact} from 'es-toolkit';
+import {memo} from 'react';
+import {StyleSheet, Text, View} from 'react-native';
+import {useShallow} from 'zustand/react/shallow';
+import {memberTone} from '../../config/tokens';
+import {serviceNamesOf} from '../../domain/diary/describe';
+import {formatSpan, formatTime} from '../../domain/format';
+import type {Booking} from '../../domain/model/booking';
+import {visitSpan} from '../../domain/schedule/footprint';
+import {selectShortName} from '../../hooks/useGuestName';
+import {useTheme} from '../../hooks/useTheme';
+import {i18n} from '../../i18n';
+import {useSalonStore} from '../../store/salonStore';
+import {statusLook} from '../booking/statusLook';
+import {Icon} from '../common/Icon';
+import {Touchable} from '../common/Touchable';
+
+export const BLOCK_RADIUS = 8;
+const LINE_HEIGHT = 15;
+const NARROW = 76;
+
+type Props = {
+  booking: Booking;
+  top: number;
+  left: number;
+  width: number;
+  height: number;
+  /** Without it, the block takes a colour from its first service. */
+  memberColor: number | undefined;
+  /** The part after a developing gap. */
+  isContinued: boolean;
+  isLifted: boolean;
+  onOpen: (booking: Booking) => void;
+};
+
+// A page has dozens of these, so it is as few elements as will do.
+export const BookingBlock = memo(function BookingBlock({
+  booking,
+  top,
+  left,
+  width,
+  height,
+  memberColor,
+  isContinued,
+  isLifted,
+  onOpen,
+}: Props) {
+  const theme = useTheme();
+  const {name, warning, colorIndex} = useSalonStore(
+    useShallow(state => ({
+      name: selectShortName(state, booking),
+      warning: state.clients.get(booking.clientId ?? '')?.warning,
+      colorIndex:
+        memberColor ??
+        state.services.get(booking.services[0]?.serviceId ?? '')?.sortOrder,
+    })),
+  );
+  const {status} = booking;
+  const look = statusLook(status);
+  const tone = memberTone(theme, colorIndex ?? 0);
+  const isOver = status === 'done' || status === 'no_show';
+  const isNarrow = width < NARROW;
+  const span = formatSpan(visitSpan(booking));
+  const services = serviceNamesOf(booking);
+  const time = isNarrow ? formatTime(booking.time) : span;
+  const continued = isContinued && i18n.t('calendar:continued');
+  const spareLines = Math.floor((height - 4) / LINE_HEIGHT) - 1;
+  const sign = status === 'confirmed' ? undefined : look;
+
+  return (
+    <Touchable
+      testID={isContinued ? undefined : `block-${booking.id}`}
+      aria-label={compact([
+        name,
+        span,
+        services,
+        look.label,
+        warning,
+        continued,
+      ]).join(', ')}
+      onPress={() => onOpen(booking)}
+      style={[
+        styles.block,
+        isNarrow && styles.narrow,
+        status === 'pending' && styles.pending,
+        isLifted && styles.lifted,
+        {
+          top: top + 1,
+          left: left + 2,
+          width: width - 2,
+          height: Math.max(LINE_HEIGHT, height - 2),
+          paddingTop: height < 2 * LINE_HEIGHT + 6 ? 0 : 3,
+          borderColor: isOver ? tone.line : tone.vivid,
+          backgroundColor:
+            isOver || status === 'pending' ? tone.wash : tone.tint,
+        },
+      ]}>
+      <Text
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={[
+          isNarrow ? styles.narrowName : styles.name,
+          !isNarrow && (sign ?? warning) ? styles.besideSign : undefined,
+          status === 'no_show' && styles.struck,
+          {color: isOver ? theme.colors.muted : theme.colors.text},
+        ]}>
+        {name}
+      </Text>
+      {spareLines > 0 && (
+        <Text
+          numberOfLines={spareLines}
+          maxFontSizeMultiplier={1.2}
+          style={[
+            styles.detail,
+            {color: isOver ? theme.colors.muted : tone.text},
+          ]}>
+          {continued ||
+            (spareLines > 1
+              ? `${time}\n${services}`
+              : `${formatTime(booking.time)} ${isNarrow ? '' : services}`)}
+        </Text>
+      )}
+      {(sign ?? warning) ? (
+        <View style={isNarrow ? styles.lowSign : styles.sign}>
+          <Icon
+            name={sign?.icon ?? 'alert'}
+            tone={sign?.tone ?? 'danger'}
+            size={14}
+          />
+        </View>
+      ) : null}
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: {
+    position: 'absolute',
+    overflow: 'hidden',
+    paddingLeft: 5,
+    paddingRight: 2,
+    borderLeftWidth: 3,
+    borderRadius: BLOCK_RADIUS,
+    outlineOffset: 0,
+  },
+  narrow: {
+    paddingLeft: 2,
+    paddingRight: 0,
+    borderLeftWidth: 2,
+    borderRadius: 6,
+  },
+  pending: {borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed'},
+  lifted: {opacity: 0.35},
+  name: {fontSize: 13, lineHeight: LINE_HEIGHT + 1, fontWeight: '700'},
+  narrowName: {
+    fontSize: 11,
+    lineHeight: LINE_HEIGHT,
+    fontWeight: '700',
+    letterSpacing: -0.3,
+  },
+  besideSign: {paddingRight: 14},
+  struck: {textDecorationLine: 'line-through'},
+  detail: {fontSize: 11, lineHeight: LINE_HEIGHT - 1, fontWeight: '500'},
+  sign: {position: 'absolute', top: 3, right: 3},
+  lowSign: {position: 'absolute', bottom: 1, right: 1},
+});

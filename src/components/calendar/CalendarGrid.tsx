@@ -1,0 +1,177 @@
+import {useCallback, useState} from 'react';
+import {Animated, Platform, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+import type {Column} from '../../domain/calendar/columns';
+import type {Booking} from '../../domain/model/booking';
+import type {Absence} from '../../domain/model/schedule';
+import type {CalendarPage, CalendarParams} from '../../hooks/useCalendar';
+import type {CalendarActions} from '../../hooks/useCalendarActions';
+import {useGridGestures} from '../../hooks/useGridGestures';
+import {useGridPosition} from '../../hooks/useGridPosition';
+import {
+  type GridViewport,
+  type Size,
+  useGridViewport,
+} from '../../hooks/useGridViewport';
+import {themedStyles} from '../../hooks/useTheme';
+import {ColumnHeads} from './ColumnHeads';
+import {ColumnSheet} from './ColumnSheet';
+import {DayColumn} from './DayColumn';
+import {DragGhost} from './DragGhost';
+import {HourLines, RULER_WIDTH, TimeRuler} from './TimeRuler';
+import {NowLine} from './NowLine';
+
+type Props = {
+  page: CalendarPage;
+  actions: CalendarActions;
+  onShow: (params: CalendarParams) => void;
+  onTurnPage: (direction: 1 | -1) => void;
+};
+
+const HEAD_HEIGHT = 46;
+const BAND_HEIGHT = 26;
+
+export function CalendarGrid(props: Props) {
+  const styles = useStyles();
+  const [room, setRoom] = useState<Size>();
+  return (
+    <View
+      style={styles.paper}
+      // A browser gives a covered screen no size, and the grid keeps its last.
+      onLayout={({nativeEvent: {layout}}) =>
+        layout.width > 0 && setRoom(layout)
+      }>
+      {room && <MeasuredGrid {...props} room={room} />}
+    </View>
+  );
+}
+
+/** Leaves a browser the directions it can scroll in, and the rest to swipes. */
+function browserPanning({isAtStart, isAtEnd}: GridViewport) {
+  const fromStart = isAtEnd ? '' : 'pan-right';
+  const fromFurther = isAtEnd ? 'pan-left' : 'pan-x';
+  return Platform.select({
+    web: {touchAction: `pan-y ${isAtStart ? fromStart : fromFurther}`},
+  });
+}
+
+function MeasuredGrid({
+  page,
+  actions,
+  onShow,
+  onTurnPage,
+  room,
+}: Props & {room: Size}) {
+  const {columns, hours, view, showsOneMember} = page;
+  const styles = useStyles();
+  const [chosenColumn, setChosenColumn] = useState<Column>();
+  const isSolo = showsOneMember && page.team.length <= 1;
+  const headsAreDays = view === 'week' && showsOneMember;
+  const bandHeight = view === 'week' && !showsOneMember ? BAND_HEIGHT : 0;
+  const headHeight = isSolo && view === 'day' ? 0 : HEAD_HEIGHT;
+  const top = bandHeight + headHeight;
+
+  const viewport = useGridViewport({
+    columns,
+    hours,
+    size: {width: room.width - RULER_WIDTH, height: room.height - top},
+    mustFit: showsOneMember,
+  });
+  const {grid, content, across, down} = viewport;
+  const openAtPresent = useGridPosition(viewport, page.date, date =>
+    onShow({date}),
+  );
+  const {gesture, landing, isGesturing} = useGridGestures(viewport, {
+    canBlock: actions.canBlock,
+    onTapGap: actions.book,
+    onDrop: actions.drop,
+    onTurnPage,
+  });
+
+  const {openBooking, openAbsence} = actions;
+  const open = useCallback(
+    (item: Booking | Absence) => {
+      if (isGesturing()) return;
+      if ('services' in item) openBooking(item);
+      else openAbsence(item);
+    },
+    [isGesturing, openAbsence, openBooking],
+  );
+
+  return (
+    <>
+      <TimeRuler grid={grid} top={top} shift={down.shift} />
+      <Animated.ScrollView
+        horizontal
+        ref={across.ref}
+        bounces={false}
+        scrollEventThrottle={1}
+        onScroll={across.onScroll}
+        contentContainerStyle={[styles.sheet, {width: content.width}]}>
+        {top > 0 && (
+          <ColumnHeads
+            viewport={viewport}
+            today={page.today}
+            areDays={headsAreDays}
+            height={top}
+            bandHeight={bandHeight}
+            onPress={column =>
+              headsAreDays
+                ? onShow({view: 'day', date: column.date})
+                : setChosenColumn(column)
+            }
+          />
+        )}
+        <Animated.ScrollView
+          nestedScrollEnabled
+          ref={down.ref}
+          tabIndex={0}
+          bounces={false}
+          showsVerticalScrollIndicator={false}
+          scrollEventThrottle={1}
+          onScroll={down.onScroll}
+          onContentSizeChange={openAtPresent}
+          style={styles.scroller}
+          contentContainerStyle={{paddingBottom: viewport.footRoom}}>
+          <GestureDetector gesture={gesture} touchAction="manipulation">
+            <View collapsable={false}>
+              <View
+                testID="calendar-grid"
+                style={{...content, ...browserPanning(viewport)}}>
+                <HourLines {...hours} minuteHeight={grid.minuteHeight} />
+                {viewport.near.map(({column, index}) => (
+                  <DayColumn
+                    key={index}
+                    grid={grid}
+                    column={column}
+                    index={index}
+                    coloursByService={isSolo}
+                    opensAbsences={actions.canBlock(column)}
+                    liftedId={landing?.booking?.id}
+                    onOpen={open}
+                  />
+                ))}
+                <NowLine grid={grid} />
+                {landing && <DragGhost grid={grid} landing={landing} />}
+              </View>
+            </View>
+          </GestureDetector>
+        </Animated.ScrollView>
+      </Animated.ScrollView>
+      {chosenColumn && (
+        <ColumnSheet
+          column={chosenColumn}
+          actions={actions}
+          onShow={onShow}
+          onClose={() => setChosenColumn(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  paper: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
+  sheet: {flexDirection: 'column'},
+  scroller: {flex: 1, outlineOffset: -2},
+}));

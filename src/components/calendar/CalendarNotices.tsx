@@ -1,0 +1,46 @@
+import {compact} from 'es-toolkit';
+import {useTranslation} from 'react-i18next';
+import {formatDate, formatSpan} from '../../domain/format';
+import type {ExceptionDay} from '../../domain/model/schedule';
+import type {CalendarPage} from '../../hooks/useCalendar';
+import {Banner} from '../common/Banner';
+
+type Props = {page: CalendarPage};
+
+/** Why the page is grey, or why it may not be whole. */
+export function CalendarNotices({page}: Props) {
+  const {t} = useTranslation(['calendar', 'common']);
+  const {exceptionDays, view, isLoading, failure, reload} = page;
+  const describe = ({date, from, to, reason}: ExceptionDay) =>
+    compact([
+      view === 'week' && formatDate(date, 'day'),
+      from && to
+        ? t('exception.hours', {span: formatSpan({from, to})})
+        : t('exception.closed'),
+      reason,
+    ]).join(' · ');
+  return (
+    <>
+      {exceptionDays.length > 0 && (
+        <Banner
+          flush
+          tone="warning"
+          icon="calendar-alert"
+          title={exceptionDays.map(describe).join('\n')}
+        />
+      )}
+      {isLoading && (
+        <Banner flush icon="cloud-download-outline" title={t('loading')} />
+      )}
+      {failure ? (
+        <Banner
+          flush
+          tone="danger"
+          title={t('failed')}
+          text={failure}
+          action={{label: t('common:retry'), onPress: reload}}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {spacing} from '../../config/tokens';
+import type {CalendarPage, CalendarParams} from '../../hooks/useCalendar';
+import type {CalendarActions} from '../../hooks/useCalendarActions';
+import {useLayout} from '../../hooks/useLayout';
+import {useMe} from '../../hooks/useTeam';
+import {themedStyles} from '../../hooks/useTheme';
+import {Button} from '../common/Button';
+import {IconButton} from '../common/IconButton';
+import {Row} from '../common/Row';
+import {SegmentedControl} from '../common/SegmentedControl';
+import {MemberFilter} from './MemberFilter';
+import {WeekStrip} from './WeekStrip';
+
+type Props = {
+  page: CalendarPage;
+  actions: CalendarActions;
+  onShow: (params: CalendarParams) => void;
+  onTurnPage: (direction: 1 | -1) => void;
+  onToday: () => void;
+};
+
+export function CalendarToolbar({
+  page,
+  actions,
+  onShow,
+  onTurnPage,
+  onToday,
+}: Props) {
+  const {date, view, team} = page;
+  const {t} = useTranslation(['calendar', 'common']);
+  const styles = useStyles();
+  const me = useMe();
+  const {isDesk} = useLayout();
+  const member = page.member ?? team.find(({id}) => id === me.id) ?? team[0];
+  const BlockButton = isDesk ? Button : IconButton;
+  // One member's week has the days as its column heads.
+  const strip = !(view === 'week' && page.showsOneMember) && (
+    <WeekStrip page={page} onPick={day => onShow({date: day})} />
+  );
+  return (
+    <View style={styles.toolbar}>
+      <Row wrap gap="xs" justify="space-between">
+        <View style={styles.group}>
+          <IconButton
+            icon="chevron-left"
+            label={t(`previous.${view}`)}
+            onPress={() => onTurnPage(-1)}
+          />
+          <Button variant="quiet" label={t('common:today')} onPress={onToday} />
+          <IconButton
+            icon="chevron-right"
+            label={t(`next.${view}`)}
+            onPress={() => onTurnPage(1)}
+          />
+        </View>
+        {isDesk && <View style={styles.strip}>{strip}</View>}
+        <View style={styles.group}>
+          {member && actions.canBlock({member}) && (
+            <BlockButton
+              variant="quiet"
+              icon="coffee-outline"
+              label={t('block')}
+              onPress={() => actions.block({date, member})}
+            />
+          )}
+          {team.length > 1 && (
+            <MemberFilter page={page} onPick={staffId => onShow({staffId})} />
+          )}
+          <SegmentedControl
+            label={t('view.label')}
+            options={[
+              {value: 'day', label: t('view.day')},
+              {value: 'week', label: t('view.week')},
+            ]}
+            value={view}
+            onChange={chosen => onShow({view: chosen})}
+            style={styles.views}
+          />
+        </View>
+      </Row>
+      {!isDesk && strip}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({colors}) => ({
+  toolbar: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  group: {flexDirection: 'row', alignItems: 'center'},
+  strip: {flexGrow: 1, maxWidth: 420},
+  views: {marginHorizontal: spacing.xs},
+}));

@@ -1,0 +1,74 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {radii, sizes} from '../../config/tokens';
+import type {CalendarPage} from '../../hooks/useCalendar';
+import {Avatar} from '../common/Avatar';
+import {CheckRow} from '../common/CheckRow';
+import {Icon} from '../common/Icon';
+import {IconDisc} from '../common/IconDisc';
+import {Sheet} from '../common/Sheet';
+import {Touchable} from '../common/Touchable';
+
+type Props = {
+  page: CalendarPage;
+  onPick: (staffId: string | undefined) => void;
+};
+
+export function MemberFilter({page: {team, member}, onPick}: Props) {
+  const {t} = useTranslation('calendar');
+  const [isOpen, setOpen] = useState(false);
+  function pick(staffId?: string) {
+    setOpen(false);
+    onPick(staffId);
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={t('filter.label', {
+          name: member?.name ?? t('filter.everyone'),
+        })}
+        onPress={() => setOpen(true)}
+        style={styles.button}>
+        {member ? (
+          <Avatar name={member.name} colorIndex={member.color} size={34} />
+        ) : (
+          <Icon name="account-multiple-outline" size={24} />
+        )}
+      </Touchable>
+      {isOpen && (
+        <Sheet title={t('filter.title')} onClose={() => setOpen(false)}>
+          <View role="radiogroup" aria-label={t('filter.title')}>
+            <CheckRow
+              radio
+              label={t('filter.everyone')}
+              leading={<IconDisc icon="account-multiple-outline" size={32} />}
+              checked={!member}
+              onChange={() => pick()}
+            />
+            {team.map(({id, name, color}) => (
+              <CheckRow
+                key={id}
+                radio
+                label={name}
+                leading={<Avatar name={name} colorIndex={color} size={32} />}
+                checked={id === member?.id}
+                onChange={() => pick(id)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+});
