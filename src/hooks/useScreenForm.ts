@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {useEffect} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
@@ -27,7 +28,15 @@ export function useScreenForm<Values extends FieldValues, Checked>(
       leave();
     }),
   );
-  const allowLeaving = useLeaveGuard(form.formState.isDirty);
+  const {watch, trigger} = form;
+  const {isDirty, isSubmitted} = form.formState;
+  const allowLeaving = useLeaveGuard(isDirty);
+
+  // An error under one field can be mended in another.
+  useEffect(
+    () => (isSubmitted ? watch(() => void trigger()).unsubscribe : undefined),
+    [isSubmitted, watch, trigger],
+  );
 
   function leave(): void {
     allowLeaving();

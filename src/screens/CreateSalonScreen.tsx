@@ -82,16 +82,18 @@ export default function CreateSalonScreen() {
       <Section title={t('hours.title')}>
         <OpeningHoursGrid {...hours} />
       </Section>
-      <Text variant="hint" tone="muted" align="center">
-        {t('create.invited')}
-      </Text>
-      <Button
-        variant="quiet"
-        tone="neutral"
-        label={t('account:delete.action')}
-        loading={deleteAccount.isBusy}
-        onPress={deleteAccount.run}
-      />
+      <Card compact tone="neutral">
+        <Text variant="hint" tone="muted" align="center">
+          {t('create.invited')}
+        </Text>
+        <Button
+          variant="quiet"
+          tone="neutral"
+          label={t('account:delete.action')}
+          loading={deleteAccount.isBusy}
+          onPress={deleteAccount.run}
+        />
+      </Card>
     </Screen>
   );
 }

@@ -29,11 +29,13 @@ export default function ServicesScreen({navigation}: ScreenProps<'Services'>) {
             icon="content-cut"
             title={t('empty.title')}
             hint={t('empty.hint')}>
-            <Button
-              variant="quiet"
-              label={t('empty.starter')}
-              onPress={() => setStarting(true)}
-            />
+            {hasNone && (
+              <Button
+                variant="quiet"
+                label={t('empty.starter')}
+                onPress={() => setStarting(true)}
+              />
+            )}
           </EmptyState>
         }
       />

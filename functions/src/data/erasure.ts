@@ -4,6 +4,7 @@ import type {Query} from 'firebase-admin/firestore';
 import type {Instant} from '../../../src/domain/salonClock';
 import {MINUTE_MS} from '../../../src/domain/time';
 import type {Context} from '../context';
+import {logFault} from '../messaging/logFault';
 import {refreshClaims} from './accounts';
 import {rootData} from './collections';
 import {serverOnly} from './converter';
@@ -64,7 +65,9 @@ export async function finishErasures(context: Context) {
   const {docs} = await erasures(context).where('dueAt', '<=', now).get();
   for (const stored of docs) {
     await stored.ref.set({...stored.data(), dueAt: now + SETTLING_MS});
-    await erase(context, stored.data());
-    await stored.ref.delete();
+    await erase(context, stored.data()).then(
+      () => stored.ref.delete(),
+      logFault,
+    );
   }
 }

@@ -1,5 +1,4 @@
 import {withTimeout} from 'es-toolkit';
-import {logger} from 'firebase-functions';
 
 import type {Membership} from '../../../src/domain/model/staff';
 import type {CheckedInput} from '../../../src/domain/operations';
@@ -14,6 +13,7 @@ import {removeMember} from '../data/members';
 import {salonScope, transact} from '../data/salonScope';
 import type {Handlers} from '../gate/calls';
 import {checked} from '../gate/input';
+import {logFault} from '../messaging/logFault';
 
 /** Enough for a small salon. The scheduled job finishes a large one. */
 const ERASING_MS = 20_000;
@@ -50,8 +50,7 @@ export const accountHandlers: Handlers<typeof accountOperations> = {
     await deleteAccount(context, uid);
     if (!erasure) return;
     await withTimeout(() => erase(context, erasure), ERASING_MS).catch(
-      (error: unknown) =>
-        logger.warn('Erasing a salon will be resumed.', error),
+      logFault,
     );
   },
 };
