@@ -1,5 +1,76 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CardFields} from '../components/clients/CardFields';
+import {CollisionSheet} from '../components/clients/CollisionSheet';
+import {DuplicateNotice} from '../components/clients/DuplicateNotice';
+import {MissingCard} from '../components/clients/MissingCard';
+import {Button} from '../components/common/Button';
 import {Screen} from '../components/common/Screen';
+import {detailsFromSearch, detailsOf} from '../domain/clients/details';
+import {useClient} from '../hooks/useClient';
+import {useClientForm} from '../hooks/useClientForm';
+import {useLeaveGuard} from '../hooks/useLeaveGuard';
+import type {ScreenProps} from '../navigation/routes';
+import {cardParams} from '../utils/cardParams';
+import {showToast} from '../utils/toast';
 
-export default function ClientFormScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+export default function ClientFormScreen({
+  navigation,
+  route,
+}: ScreenProps<'ClientForm'>) {
+  const {t} = useTranslation(['clients', 'common']);
+  const {clientId, searched = ''} = cardParams.parse(route.params);
+  // As it was when the form opened: later changes must not touch what she types.
+  const [client] = useState(useClient(clientId));
+
+  const form = useClientForm({
+    clientId,
+    initial: client ? detailsOf(client) : detailsFromSearch(searched),
+    onSaved(id) {
+      allowLeaving();
+      showToast({text: t('common:saved')});
+      if (client) navigation.goBack();
+      else navigation.replace('ClientCard', {clientId: id});
+    },
+  });
+  const {id, control, formState, collision, submit} = form;
+  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const [fullName, phone] = form.watch(['fullName', 'phone']);
+
+  if (clientId !== undefined && !client) return <MissingCard />;
+  return (
+    <Screen
+      title={t(client ? 'form.edit' : 'list.add')}
+      onBack={() => navigation.goBack()}
+      footer={
+        <Button
+          label={t('common:save')}
+          loading={formState.isSubmitting}
+          onPress={submit}
+        />
+      }>
+      <CardFields
+        control={control}
+        isNew={!client}
+        onSubmit={submit}
+        notice={
+          !client && (
+            <DuplicateNotice
+              draft={{id, fullName, phone}}
+              onOpen={twinId =>
+                navigation.navigate('ClientCard', {clientId: twinId})
+              }
+            />
+          )
+        }
+      />
+      {collision && (
+        <CollisionSheet
+          collision={collision}
+          onChoose={chosen => form.settle(collision, chosen)}
+          onClose={form.dismissCollision}
+        />
+      )}
+    </Screen>
+  );
 }

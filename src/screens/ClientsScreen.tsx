@@ -1,5 +1,104 @@
+import {useCallback, useDeferredValue, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ClientList} from '../components/clients/ClientList';
+import {CallButton} from '../components/clients/ContactButtons';
+import {NoClients} from '../components/clients/NoClients';
+import {Chip} from '../components/common/Chip';
+import {ChipRow} from '../components/common/ChipRow';
+import {Fab} from '../components/common/Fab';
+import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
+import {SearchField} from '../components/common/SearchField';
+import {type Segment, SEGMENT_NAMES} from '../domain/clients/segments';
+import type {Client} from '../domain/model/client';
+import {useClientList} from '../hooks/useClientList';
+import {useLayout} from '../hooks/useLayout';
+import {useCan} from '../hooks/useTeam';
+import type {TabScreenProps} from '../navigation/routes';
 
-export default function ClientsScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+const renderCall = (client: Client) => <CallButton client={client} />;
+
+export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
+  const {t} = useTranslation('clients');
+  const {isDesk} = useLayout();
+  const canImport = useCan('manageClients');
+  const [typed, setTyped] = useState('');
+  const [segment, setSegment] = useState<Segment>('all');
+  const query = useDeferredValue(typed.trim());
+  const {clients, counts} = useClientList(query, segment);
+  const hasAny = counts.all > 0;
+  const open = useCallback(
+    ({id}: Client) => navigation.navigate('ClientCard', {clientId: id}),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      title={t('list.title')}
+      width="wide"
+      scroll={false}
+      actions={
+        hasAny &&
+        canImport && (
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('list.import')}
+            onPress={() => navigation.navigate('ClientImport')}
+          />
+        )
+      }
+      toolbar={
+        hasAny && (
+          <>
+            <SearchField
+              label={t('list.search')}
+              placeholder={t('list.searchHint')}
+              value={typed}
+              onChangeText={setTyped}
+            />
+            <ChipRow scroll label={t('list.filters')}>
+              {SEGMENT_NAMES.map(name => (
+                <Chip
+                  key={name}
+                  label={t(`segments.${name}`)}
+                  count={counts[name]}
+                  selected={name === segment}
+                  onPress={() => setSegment(name)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        )
+      }
+      fab={
+        clients.length > 0 && (
+          <Fab
+            label={t('list.add')}
+            onPress={() => navigation.navigate('ClientForm')}
+          />
+        )
+      }>
+      <ClientList
+        hasFab
+        clients={clients}
+        columns={isDesk ? 2 : 1}
+        filterKey={`${segment} ${query}`}
+        hint={
+          segment === 'all' || !hasAny
+            ? undefined
+            : t(`segmentHints.${segment}`)
+        }
+        empty={
+          <NoClients
+            hasAny={hasAny}
+            query={query}
+            segment={segment}
+            onShowAll={() => setSegment('all')}
+          />
+        }
+        onPress={open}
+        renderEnd={renderCall}
+      />
+    </Screen>
+  );
 }

@@ -1,18 +1,13 @@
+import type {BookingStatus} from '../model/booking';
 import type {Client} from '../model/client';
 import {guessShortName} from '../names';
 import type {Instant} from '../salonClock';
+import {BLANK_DETAILS} from './details';
 
 type Draft = Pick<Client, 'id' | 'salonId' | 'fullName'> & Partial<Client>;
 
 export const newClient = (draft: Draft, now: Instant): Client => ({
-  shortName: null,
-  phone: null,
-  email: null,
-  warning: '',
-  preferences: '',
-  notes: '',
-  smsOptIn: true,
-  barredOnline: false,
+  ...BLANK_DETAILS,
   staffIds: [],
   visitDates: [],
   bookedDates: [],
@@ -25,3 +20,7 @@ export const newClient = (draft: Draft, now: Instant): Client => ({
 
 export const shortNameOf = (client: Pick<Client, 'fullName' | 'shortName'>) =>
   client.shortName ?? guessShortName(client.fullName);
+
+/** Whether a booking in this status is part of a card's history. */
+export const isOnRecord = (status: BookingStatus) =>
+  status === 'done' || status === 'no_show';

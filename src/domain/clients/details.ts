@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit';
+import {dropWhile, pick, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 
 import {emailInput, orBlank, phoneInput} from '../contacts';
@@ -32,6 +32,24 @@ export const isCardText = (field: CardField): field is CardText =>
 export const detailsOf = (client: Client): CardDetails =>
   pick(client, CARD_FIELDS);
 
+export const BLANK_DETAILS: CardDetails = {
+  fullName: '',
+  shortName: null,
+  phone: null,
+  email: null,
+  warning: '',
+  preferences: '',
+  notes: '',
+  smsOptIn: true,
+  barredOnline: false,
+};
+
+/** A new card's start, from a search that found nobody. */
+export const detailsFromSearch = (query: string): CardDetails =>
+  /^[+(\d][^\p{L}]*$/u.test(query)
+    ? {...BLANK_DETAILS, phone: query}
+    : {...BLANK_DETAILS, fullName: query.split(' ').map(upperFirst).join(' ')};
+
 /** Some fields' new values, and what their editor saw in them. */
 export type CardEdit = {
   changes: Partial<CardDetails>;
@@ -58,12 +76,17 @@ export const collisionsOf = (stored: CardDetails, {changes, seen}: CardEdit) =>
       stored[field] !== changes[field],
   );
 
-/** Both texts, without repeating one that the other already holds. */
+/** Both texts. The lines that they begin with alike are not repeated. */
 export function joinedText(field: CardText, first: string, second: string) {
+  if (!first || !second) return first || second;
   const separator = field === 'warning' ? '; ' : '\n';
-  const holds = (whole: string, part: string) =>
-    part === '' ||
-    (separator + whole + separator).includes(separator + part + separator);
-  if (holds(first, second)) return first;
-  return holds(second, first) ? second : first + separator + second;
+  const parts = first.split(separator);
+  const rest = dropWhile(
+    second.split(separator),
+    (part, index) => part === parts[index],
+  ).join(separator);
+  const isHeld =
+    !rest ||
+    (separator + first + separator).includes(separator + rest + separator);
+  return isHeld ? first : first + separator + rest;
 }

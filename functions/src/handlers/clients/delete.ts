@@ -30,8 +30,8 @@ async function erase(
     tx.delete(photoFiles(data).doc(id));
   }
   for (const item of inbox) {
-    const {id, staffId} = item;
-    tx.set(data.inbox.doc(id), {...tombstoneOf(item, now), staffId});
+    const {id, staffId, purgeAt} = item;
+    tx.set(data.inbox.doc(id), {...tombstoneOf(item, now), staffId, purgeAt});
   }
 }
 

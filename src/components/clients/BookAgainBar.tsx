@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {Booking} from '../../domain/model/booking';
+import type {Client} from '../../domain/model/client';
+import {useLayout} from '../../hooks/useLayout';
+import {useColumns, useMe} from '../../hooks/useTeam';
+import {Button} from '../common/Button';
+import {Row} from '../common/Row';
+import {FreeTimesSheet} from './FreeTimesSheet';
+
+type Props = {client: Client; lastTreatment: Booking | undefined};
+
+export function BookAgainBar({client, lastTreatment}: Props) {
+  const {t} = useTranslation('clients');
+  const navigation = useNavigation();
+  const {isDesk} = useLayout();
+  const me = useMe();
+  const columns = useColumns();
+  const [isOffering, setIsOffering] = useState(false);
+  const columnOf = (staffId?: string) => columns.find(({id}) => id === staffId);
+  const member =
+    columnOf(lastTreatment?.staffId) ?? columnOf(me.id) ?? columns[0];
+  const serviceIds = lastTreatment?.services.map(line => line.serviceId) ?? [];
+
+  return (
+    <Row justify="flex-end">
+      {member && (
+        <Button
+          grow={!isDesk}
+          variant="secondary"
+          label={t('offer.title')}
+          onPress={() => setIsOffering(true)}
+        />
+      )}
+      <Button
+        grow={!isDesk}
+        icon="calendar-plus"
+        label={t(lastTreatment ? 'card.bookAgain' : 'card.book')}
+        onPress={() =>
+          navigation.navigate('BookingForm', {
+            clientId: client.id,
+            serviceIds: serviceIds.join(),
+            staffId: member?.id,
+          })
+        }
+      />
+      {isOffering && member && (
+        <FreeTimesSheet
+          phone={client.phone}
+          usualMember={member}
+          usualServiceIds={serviceIds}
+          onClose={() => setIsOffering(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,68 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../config/tokens';
+import type {Client} from '../../domain/model/client';
+import {useContentPadding} from '../../hooks/useContentPadding';
+import {useToday} from '../../hooks/useNow';
+import {Text} from '../common/Text';
+import {ClientRow} from './ClientRow';
+
+type Props = {
+  clients: readonly Client[];
+  /** What the clients were chosen by. A new one starts from the top. */
+  filterKey: string;
+  hint?: string;
+  empty: ReactElement;
+  columns?: number;
+  hasFab?: boolean;
+  onPress: (client: Client) => void;
+  renderEnd: (client: Client) => ReactNode;
+};
+
+export function ClientList({
+  clients,
+  filterKey,
+  hint,
+  empty,
+  columns = 1,
+  hasFab,
+  ...row
+}: Props) {
+  const today = useToday();
+  const {paddingBottom} = useContentPadding({hasFab});
+  const list = useRef<FlashListRef<Client>>(null);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [filterKey],
+  );
+
+  return (
+    <FlashList
+      ref={list}
+      data={clients}
+      numColumns={columns}
+      keyExtractor={({id}) => id}
+      renderItem={({item}) => (
+        <ClientRow {...row} client={item} today={today} />
+      )}
+      ListHeaderComponent={
+        hint ? (
+          <Text variant="hint" tone="muted" style={styles.hint}>
+            {hint}
+          </Text>
+        ) : null
+      }
+      ListEmptyComponent={empty}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{disabled: true}}
+      contentContainerStyle={[styles.content, {paddingBottom}]}
+    />
+  );
+}
+
+// Each row's own margin makes up the rest of the gutter.
+const styles = StyleSheet.create({
+  content: {paddingTop: spacing.xs, paddingHorizontal: spacing.md},
+  hint: {marginHorizontal: spacing.xs, marginBottom: spacing.sm},
+});

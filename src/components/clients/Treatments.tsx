@@ -1,0 +1,61 @@
+import {useTranslation} from 'react-i18next';
+import type {ClientPhoto} from '../../domain/model/client';
+import type {ClientHistory} from '../../hooks/useClientHistory';
+import {useCan} from '../../hooks/useTeam';
+import {Button} from '../common/Button';
+import {Card} from '../common/Card';
+import {ListRow} from '../common/ListRow';
+import {Section} from '../common/Section';
+import {Skeleton} from '../common/Skeleton';
+import {TreatmentCard} from './TreatmentCard';
+import {Unavailable} from './Unavailable';
+
+type Props = {
+  history: ClientHistory;
+  photos: readonly ClientPhoto[];
+  onOpenPhoto: (id: string) => void;
+};
+
+export function Treatments({history, photos, onOpenPhoto}: Props) {
+  const {t} = useTranslation('clients');
+  const seesAll = useCan('seeAllBookings');
+  const {bookings, isLoading, failure, retry, hasMore, showMore} = history;
+  return (
+    <Section
+      title={t('history.title')}
+      hint={seesAll ? undefined : t('history.ownPart')}>
+      {bookings.map(booking => (
+        <TreatmentCard
+          key={booking.id}
+          booking={booking}
+          photos={photos.filter(({bookingId}) => bookingId === booking.id)}
+          onOpenPhoto={onOpenPhoto}
+        />
+      ))}
+      {isLoading && <Skeleton rows={1} />}
+      <Unavailable
+        title={t('history.missing')}
+        failure={failure}
+        retry={retry}
+      />
+      {hasMore && (
+        <Button
+          variant="quiet"
+          icon="chevron-down"
+          label={t('history.more')}
+          onPress={showMore}
+        />
+      )}
+      {bookings.length === 0 && !isLoading && !failure && (
+        <Card compact tone="neutral">
+          <ListRow
+            icon="history"
+            tone="neutral"
+            title={t('history.empty')}
+            hint={t('history.emptyHint')}
+          />
+        </Card>
+      )}
+    </Section>
+  );
+}

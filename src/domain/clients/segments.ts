@@ -1,0 +1,51 @@
+import {median, uniq, windowed} from 'es-toolkit';
+
+import type {Client} from '../model/client';
+import {daysBetween, type LocalDate} from '../time';
+
+type Figures = Pick<Client, 'visitDates' | 'bookedDates' | 'noShows'>;
+
+const NEW_FOR_DAYS = 30;
+const VISITS_OF_A_REGULAR = 3;
+/** Habits change, so only the latest visits tell hers. */
+const VISITS_OF_A_HABIT = 6;
+const GRACE = {minDays: 7, shareOfGap: 0.25};
+
+export const nextBookedDate = ({bookedDates}: Figures, today: LocalDate) =>
+  bookedDates.find(date => date >= today);
+
+/** The days that usually pass between her visits. Null until she is a regular. */
+export function usualGapDays({visitDates}: Figures) {
+  const dates = uniq(visitDates).slice(-VISITS_OF_A_HABIT);
+  if (dates.length < VISITS_OF_A_REGULAR) return null;
+  return median(
+    windowed(dates, 2).map(([from = '', to = '']) => daysBetween(from, to)),
+  );
+}
+
+export function isOverdue(client: Figures, today: LocalDate) {
+  const gap = usualGapDays(client);
+  if (gap === null) return false;
+  const patience = gap + Math.max(GRACE.minDays, gap * GRACE.shareOfGap);
+  // A past booking that nobody closed was most likely a visit too.
+  return [client.visitDates.at(-1), client.bookedDates.at(-1)].every(
+    date => !date || daysBetween(date, today) > patience,
+  );
+}
+
+/** Goes by her first visit, since a card's own age only dates an import. */
+function isNew({visitDates, bookedDates}: Figures, today: LocalDate) {
+  const first = visitDates[0] ?? bookedDates[0];
+  return !!first && daysBetween(first, today) <= NEW_FOR_DAYS;
+}
+
+export const SEGMENTS = {
+  all: () => true,
+  new: isNew,
+  overdue: isOverdue,
+  noShows: ({noShows}) => noShows > 0,
+} satisfies Record<string, (client: Figures, today: LocalDate) => boolean>;
+
+export type Segment = keyof typeof SEGMENTS;
+
+export const SEGMENT_NAMES = Object.keys(SEGMENTS) as Segment[];
