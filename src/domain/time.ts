@@ -1,80 +1,24 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
+import {
+  addDays,
+  type DateRange,
+  type LocalDate,
+  monthOf,
+} from './daysAndMinutes';
+
+// In a file apart, so that the booking page can have them without dayjs.
+export * from './daysAndMinutes';
 
 dayjs.extend(utc);
-
-/** A day on the salon's calendar, as `YYYY-MM-DD`. */
-export type LocalDate = string;
-/** A month on the salon's calendar, as `YYYY-MM`. */
-export type LocalMonth = string;
-/** A reading of the salon's wall clock, as `HH:mm`. */
-export type ClockTime = string;
-/** Minutes after the salon's midnight. */
-export type Minute = number;
-/** Both ends are included. */
-export type DateRange = {from: LocalDate; to: LocalDate};
-
-export const MINUTES_IN_DAY = 24 * 60;
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
-/** Weekday numbers in the order they are shown. 0 is Sunday. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
 /** The date as a dayjs value that no time zone can shift. */
 export const calendarDay = (date: LocalDate) => dayjs.utc(date);
 
-/** Days since 1970-01-01. */
-export const dayNumber = (date: LocalDate) => Date.parse(date) / DAY_MS;
-
-export const dateOfDayNumber = (day: number): LocalDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
-
-export const addDays = (date: LocalDate, days: number) =>
-  dateOfDayNumber(dayNumber(date) + days);
-
 export const addMonths = (date: LocalDate, months: number): LocalDate =>
   calendarDay(date).add(months, 'month').format('YYYY-MM-DD');
-
-export const daysBetween = (from: LocalDate, to: LocalDate) =>
-  dayNumber(to) - dayNumber(from);
-
-export const weekdayOf = (date: LocalDate) => new Date(date).getUTCDay();
-
-export const mondayOf = (date: LocalDate) =>
-  addDays(date, -WEEKDAYS.indexOf(weekdayOf(date)));
-
-export const monthOf = (date: LocalDate): LocalMonth => date.slice(0, 7);
-
-export function weekAround(date: LocalDate): DateRange {
-  const from = mondayOf(date);
-  return {from, to: addDays(from, 6)};
-}
 
 export function monthAround(date: LocalDate): DateRange {
   const from = `${monthOf(date)}-01`;
   return {from, to: addDays(addMonths(from, 1), -1)};
 }
-
-export const isWithin = (date: LocalDate, {from, to}: DateRange) =>
-  from <= date && date <= to;
-
-export function datesIn({from, to}: DateRange): LocalDate[] {
-  const first = dayNumber(from);
-  return Array.from({length: dayNumber(to) - first + 1}, (_, offset) =>
-    dateOfDayNumber(first + offset),
-  );
-}
-
-export const monthsIn = (range: DateRange): LocalMonth[] => [
-  ...new Set(datesIn(range).map(monthOf)),
-];
-
-export const toMinute = (time: ClockTime): Minute =>
-  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
-
-export const toClockTime = (minute: Minute): ClockTime =>
-  `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
