@@ -11,18 +11,26 @@ import {requestCode, verifyCode} from './handlers/signIn';
 import {sendDueMessages} from './messaging/sendDueMessages';
 import {createSite} from './site/createSite';
 
+/** What needs no account. The site serves these calls on its own host too. */
+function publicFunctions(context: Context) {
+  const calls = {
+    requestCode: callable(request => requestCode(context, request)),
+    verifyCode: callable(request => verifyCode(context, request)),
+    guestApi: callable(request => routeGuestCall(context, request)),
+  };
+  const site = onRequest({region: REGION}, createSite(context, calls));
+  return {...calls, site};
+}
+
 /** The whole server. Production and development differ only in `context`. */
 export const createFunctions = (context: Context) => ({
-  requestCode: callable(request => requestCode(context, request)),
-  verifyCode: callable(request => verifyCode(context, request)),
+  ...publicFunctions(context),
   staffApi: callable(request => routeStaffCall(context, request)),
-  guestApi: callable(request => routeGuestCall(context, request)),
   // Apart from the rest, so that decoding images cannot starve the diary.
   uploadPhoto: callable(request => routePhotoUpload(context, request), {
     memory: '512MiB',
     concurrency: 2,
   }),
-  site: onRequest({region: REGION}, createSite(context)),
   sendMessages: onSchedule(
     {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},
     async () => {

@@ -1,4 +1,5 @@
 import {refuse} from '../refusal';
+import {type Instant, toLocal} from '../salonClock';
 import {salonDay} from '../schedule/hours';
 import {freeStarts, leastBookedFree, type SlotSearch} from '../schedule/slots';
 import {type ClockTime, type LocalDate, toClockTime, toMinute} from '../time';
@@ -10,10 +11,11 @@ export type FreeTimes = {
   days: Record<LocalDate, ClockTime[]>;
   /** The days that have no time because the salon is shut, not full. */
   closed: LocalDate[];
+  today: LocalDate;
 };
 
-export function freeTimes(search: SlotSearch): FreeTimes {
-  const result: FreeTimes = {days: {}, closed: []};
+export function freeTimes(search: SlotSearch, now: Instant): FreeTimes {
+  const result: FreeTimes = {days: {}, closed: [], today: toLocal(now).date};
   for (const [date, starts] of freeStarts(search)) {
     result.days[date] = starts.map(toClockTime);
     if (starts.length === 0 && !salonDay(search.schedule, date).open) {

@@ -12,7 +12,7 @@ export const guestHandlers: GuestHandlers = {
   async 'slots.list'(input, context) {
     const scope = await scopeOfSlug(context, input.slug);
     const {offers} = await readOffers(scope, input);
-    return freeTimes(await readSearch(scope, offers, input));
+    return freeTimes(await readSearch(scope, offers, input), context.clock());
   },
 
   'booking.create': createBooking,

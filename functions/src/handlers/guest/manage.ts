@@ -91,8 +91,9 @@ export const slotsForMove: GuestHandlers['booking.slots'] = async (
   context,
 ) => {
   const {scope, appointment} = await openLink(context, input.link);
-  if (!isChangeable(appointment, context.clock())) refuse('past_deadline');
-  return freeTimes(await readMoveSearch(scope, appointment, input));
+  const now = context.clock();
+  if (!isChangeable(appointment, now)) refuse('past_deadline');
+  return freeTimes(await readMoveSearch(scope, appointment, input), now);
 };
 
 export const moveBooking: GuestHandlers['booking.move'] = (

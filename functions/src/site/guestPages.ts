@@ -1,0 +1,137 @@
+import express, {
+  type ErrorRequestHandler,
+  type Request,
+  type RequestHandler,
+} from 'express';
+import * as logger from 'firebase-functions/logger';
+
+import {guestView} from '../../../src/domain/guest/guestBooking';
+import {linkInput} from '../../../src/domain/operations/guest';
+import {isRefusal, refuse} from '../../../src/domain/refusal';
+import {toLocal} from '../../../src/domain/salonClock';
+import {salonDay} from '../../../src/domain/schedule/hours';
+import {slugInput} from '../../../src/domain/slug';
+import {parseChoice, queryOf} from '../../../web/booking/choice';
+import type {View} from '../../../web/booking/document/Document';
+import {
+  type NoticeName,
+  noticeView,
+  privacyView,
+} from '../../../web/booking/document/plainViews';
+import {
+  bookingView,
+  manageView,
+  type Setting,
+} from '../../../web/booking/document/salonViews';
+import {paths} from '../../../web/booking/paths';
+import type {Context} from '../context';
+import {manageUrl} from '../data/manageLinks';
+import type {SalonScope} from '../data/salonScope';
+import {scopeOfSlug} from '../data/slugs';
+import {checked} from '../gate/input';
+import {openLink} from '../handlers/guest/manage';
+import {readMenu} from '../handlers/guest/reads';
+import {basePath} from './basePath';
+import {calendarFile} from './calendarFile';
+import {sendView} from './sendView';
+
+type MakeView = (context: Context, request: Request) => View | Promise<View>;
+
+const scopeOf = (context: Context, {params}: Request) =>
+  scopeOfSlug(context, checked(slugInput, params.slug));
+
+async function readSetting(
+  {context, data, read}: SalonScope,
+  request: Request,
+): Promise<Setting> {
+  const {date} = toLocal(context.clock());
+  const [salon, exception] = await Promise.all([
+    read.salon(),
+    read.find(data.exceptionDays.doc(date)),
+  ]);
+  const exceptionDays = exception ? [exception] : [];
+  return {
+    salon,
+    today: salonDay({hours: salon.hours, exceptionDays, absences: []}, date),
+    base: basePath(context),
+    // Leaves out what is not ours, such as the long ids that Facebook adds.
+    query: queryOf(parseChoice(request.url.split('?')[1] ?? '')),
+  };
+}
+
+const salonPage: MakeView = async (context, request) => {
+  const scope = await scopeOf(context, request);
+  const [setting, menu] = await Promise.all([
+    readSetting(scope, request),
+    readMenu(scope),
+  ]);
+  return bookingView(setting, menu, context.settings().publicUrl);
+};
+
+const managePage: MakeView = async (context, request) => {
+  const link = checked(linkInput, request.params.link);
+  const {scope, appointment} = await openLink(context, link);
+  const booking = guestView(appointment, context.clock());
+  return manageView(await readSetting(scope, request), {link, booking});
+};
+
+const privacyPage: MakeView = async (context, request) => {
+  const scope = request.params.slug ? await scopeOf(context, request) : null;
+  return privacyView(basePath(context), await scope?.read.salon());
+};
+
+const homePage: MakeView = context =>
+  noticeView('home', basePath(context) + paths.deskApp);
+
+function noticeOf(error: unknown): NoticeName {
+  if (isRefusal(error, 'link_not_found')) return 'unknownLink';
+  const isUnknown =
+    isRefusal(error, 'salon_not_found', 'invalid_slug') ||
+    error instanceof URIError;
+  return isUnknown ? 'unknownSalon' : 'fault';
+}
+
+const caching =
+  (rule: string): RequestHandler =>
+  (_, response, next) => {
+    response.set('Cache-Control', rule);
+    next();
+  };
+
+export function guestPages(context: Context) {
+  const page =
+    (makeView: MakeView): RequestHandler =>
+    async (request, response) =>
+      sendView(context, response, await makeView(context, request));
+
+  return express
+    .Router()
+    .use(caching('no-cache'))
+    .use(paths.manage(''), caching('no-store'))
+    .get('/', page(homePage))
+    .get([paths.privacy(), paths.privacy(':slug')], page(privacyPage))
+    .get(paths.manage(':link'), page(managePage))
+    .get(paths.calendar(':link'), async (request, response) => {
+      const link = checked(linkInput, request.params.link);
+      const {appointment} = await openLink(context, link);
+      const file = await calendarFile(appointment, manageUrl(context, link));
+      response.type('ics').send(file);
+    })
+    .get(paths.salon(':slug'), page(salonPage))
+    .use(() => refuse('salon_not_found'));
+}
+
+/** Whatever goes wrong, a guest gets a page that says what to do. */
+export const kindErrors =
+  (context: Context): ErrorRequestHandler =>
+  async (error: unknown, _, response, next) => {
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    const notice = noticeOf(error);
+    if (notice === 'fault') logger.error('A page failed.', error);
+    response.status(notice === 'fault' ? 500 : 404);
+    response.set('Cache-Control', 'no-store');
+    await sendView(context, response, noticeView(notice));
+  };
