@@ -1,5 +1,84 @@
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {Banner} from '../components/common/Banner';
+import {Button} from '../components/common/Button';
+import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
+import {Skeleton} from '../components/common/Skeleton';
+import {AffectedList} from '../components/rota/AffectedList';
+import {SettleAllBar} from '../components/rota/SettleAllBar';
+import {id, localDate} from '../domain/model/fields';
+import {useRemedies} from '../hooks/useRemedies';
+import {useSettling} from '../hooks/useSettling';
+import type {ScreenProps} from '../navigation/routes';
 
-export default function AffectedBookingsScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+const scopeParams = z
+  .object({staffId: id, from: localDate, to: localDate})
+  .partial()
+  .catch({});
+
+export default function AffectedBookingsScreen({
+  navigation,
+  route,
+}: ScreenProps<'AffectedBookings'>) {
+  const {t} = useTranslation(['rota', 'common']);
+  const {remedies, settled, isLoading, failure, reload} = useRemedies(
+    scopeParams.parse(route.params),
+  );
+  const {settleOne, settleAll, progress} = useSettling();
+  const total = remedies.length;
+  const isClear = total === 0 && !isLoading && !failure;
+  const ending = settled.length > 0 ? 'allSettled' : 'none';
+  const waiting = total > 0 ? t('affected.waiting', {total}) : undefined;
+  const leave = () => navigation.goBack();
+
+  const header = (
+    <>
+      {isLoading && total === 0 && <Skeleton />}
+      {isClear && (
+        <EmptyState
+          icon="calendar-check-outline"
+          title={t(`affected.${ending}.title`)}
+          hint={t(`affected.${ending}.hint`)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('affected.title')}
+      subtitle={progress ? t('affected.progress', progress) : waiting}
+      onBack={leave}
+      scroll={false}
+      toolbar={
+        failure && (
+          <Banner
+            tone="warning"
+            title={t('affected.incomplete')}
+            text={failure}
+            action={{label: t('common:retry'), onPress: reload}}
+          />
+        )
+      }
+      footer={
+        total > 1 ? (
+          <SettleAllBar
+            remedies={remedies}
+            isBusy={!!progress || isLoading}
+            onSettleAll={way => void settleAll(way, remedies)}
+          />
+        ) : (
+          isClear && <Button label={t('common:done')} onPress={leave} />
+        )
+      }>
+      <AffectedList
+        header={header}
+        remedies={remedies}
+        settled={settled}
+        isBusy={!!progress}
+        onSettle={settleOne}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,106 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../components/common/Banner';
+import {Button} from '../components/common/Button';
+import {Card} from '../components/common/Card';
+import {FormSwitch} from '../components/common/FormSwitch';
+import {FormTextField} from '../components/common/FormTextField';
 import {Screen} from '../components/common/Screen';
+import {Section} from '../components/common/Section';
+import {SegmentedControl} from '../components/common/SegmentedControl';
+import {useFormField} from '../components/common/useFormField';
+import {MemberGate} from '../components/team/MemberGate';
+import {RoleChoice} from '../components/team/RoleChoice';
+import type {Staff} from '../domain/model/staff';
+import {useInviteForm} from '../hooks/useInviteForm';
+import type {ScreenProps} from '../navigation/routes';
 
-export default function InviteScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+function InviteForm({member}: {member?: Staff}) {
+  const {t} = useTranslation('team');
+  const navigation = useNavigation();
+  const {control, formState, setFocus, submit} = useInviteForm(member);
+  const logsIn = useFormField(control, 'logsIn');
+  const role = useFormField(control, 'role');
+
+  return (
+    <Screen
+      title={t(member ? 'invite.action' : 'invite.title')}
+      onBack={() => navigation.goBack()}
+      footer={
+        <Button
+          icon={logsIn.value ? 'send-outline' : 'account-plus-outline'}
+          label={t(logsIn.value ? 'invite.send' : 'invite.add')}
+          loading={formState.isSubmitting}
+          onPress={submit}
+        />
+      }>
+      {!member && (
+        <SegmentedControl
+          label={t('invite.way')}
+          options={[
+            {value: true, label: t('invite.withLogIn')},
+            {value: false, label: t('logIn.none.tag')},
+          ]}
+          value={logsIn.value}
+          onChange={logsIn.onChange}
+        />
+      )}
+      <Card>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('details.name')}
+          hint={logsIn.value ? undefined : t('logIn.none.hint')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoFocus={!member}
+          onSubmit={logsIn.value ? () => setFocus('contact') : submit}
+        />
+        {logsIn.value && (
+          <FormTextField
+            control={control}
+            name="contact"
+            label={t('invite.contact')}
+            hint={t('invite.contactHint')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            autoFocus={!!member}
+            onSubmit={submit}
+          />
+        )}
+        {!member && (
+          <FormSwitch
+            control={control}
+            name="hasColumn"
+            label={t('details.hasColumn')}
+            hint={t('details.hasColumnHint')}
+          />
+        )}
+      </Card>
+      {logsIn.value && (
+        <Section title={t('role.title')}>
+          <Card compact>
+            <RoleChoice value={role.value} onChange={role.onChange} />
+          </Card>
+        </Section>
+      )}
+      {!member && (
+        <Banner
+          icon="clock-outline"
+          title={t('invite.startsAs')}
+          text={t('invite.startsAsHint')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function InviteScreen({route}: ScreenProps<'Invite'>) {
+  return route.params?.staffId ? (
+    <MemberGate screen={InviteForm} edits />
+  ) : (
+    <InviteForm />
+  );
 }

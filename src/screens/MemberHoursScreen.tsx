@@ -1,5 +1,78 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {Button} from '../components/common/Button';
+import {Card} from '../components/common/Card';
 import {Screen} from '../components/common/Screen';
+import {SegmentedControl} from '../components/common/SegmentedControl';
+import {SwitchRow} from '../components/common/SwitchRow';
+import {MemberGate} from '../components/team/MemberGate';
+import {WeekEditor} from '../components/team/WeekEditor';
+import type {Staff} from '../domain/model/staff';
+import {useWeeksDraft, WEEK_LETTERS} from '../hooks/useWeeksDraft';
+
+function HoursForm({member}: {member: Staff}) {
+  const {t} = useTranslation(['rota', 'common']);
+  const navigation = useNavigation();
+  const draft = useWeeksDraft(member);
+  const {week, setWeek, saving} = draft;
+
+  return (
+    <Screen
+      title={t('hours.title')}
+      subtitle={member.name}
+      onBack={() => navigation.goBack()}
+      footer={
+        <Button
+          label={t('common:save')}
+          loading={saving.isBusy}
+          onPress={saving.run}
+        />
+      }>
+      <Card>
+        <SwitchRow
+          label={t('hours.alternates')}
+          hint={t('hours.alternatesHint')}
+          value={draft.alternates}
+          onChange={draft.setAlternates}
+        />
+        {draft.alternates && (
+          <SegmentedControl
+            label={t('hours.week')}
+            options={WEEK_LETTERS.map(letter => ({
+              value: letter,
+              label: t(
+                letter === draft.current ? 'hours.thisWeek' : 'hours.nextWeek',
+                {letter},
+              ),
+            }))}
+            value={draft.shown}
+            onChange={draft.show}
+          />
+        )}
+      </Card>
+      <WeekEditor week={week} onChange={setWeek} />
+      {draft.alternates && (
+        <Button
+          variant="quiet"
+          icon="swap-horizontal"
+          label={t('hours.swap')}
+          onPress={draft.swap}
+        />
+      )}
+      {week.some(day => !day.followsSalon) && (
+        <Button
+          variant="quiet"
+          icon="store-clock-outline"
+          label={t('hours.followAll')}
+          onPress={() =>
+            setWeek(week.map(day => ({...day, followsSalon: true})))
+          }
+        />
+      )}
+    </Screen>
+  );
+}
 
 export default function MemberHoursScreen() {
-  return <Screen title="UNBUILT">{null}</Screen>;
+  return <MemberGate screen={HoursForm} edits />;
 }

@@ -8,15 +8,14 @@ import {
   useAbsenceForm,
 } from '../../hooks/useAbsenceForm';
 import {useMe, useMember, useTeam} from '../../hooks/useTeam';
-import {Button} from '../common/Button';
 import {FormTextField} from '../common/FormTextField';
-import {Row} from '../common/Row';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {SelectField} from '../common/SelectField';
 import {Sheet} from '../common/Sheet';
 import {SwitchRow} from '../common/SwitchRow';
 import {useFormField} from '../common/useFormField';
 import {DateRangeFields} from './DateRangeFields';
+import {SheetButtons} from './SheetButtons';
 import {TimeRangeFields} from './TimeRangeFields';
 
 const ALL_DAY = {from: null, to: null};
@@ -55,23 +54,11 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
       dirty={formState.isDirty}
       onClose={onClose}
       footer={
-        <Row>
-          {!isNew && (
-            <Button
-              variant="secondary"
-              tone="danger"
-              label={t('common:delete')}
-              loading={deletion.isBusy}
-              onPress={deletion.run}
-            />
-          )}
-          <Button
-            grow
-            label={t('common:save')}
-            loading={formState.isSubmitting}
-            onPress={submit}
-          />
-        </Row>
+        <SheetButtons
+          isSaving={formState.isSubmitting}
+          onSave={submit}
+          deletion={isNew ? undefined : deletion}
+        />
       }>
       <SegmentedControl
         label={t('absence.kind')}
@@ -103,7 +90,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
         }}
       />
       <SwitchRow
-        label={t('absence.allDay')}
+        label={t('allDay')}
         value={!from.value}
         onChange={allDay => setTimes(allDay ? ALL_DAY : hourFrom())}
       />

@@ -4,12 +4,11 @@ import {clockTime, id, line, localDate, newId} from '../model/fields';
 import type {Tombstone} from '../model/record';
 import {type Absence, absence, type ExceptionDay} from '../model/schedule';
 import {because} from '../refusal';
+import {MAX_EXCEPTION_RUN} from '../schedule/exceptionRuns';
 import {type ClockTime, daysBetween} from '../time';
 import {returns, type StaffOperations} from './operation';
 import {memberOperation} from './team';
 import {shiftInput} from './workingHours';
-
-const MAX_EXCEPTION_RUN = 62;
 
 type Times = Record<'from' | 'to', ClockTime | null>;
 

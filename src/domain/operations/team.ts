@@ -24,15 +24,16 @@ const newcomer = z.strictObject({
   hasColumn: z.boolean().nullish(),
 });
 
+/** Null stands for the salon's own price or length. */
+export const offerInput = z.strictObject({
+  serviceId: id,
+  offered: z.boolean().default(true),
+  durationMin: durationMin.nullable().default(null),
+  priceHuf: priceHuf.nullable().default(null),
+});
+
 const offers = z
-  .array(
-    z.strictObject({
-      serviceId: id,
-      offered: z.boolean().default(true),
-      durationMin: durationMin.nullable().default(null),
-      priceHuf: priceHuf.nullable().default(null),
-    }),
-  )
+  .array(offerInput)
   .max(MAX_SERVICES)
   .refine(
     all => isDistinct(all.map(offer => offer.serviceId)),

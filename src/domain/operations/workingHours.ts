@@ -3,38 +3,8 @@ import {z} from 'zod';
 
 import {clockTime, isDistinct, localDate, weekday} from '../model/fields';
 import {because, type RefusalCode} from '../refusal';
-import type {Shift} from '../schedule/planning';
-import {contains, overlaps, type Span, toSpan} from '../schedule/spans';
+import {MAX_BREAKS, shiftProblems} from '../schedule/shifts';
 import {mondayOf} from '../time';
-
-export const MAX_BREAKS = 3;
-
-function breakProblem(
-  pause: Span,
-  earlier: readonly Span[],
-  work: Span,
-): RefusalCode | null {
-  if (pause.to <= pause.from) return 'ends_before_start';
-  if (!contains(work, pause)) return 'break_outside_hours';
-  return earlier.some(other => overlaps(other, pause))
-    ? 'breaks_overlap'
-    : null;
-}
-
-/** What is wrong with a shift's end, and with each of its breaks. */
-export function shiftProblems(shift: Shift): {
-  to?: RefusalCode;
-  breaks: (RefusalCode | null)[];
-} {
-  if (!shift.isWorking) return {breaks: []};
-  if (shift.to <= shift.from) return {to: 'ends_before_start', breaks: []};
-  const pauses = shift.breaks.map(toSpan);
-  return {
-    breaks: pauses.map((pause, index) =>
-      breakProblem(pause, pauses.slice(0, index), toSpan(shift)),
-    ),
-  };
-}
 
 export const shiftInput = z
   .strictObject({

@@ -1,7 +1,6 @@
 import {sortBy} from 'es-toolkit';
 
-import type {OpeningHours} from '../model/salon';
-import type {Staff, WorkingHours} from '../model/staff';
+import type {Staff} from '../model/staff';
 import {refuse} from '../refusal';
 import {addMonths, type DateRange, isWithin, type LocalDate} from '../time';
 
@@ -24,29 +23,6 @@ export function demandPlannable(
   for (const [field, date] of Object.entries(fields)) {
     if (!isWithin(date, plannableDates(today))) refuse('date_too_far', {field});
   }
-}
-
-/** A day that follows the salon, with the salon's hours as they are now. */
-export function withSalonHours(
-  day: WorkingHours,
-  opening: readonly OpeningHours[],
-): WorkingHours {
-  const open = opening.find(({weekday}) => weekday === day.weekday);
-  return day.followsSalon && open
-    ? {...day, isWorking: open.isOpen, from: open.from, to: open.to}
-    : day;
-}
-
-/** Both weeks with the times that really hold on each day. */
-export function spelledOut(
-  {hours, weekB}: Weeks,
-  opening: readonly OpeningHours[],
-): Weeks {
-  const spell = (day: WorkingHours) => withSalonHours(day, opening);
-  return {
-    hours: hours.map(spell),
-    weekB: weekB && {...weekB, hours: weekB.hours.map(spell)},
-  };
 }
 
 export const withoutDayChange = (member: Staff, date: LocalDate): Staff => ({

@@ -82,6 +82,9 @@ export const offerOf = (member: Staff, serviceId: string): Offer => ({
   ...member.ownTerms.find(terms => terms.serviceId === serviceId),
 });
 
+export const hasOwnTerms = ({durationMin, priceHuf}: Offer) =>
+  durationMin !== null || priceHuf !== null;
+
 /** Services that are not named, archived or added meanwhile, stay as they are. */
 export function withOffers(member: Staff, offers: readonly Offer[]): Staff {
   const named = offers.map(({serviceId}) => serviceId);
@@ -93,7 +96,7 @@ export function withOffers(member: Staff, offers: readonly Offer[]): Staff {
     ...member,
     serviceIds: offered.map(({serviceId}) => serviceId),
     ownTerms: offered
-      .filter(offer => offer.durationMin !== null || offer.priceHuf !== null)
+      .filter(hasOwnTerms)
       .map(({serviceId, durationMin, priceHuf}) => ({
         serviceId,
         durationMin,

@@ -1,6 +1,6 @@
 import type {teamOperations} from '../../../../src/domain/operations/team';
 import {workingHoursInput} from '../../../../src/domain/operations/workingHours';
-import {spelledOut} from '../../../../src/domain/schedule/planning';
+import {rotaFollowing} from '../../../../src/domain/setup/openingWeek';
 import {changedAccess} from '../../../../src/domain/team/access';
 import {
   withDetails,
@@ -50,7 +50,7 @@ export const teamHandlers: Handlers<typeof teamOperations> = {
       // On a day that follows the salon, breaks have to fit the salon's hours.
       return {
         ...member,
-        ...checked(workingHoursInput, spelledOut(weeks, salon.hours)),
+        ...checked(workingHoursInput, rotaFollowing(weeks, salon.hours)),
       };
     }),
 };

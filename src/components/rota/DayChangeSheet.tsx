@@ -1,0 +1,73 @@
+import {isEqual} from 'es-toolkit';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {formatDate} from '../../domain/format';
+import type {RotaDay} from '../../domain/schedule/rotaWeek';
+import {editableShift} from '../../domain/schedule/shifts';
+import {useAction} from '../../hooks/useAction';
+import {useScheduleChange} from '../../hooks/useScheduleChange';
+import {teamActions} from '../../store/teamActions';
+import {showToast} from '../../utils/toast';
+import {Banner} from '../common/Banner';
+import {Sheet} from '../common/Sheet';
+import {SwitchRow} from '../common/SwitchRow';
+import {describeOpening} from './describe';
+import {SheetButtons} from './SheetButtons';
+import {ShiftFields} from './ShiftFields';
+
+type Props = {staffId: string; day: RotaDay; onClose: () => void};
+
+export function DayChangeSheet({staffId, day, onClose}: Props) {
+  const {t} = useTranslation(['rota', 'common']);
+  const changeSchedule = useScheduleChange();
+  const [initial] = useState(() => editableShift(day));
+  const [shift, setShift] = useState(initial);
+  const {date, exception} = day;
+
+  const change = (write: () => Promise<void>) =>
+    changeSchedule({staffId, from: date, to: date}, async () => {
+      await write();
+      showToast({text: t('common:saved')});
+      onClose();
+    });
+  const saving = useAction(() =>
+    change(() => teamActions.setDayChange({staffId, date, ...shift})),
+  );
+  const restoring = useAction(() =>
+    change(() => teamActions.deleteDayChange({staffId, date})),
+  );
+
+  return (
+    <Sheet
+      title={t('day.change')}
+      subtitle={formatDate(date)}
+      dirty={!isEqual(shift, initial)}
+      onClose={onClose}
+      footer={
+        <SheetButtons
+          isSaving={saving.isBusy}
+          onSave={saving.run}
+          deletion={
+            day.isChanged ? {...restoring, label: t('day.restore')} : undefined
+          }
+        />
+      }>
+      {exception && (
+        <Banner
+          title={t('day.exception', {opening: describeOpening(exception)})}
+          text={t('day.exceptionHint')}
+        />
+      )}
+      <SwitchRow
+        label={t('day.works')}
+        value={shift.isWorking}
+        onChange={isWorking => setShift({...shift, isWorking})}
+      />
+      <ShiftFields
+        shift={shift}
+        onTimes={times => setShift({...shift, ...times})}
+        onBreaks={breaks => setShift({...shift, breaks})}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,57 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {newsFor} from '../../domain/messages/plan';
+import type {BookingChange} from '../../domain/model/booking';
+import {isMobile} from '../../domain/phones';
+import {useAction} from '../../hooks/useAction';
+import {useClient} from '../../hooks/useClient';
+import {device} from '../../services';
+import {BookingRow} from '../booking/BookingRow';
+import {IconLine} from '../booking/IconLine';
+import {Button} from '../common/Button';
+
+type Props = {change: BookingChange};
+
+/** A booking as it is now, with a call button if no text can tell its guest. */
+export function SettledRow({change}: Props) {
+  const {t} = useTranslation(['rota', 'booking']);
+  const {after} = change;
+  const card = useClient(after.clientId);
+  const phone = card?.phone;
+  const call = useAction((number: string) => device().contact.call(number));
+  const takesTexts = !card || (card.smsOptIn && !!phone && isMobile(phone));
+  const isTold = takesTexts && !!newsFor(change, undefined, after.updatedAt);
+
+  return (
+    <BookingRow
+      showDate
+      booking={after}
+      actions={
+        !isTold && (
+          <>
+            <View style={styles.warning}>
+              <IconLine
+                icon="message-off-outline"
+                tone="warning"
+                text={t('affected.noText')}
+              />
+            </View>
+            {phone ? (
+              <Button
+                compact
+                variant="secondary"
+                icon="phone-outline"
+                label={t('booking:guest.call')}
+                onPress={() => call.run(phone)}
+              />
+            ) : null}
+          </>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  warning: {flex: 1},
+});

@@ -1,0 +1,87 @@
+import {useTranslation} from 'react-i18next';
+import type {Staff} from '../../domain/model/staff';
+import {teamOperations} from '../../domain/operations/team';
+import {formatPhone} from '../../domain/phones';
+import {invitedContact} from '../../domain/team/invitations';
+import {useCheckedForm} from '../../hooks/useCheckedForm';
+import {useScheduleChange} from '../../hooks/useScheduleChange';
+import {teamActions} from '../../store/teamActions';
+import {showToast} from '../../utils/toast';
+import {FormSwitch} from '../common/FormSwitch';
+import {FormTextField} from '../common/FormTextField';
+import {Sheet} from '../common/Sheet';
+import {useFormField} from '../common/useFormField';
+import {SheetButtons} from '../rota/SheetButtons';
+import {ColorChoice} from './ColorChoice';
+
+type Props = {member: Staff; onClose: () => void};
+
+export function MemberDetailsSheet({member, onClose}: Props) {
+  const {t} = useTranslation(['team', 'common']);
+  const changeSchedule = useScheduleChange();
+  const {id, name, color, hasColumn} = member;
+  const {control, formState, submit} = useCheckedForm(
+    teamOperations['staff.update'].input,
+    {
+      id,
+      name,
+      color,
+      hasColumn,
+      phone: formatPhone(member.phone ?? ''),
+      email: member.email ?? '',
+    },
+    details => {
+      async function save() {
+        await teamActions.update(details);
+        showToast({text: t('common:saved')});
+        onClose();
+      }
+      const losesColumn = hasColumn && !details.hasColumn;
+      return losesColumn ? changeSchedule({staffId: id}, save) : save();
+    },
+  );
+  const chosen = useFormField(control, 'color');
+  const field = {control, onSubmit: submit};
+
+  return (
+    <Sheet
+      title={t('details.title')}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <SheetButtons isSaving={formState.isSubmitting} onSave={submit} />
+      }>
+      <FormTextField
+        {...field}
+        name="name"
+        label={t('details.name')}
+        autoCapitalize="words"
+      />
+      {!invitedContact(member) && (
+        <>
+          <FormTextField
+            {...field}
+            name="phone"
+            label={t('details.phone')}
+            inputMode="tel"
+          />
+          <FormTextField
+            {...field}
+            name="email"
+            label={t('details.email')}
+            hint={member.userId ? t('details.contactHint') : undefined}
+            inputMode="email"
+            autoCapitalize="none"
+          />
+        </>
+      )}
+      <ColorChoice value={chosen.value} onChange={chosen.onChange} />
+      <FormSwitch
+        control={control}
+        name="hasColumn"
+        label={t('details.hasColumn')}
+        hint={t('details.hasColumnHint')}
+      />
+    </Sheet>
+  );
+}
