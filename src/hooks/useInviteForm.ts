@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -9,8 +8,15 @@ import {isRefusal, refuse} from '../domain/refusal';
 import {teamActions} from '../store/teamActions';
 import {newId} from '../utils/newId';
 import {showToast} from '../utils/toast';
-import {useCheckedForm} from './useCheckedForm';
-import {useLeaveGuard} from './useLeaveGuard';
+import {useScreenForm} from './useScreenForm';
+
+const SENDING_REFUSALS = [
+  'send_failed',
+  'sms_capped',
+  'sms_country',
+  'sms_unavailable',
+  'mail_unavailable',
+] as const;
 
 const invitation = teamOperations['staff.invite'].input;
 
@@ -19,30 +25,24 @@ const newcomer = z.discriminatedUnion('logsIn', [
   invitation.extend({logsIn: z.literal(false), contact: z.string()}),
 ]);
 
+/** Another contact may well work, so the reason goes under that field. */
 function blameContact(error: unknown): never {
-  if (isRefusal(error, 'send_failed')) {
-    refuse('invitation_not_sent', {field: 'contact'});
+  if (isRefusal(error, ...SENDING_REFUSALS)) {
+    refuse(error.code, {field: 'contact'});
   }
   throw error;
 }
 
+const save = ({logsIn, contact, role, ...person}: z.output<typeof newcomer>) =>
+  logsIn
+    ? teamActions.invite({...person, contact, role}).catch(blameContact)
+    : teamActions.add(person);
+
 /** For someone new, or with `member` for one who has no log-in yet. */
 export function useInviteForm(member: Staff | undefined) {
   const {t} = useTranslation('team');
-  const navigation = useNavigation();
   const [id] = useState(() => member?.id ?? newId());
-
-  async function save({logsIn, ...input}: z.output<typeof newcomer>) {
-    const {name, hasColumn} = input;
-    await (logsIn
-      ? teamActions.invite(input).catch(blameContact)
-      : teamActions.add({id, name, hasColumn}));
-    showToast({text: t(logsIn ? 'invite.sent' : 'invite.added')});
-    allowLeaving();
-    navigation.goBack();
-  }
-
-  const form = useCheckedForm(
+  return useScreenForm(
     newcomer,
     {
       id,
@@ -53,7 +53,9 @@ export function useInviteForm(member: Staff | undefined) {
       hasColumn: true,
     },
     save,
+    async ({logsIn}, saveAndLeave) => {
+      await saveAndLeave();
+      if (logsIn) showToast({text: t('invite.sent')});
+    },
   );
-  const allowLeaving: () => void = useLeaveGuard(form.formState.isDirty);
-  return form;
 }

@@ -57,7 +57,10 @@ export function useSettling() {
     }
     setProgress(undefined);
 
-    if (done === total) { showToast({text: t(`${way}.done`, {done})}); return; }
+    if (done === total) {
+      showToast({text: t(`${way}.done`, {done})});
+      return;
+    }
     const reason = errorText(failure);
     const text = done > 0 ? t('partly', {done, total, reason}) : reason;
     showToast({text, tone: 'danger'});

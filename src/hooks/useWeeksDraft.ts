@@ -1,77 +1,72 @@
-import {useNavigation} from '@react-navigation/native';
-import {isEqual} from 'es-toolkit';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useWatch} from 'react-hook-form';
 import type {Staff, WorkingHours} from '../domain/model/staff';
-import {refuse} from '../domain/refusal';
+import {workingHoursInput} from '../domain/operations/workingHours';
 import {isWeekB} from '../domain/schedule/hours';
-import type {Weeks} from '../domain/schedule/planning';
 import {firstProblem} from '../domain/schedule/shifts';
 import {rotaFollowing} from '../domain/setup/openingWeek';
 import {addDays, mondayOf} from '../domain/time';
 import {teamActions} from '../store/teamActions';
-import {showToast} from '../utils/toast';
-import {useAction} from './useAction';
-import {useLeaveGuard} from './useLeaveGuard';
+import {showFailure} from './useAction';
 import {useToday} from './useNow';
 import {useSalon} from './useSalon';
 import {useScheduleChange} from './useScheduleChange';
+import {useScreenForm} from './useScreenForm';
 
 export const WEEK_LETTERS = ['A', 'B'] as const;
 
 type Letter = (typeof WEEK_LETTERS)[number];
 
+const AS_EDIT = {shouldDirty: true};
+
 /** A member's one or two weeks while they are edited, one shown at a time. */
 export function useWeeksDraft(member: Staff) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const opening = useSalon().hours;
   const changeSchedule = useScheduleChange();
-  const [edited, setEdited] = useState<Weeks>();
   const [shown, show] = useState<Letter>('A');
-
-  const weeks = rotaFollowing(edited ?? member, opening);
-  const {hours, weekB} = weeks;
+  const {control, formState, setValue, submit} = useScreenForm(
+    workingHoursInput,
+    rotaFollowing(member, opening),
+    weeks => teamActions.setHours({id: member.id, ...weeks}),
+    (_, saveAndLeave) => changeSchedule({staffId: member.id}, saveAndLeave),
+  );
+  const hours = useWatch({control, name: 'hours'});
+  const weekB = useWatch({control, name: 'weekB'}) ?? null;
   const weekOf = (letter: Letter) =>
     letter === 'B' && weekB ? weekB.hours : hours;
-  const allowLeaving = useLeaveGuard(
-    !isEqual(weeks, rotaFollowing(member, opening)),
-  );
 
-  const saving = useAction(async () => {
-    for (const letter of WEEK_LETTERS) {
-      const problem = weekOf(letter).map(firstProblem).find(Boolean);
-      if (!problem) continue;
-      show(letter);
-      refuse(problem);
+  function edit(changes: Partial<Pick<Staff, 'hours' | 'weekB'>>) {
+    const weeks = rotaFollowing({hours, weekB, ...changes}, opening);
+    setValue('hours', weeks.hours, AS_EDIT);
+    setValue('weekB', weeks.weekB, AS_EDIT);
+  }
+
+  function save() {
+    const wrong = WEEK_LETTERS.find(each => weekOf(each).some(firstProblem));
+    if (wrong) {
+      show(wrong);
+      showFailure(weekOf(wrong).map(firstProblem).find(Boolean));
+    } else {
+      submit();
     }
-    await changeSchedule({staffId: member.id}, async () => {
-      await teamActions.setHours({id: member.id, ...weeks});
-      showToast({text: t('saved')});
-      allowLeaving();
-      navigation.goBack();
-    });
-  });
-
-  const setWeek = (week: WorkingHours[]) =>
-    setEdited(
-      shown === 'B' && weekB
-        ? {hours, weekB: {...weekB, hours: week}}
-        : {hours: week, weekB},
-    );
+  }
 
   function setAlternates(alternates: boolean) {
     const second = member.weekB ?? {anchorMonday: mondayOf(today), hours};
-    setEdited({hours, weekB: alternates ? second : null});
+    edit({weekB: alternates ? second : null});
     show('A');
   }
 
-  const swap = () =>
-    setEdited({
-      hours,
-      weekB: weekB && {...weekB, anchorMonday: addDays(weekB.anchorMonday, -7)},
-    });
+  function setWeek(week: WorkingHours[]) {
+    if (shown === 'B' && weekB) edit({weekB: {...weekB, hours: week}});
+    else edit({hours: week});
+  }
+
+  function swap() {
+    if (!weekB) return;
+    edit({weekB: {...weekB, anchorMonday: addDays(weekB.anchorMonday, -7)}});
+  }
 
   return {
     week: weekOf(shown),
@@ -83,6 +78,7 @@ export function useWeeksDraft(member: Staff) {
     shown,
     show,
     swap,
-    saving,
+    save,
+    isSaving: formState.isSubmitting,
   };
 }

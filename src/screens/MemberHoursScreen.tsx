@@ -14,7 +14,7 @@ function HoursForm({member}: {member: Staff}) {
   const {t} = useTranslation(['rota', 'common']);
   const navigation = useNavigation();
   const draft = useWeeksDraft(member);
-  const {week, setWeek, saving} = draft;
+  const {week, setWeek} = draft;
 
   return (
     <Screen
@@ -24,8 +24,8 @@ function HoursForm({member}: {member: Staff}) {
       footer={
         <Button
           label={t('common:save')}
-          loading={saving.isBusy}
-          onPress={saving.run}
+          loading={draft.isSaving}
+          onPress={draft.save}
         />
       }>
       <Card>

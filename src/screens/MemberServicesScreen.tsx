@@ -1,23 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
 import {isEqual, unionBy} from 'es-toolkit';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
 import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
 import {Section} from '../components/common/Section';
+import {useFormField} from '../components/common/useFormField';
 import {MemberGate} from '../components/team/MemberGate';
 import {OfferRow} from '../components/team/OfferRow';
 import type {Service} from '../domain/model/service';
 import type {Staff} from '../domain/model/staff';
+import {teamOperations} from '../domain/operations/team';
 import {type Offer, offerOf} from '../domain/team/changes';
-import {useAction} from '../hooks/useAction';
-import {useLeaveGuard} from '../hooks/useLeaveGuard';
+import {useScreenForm} from '../hooks/useScreenForm';
 import {useServices} from '../hooks/useServices';
 import {useCan} from '../hooks/useTeam';
 import {teamActions} from '../store/teamActions';
-import {showToast} from '../utils/toast';
 
 function NoServices() {
   const {t} = useTranslation('team', {keyPrefix: 'services.empty'});
@@ -40,21 +39,23 @@ function OffersForm({member}: {member: Staff}) {
   const {t} = useTranslation(['team', 'common']);
   const navigation = useNavigation();
   const services = useServices();
-  const [offers, setOffers] = useState<Offer[]>([]);
-  const allowLeaving = useLeaveGuard(
-    offers.some(offer => !isEqual(offer, offerOf(member, offer.serviceId))),
+  const {control, formState, submit} = useScreenForm(
+    teamOperations['staff.setServices'].input,
+    {id: member.id, offers: []},
+    teamActions.setServices,
   );
-  const saving = useAction(async () => {
-    await teamActions.setServices({id: member.id, offers});
-    showToast({text: t('common:saved')});
-    allowLeaving();
-    navigation.goBack();
-  });
+  const {value: offers, onChange} = useFormField(control, 'offers');
 
-  const offerFor = ({id}: Service) =>
-    offers.find(offer => offer.serviceId === id) ?? offerOf(member, id);
+  const offerFor = ({id}: Service): Offer => ({
+    ...offerOf(member, id),
+    ...offers.find(offer => offer.serviceId === id),
+  });
+  const isChanged = (offer: Pick<Offer, 'serviceId'>) =>
+    !isEqual(offer, offerOf(member, offer.serviceId));
   const change = (...changed: Offer[]) =>
-    setOffers(unionBy(changed, offers, offer => offer.serviceId));
+    onChange(
+      unionBy(changed, offers, offer => offer.serviceId).filter(isChanged),
+    );
   const offersAll = services.every(service => offerFor(service).offered);
   const toggleAll = () =>
     change(...services.map(each => ({...offerFor(each), offered: !offersAll})));
@@ -68,8 +69,8 @@ function OffersForm({member}: {member: Staff}) {
         services.length > 0 && (
           <Button
             label={t('common:save')}
-            loading={saving.isBusy}
-            onPress={saving.run}
+            loading={formState.isSubmitting}
+            onPress={submit}
           />
         )
       }>

@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {newsFor} from '../../domain/messages/plan';
+import {wouldText} from '../../domain/messages/wouldText';
 import type {BookingChange} from '../../domain/model/booking';
-import {isMobile} from '../../domain/phones';
 import {useAction} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
 import {device} from '../../services';
@@ -19,8 +18,7 @@ export function SettledRow({change}: Props) {
   const card = useClient(after.clientId);
   const phone = card?.phone;
   const call = useAction((number: string) => device().contact.call(number));
-  const takesTexts = !card || (card.smsOptIn && !!phone && isMobile(phone));
-  const isTold = takesTexts && !!newsFor(change, undefined, after.updatedAt);
+  const isTold = wouldText(change, card, after.updatedAt);
 
   return (
     <BookingRow

@@ -18,13 +18,15 @@ import {ShiftFields} from '../rota/ShiftFields';
 
 const MODES = ['salon', 'own', 'off'] as const;
 
+type Mode = (typeof MODES)[number];
+
 type Props = {
   initial: WorkingHours;
   onDone: (day: WorkingHours, weekdays: number[]) => void;
   onClose: () => void;
 };
 
-function modeOf({followsSalon, isWorking}: WorkingHours) {
+function modeOf({followsSalon, isWorking}: WorkingHours): Mode {
   if (followsSalon) return 'salon';
   return isWorking ? 'own' : 'off';
 }
@@ -37,7 +39,7 @@ export function WeekdaySheet({initial, onDone, onClose}: Props) {
     ({weekday}) => weekday === day.weekday,
   );
 
-  const setMode = (mode: (typeof MODES)[number]) =>
+  const setMode = (mode: Mode) =>
     setDay(
       mode === 'salon'
         ? {...day, ...asSalon, breaks: day.breaks}

@@ -1,7 +1,8 @@
 import type {teamOperations} from '../../../../src/domain/operations/team';
 import {workingHoursInput} from '../../../../src/domain/operations/workingHours';
+import {demand} from '../../../../src/domain/permissions';
 import {rotaFollowing} from '../../../../src/domain/setup/openingWeek';
-import {changedAccess} from '../../../../src/domain/team/access';
+import {canEditMember, changedAccess} from '../../../../src/domain/team/access';
 import {
   withDetails,
   withOffers,
@@ -22,9 +23,10 @@ export const teamHandlers: Handlers<typeof teamOperations> = {
     member: await changeMember(call, id, withoutInvitation),
   }),
 
-  'staff.remove': async ({id}, call) => ({
-    member: await removeMember(call, id),
-  }),
+  async 'staff.remove'({id}, call) {
+    demand(canEditMember(call.member, await call.read.member(id)));
+    return {member: await removeMember(call, id)};
+  },
 
   'staff.update': ({id, ...details}, call) =>
     editMember(call, id, async (member, {read}) =>
