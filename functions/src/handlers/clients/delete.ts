@@ -1,4 +1,5 @@
 import {withoutGuest} from '../../../../src/domain/clients/erasure';
+import {INBOX_KEPT_MS} from '../../../../src/domain/messages/inbox';
 import type {Act} from '../../../../src/domain/model/booking';
 import type {Client} from '../../../../src/domain/model/client';
 import {isLive, tombstoneOf} from '../../../../src/domain/model/record';
@@ -30,8 +31,12 @@ async function erase(
     tx.delete(photoFiles(data).doc(id));
   }
   for (const item of inbox) {
-    const {id, staffId, purgeAt} = item;
-    tx.set(data.inbox.doc(id), {...tombstoneOf(item, now), staffId, purgeAt});
+    const removed = {
+      ...tombstoneOf(item, now),
+      staffId: item.staffId,
+      purgeAt: now + INBOX_KEPT_MS,
+    };
+    tx.set(data.inbox.doc(item.id), removed);
   }
 }
 
