@@ -6,10 +6,8 @@ import {stripVTControlCharacters} from 'node:util';
 import {SetupError} from '../support/command';
 import {LOOPBACK} from '../support/ports';
 import {findFirebase} from '../support/prerequisites';
+import {PROJECT_ID} from './project';
 import {createWorkspace, type EmulatorLayout} from './workspace';
-
-/** With the `demo-` prefix no tool or SDK looks for a real project. */
-export const PROJECT_ID = 'demo-szalonka';
 
 interface EmulatorOptions extends EmulatorLayout {
   /** Documents and accounts are loaded from here, and saved here on stop. */

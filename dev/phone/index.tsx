@@ -1,0 +1,16 @@
+import {AppRegistry} from 'react-native';
+import {App} from '../../App';
+import app from '../../app.json';
+import {phonePersistence} from '../../src/services/api/phonePersistence';
+import {createPhoneDevice} from '../../src/services/device/phone';
+import {addressesOf, USUAL_PORTS} from '../addresses';
+import {connectEmulators} from '../emulatorBackend';
+
+const services = {
+  backend: connectEmulators(addressesOf(USUAL_PORTS), phonePersistence),
+  device: createPhoneDevice(),
+};
+
+AppRegistry.registerComponent(app.name, () => () => (
+  <App services={services} />
+));
