@@ -20,6 +20,8 @@ const sharedWithServer = [
   './i18n/locales',
   './i18n/errorText.ts',
   './config/tokens.ts',
+  './config/mark.ts',
+  './assets/scenery.ts',
 ];
 
 const directions = [
@@ -40,7 +42,7 @@ const directions = [
     target: ['./functions', './web/booking'],
     from: './src',
     except: sharedWithServer,
-    message: 'Only the domain, the texts and the tokens are shared.',
+    message: 'Only the domain, the texts and the look are shared.',
   },
   {target: ['./functions', './web/booking'], from: './web/desk'},
   {target: ['./src', './App.tsx'], from: './web'},

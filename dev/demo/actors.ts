@@ -3,9 +3,15 @@ import {z} from 'zod';
 
 import type {Context} from '../../functions/src/context';
 import type {Request} from '../../functions/src/gate/callable';
+import {routeGuestCall} from '../../functions/src/gate/guestGate';
 import {routeStaffCall} from '../../functions/src/gate/staffGate';
 import {requestCode, verifyCode} from '../../functions/src/handlers/signIn';
 import type {InputOf, ResultOf, StaffOp} from '../../src/domain/operations';
+import type {
+  GuestInput,
+  GuestOp,
+  GuestResult,
+} from '../../src/domain/operations/guest';
 import type {Instant} from '../../src/domain/salonClock';
 import {devContext} from '../functions/context';
 import {codeIn, type Outgoing, standInSenders} from '../functions/standIns';
@@ -30,7 +36,11 @@ export const serverAt = (at: Instant): Context => ({
 const request = (data: unknown, auth?: object) =>
   ({data, auth, rawRequest: {get: () => 'demo'}}) as unknown as Request;
 
-async function proveContact(at: Instant, contact: string, slug?: string) {
+export async function proveContact(
+  at: Instant,
+  contact: string,
+  slug?: string,
+) {
   await requestCode(serverAt(at), request({contact, slug}));
   const code = codeIn(sent.filter(({to}) => to === contact).at(-1)?.text ?? '');
   return (await verifyCode(serverAt(at), request({contact, slug, code}))).token;
@@ -47,3 +57,12 @@ export async function signIn(at: Instant, contact: string): Promise<Actor> {
       request({op, input}, {uid, token}),
     )) as Actor;
 }
+
+export const asGuest = <Op extends GuestOp>(
+  at: Instant,
+  op: Op,
+  input: GuestInput<Op>,
+) =>
+  routeGuestCall(serverAt(at), request({op, input})) as Promise<
+    GuestResult<Op>
+  >;

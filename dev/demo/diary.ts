@@ -10,10 +10,9 @@ import {
   type LocalDate,
   type Minute,
   toMinute,
-  weekdayOf,
 } from '../../src/domain/time';
 import type {Regular} from './guests';
-import {DAILY_HOURS, salon, services} from './salon';
+import {DAILY_HOURS, opensOn, services} from './salon';
 
 const PAST_DAYS = 15;
 const COMING_DAYS = 12;
@@ -85,8 +84,7 @@ export function planDiary(regulars: Regular[], now: LocalTime): Visit[] {
   const queue = inTurn(regulars);
   return range(-PAST_DAYS, COMING_DAYS + 1).flatMap(day => {
     const date = addDays(now.date, day);
-    const isOpen = salon.hours.some(({weekday}) => weekday === weekdayOf(date));
-    if (!isOpen && day !== 0) return [];
+    if (!opensOn(date) && day !== 0) return [];
 
     function statusOf(place: Span) {
       if (day < 0) return pastStatus();

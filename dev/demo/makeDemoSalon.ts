@@ -1,40 +1,76 @@
 import {faker} from '@faker-js/faker/locale/hu';
-import {omit} from 'es-toolkit';
 
+import {sendDueMessages} from '../../functions/src/messaging/sendDueMessages';
 import {type Instant, toLocal} from '../../src/domain/salonClock';
-import {DAY_MS} from '../../src/domain/time';
-import {signIn} from './actors';
+import {addDays, DAY_MS, mondayOf} from '../../src/domain/time';
+import {type Actor, serverAt, signIn} from './actors';
+import {bookOnline} from './bookOnline';
 import {planDiary} from './diary';
+import {foundSalon} from './foundSalon';
 import {regularsOf} from './guests';
 import {playVisit} from './playVisit';
-import {colleagues, type DemoMember, owner, salon, services} from './salon';
+import {DAILY_HOURS, type DemoMember, opensOn, team} from './salon';
 
-const openedAt = (now: Instant) => now - 45 * DAY_MS;
+const foundedAt = (now: Instant) => now - 30 * DAY_MS;
+
+async function noteUnusualDays(asOwner: Actor, now: Instant) {
+  const today = toLocal(now).date;
+  if (!opensOn(today)) {
+    await asOwner(now, 'exceptionDay.set', {
+      ...DAILY_HOURS,
+      date: today,
+      closed: false,
+      reason: 'Esküvői hétvége',
+    });
+  }
+  const monday = addDays(mondayOf(today), 21);
+  await asOwner(now, 'exceptionDay.set', {
+    date: monday,
+    closed: true,
+    reason: 'Továbbképzés',
+  });
+  await asOwner(now, 'absence.set', {
+    id: 'holiday',
+    staffId: 'reka',
+    kind: 'leave',
+    fromDate: addDays(monday, 1),
+    toDate: addDays(monday, 5),
+  });
+}
 
 async function keepDiary(member: DemoMember, staffId: string, now: Instant) {
   const regulars = regularsOf(member);
-  const visits = planDiary(regulars, toLocal(now));
-  const act = await signIn(openedAt(now), member.contact);
-  for (const {card} of regulars)
-    await act(openedAt(now), 'client.create', card);
-  for (const visit of visits) await playVisit(act, staffId, visit, now);
+  const act = await signIn(foundedAt(now), member.contact);
+  for (const {card} of regulars) {
+    await act(foundedAt(now), 'client.create', card);
+  }
+  for (const visit of planDiary(regulars, toLocal(now))) {
+    await playVisit(act, staffId, visit, now);
+  }
+}
+
+async function takeOnlineBookings(asOwner: Actor, now: Instant) {
+  await bookOnline(now, {
+    serial: 1,
+    fullName: 'Tóthné Molnár Zsuzsa',
+    serviceIds: ['pedicure'],
+  });
+  await asOwner(now, 'settings.update', {autoConfirm: false});
+  await bookOnline(now, {
+    serial: 2,
+    fullName: 'Farkas Dóra',
+    serviceIds: ['roots', 'cut'],
+  });
 }
 
 /** Lives a salon's last weeks through the operations that the app calls. */
 export async function makeDemoSalon(now: Instant) {
   faker.seed(1);
-  const opened = openedAt(now);
-  const founder = await signIn(opened, owner.contact);
-  const {staffId} = await founder(opened, 'salon.create', salon);
-
-  const asOwner = await signIn(opened, owner.contact);
-  await asOwner(opened, 'service.createMany', {
-    services: services.map(service => omit(service, ['formulas'])),
-  });
-  for (const colleague of colleagues) {
-    await asOwner(opened, 'staff.invite', omit(colleague, ['visits']));
-  }
+  const {asOwner, idOf} = await foundSalon(foundedAt(now));
+  await noteUnusualDays(asOwner, now);
   // One at a time: transactions that meet wait seconds on the emulator's lock.
-  await keepDiary(owner, staffId, now);
-  for (const member of colleagues) await keepDiary(member, member.id, now);
+  for (const member of team) await keepDiary(member, idOf(member), now);
+  await takeOnlineBookings(asOwner, now);
+  // What is due by now goes out here, and so never reaches the outbox.
+  await sendDueMessages(serverAt(now));
 }

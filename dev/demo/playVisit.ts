@@ -23,7 +23,7 @@ export async function playVisit(
     updatedAt: Math.max(...bookings.map(booking => booking.updatedAt)),
   });
 
-  const bookedAt = Math.min(toInstant(date, from) - 10 * DAY_MS, now);
+  const bookedAt = toInstant(date, from) - 14 * DAY_MS;
   let latest = await act(bookedAt, 'booking.create', {
     id,
     clientId: guest.card.id,
@@ -31,7 +31,6 @@ export async function playVisit(
     staffId,
     date,
     time: toClockTime(from),
-    override: true,
   });
   for (const step of stepsTo(status)) {
     latest = await act(at(step === 'done' ? to : from), 'booking.setStatus', {

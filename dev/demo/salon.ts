@@ -1,4 +1,7 @@
+import {pick} from 'es-toolkit';
+
 import type {InputOf} from '../../src/domain/operations';
+import {type LocalDate, weekdayOf} from '../../src/domain/time';
 
 type DemoService = InputOf<'service.create'> & {
   /** What a member might note down after it. */
@@ -59,7 +62,6 @@ export const services: DemoService[] = [
 
 /** `visits` are the services that her guests ask for together. */
 export const owner = {
-  id: 'kata',
   name: 'Nagy Kata',
   contact: 'kata@example.com',
   role: 'owner',
@@ -108,3 +110,14 @@ export const salon = {
     ...DAILY_HOURS,
   })),
 } satisfies InputOf<'salon.create'>;
+
+export const profile = {
+  ...pick(salon, ['name', 'type', 'city']),
+  address: 'Levendula utca 12.',
+  phone: '+3662555012',
+  houseRules:
+    'Ha mégsem tudsz jönni, kérjük, legalább egy nappal előbb mondd le az időpontodat. Készpénzzel és kártyával is fizethetsz.',
+};
+
+export const opensOn = (date: LocalDate) =>
+  salon.hours.some(({weekday}) => weekday === weekdayOf(date));

@@ -5,6 +5,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {serverSettings} from '../../functions/src/settings';
+import {GENEROUS_SMS_LIMITS} from '../smsLimits';
 
 const app = initializeApp();
 
@@ -15,6 +16,7 @@ export const devContext = {
   clock: Date.now,
   settings: once(() =>
     serverSettings.parse({
+      ...GENEROUS_SMS_LIMITS,
       secret: 'a secret that only the emulators ever see',
       publicUrl: process.env.SZALONKA_PUBLIC_URL,
       siteDir: path.join(__dirname, 'site'),

@@ -1,4 +1,3 @@
-import {existsSync} from 'node:fs';
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {type BuildOptions, context} from 'esbuild';
@@ -27,8 +26,6 @@ export async function watchFunctions(dir: string, appUrl: string) {
   );
   await Promise.all([
     watch(functionsBundle('dev/functions/index.ts', dir)),
-    ...(existsSync('web/booking/main.tsx')
-      ? [watch(bookingPageBundle(siteDir))]
-      : []),
+    watch(bookingPageBundle(siteDir)),
   ]);
 }

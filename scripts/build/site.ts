@@ -1,4 +1,3 @@
-import {existsSync} from 'node:fs';
 import path from 'node:path';
 import * as esbuild from 'esbuild';
 import * as vite from 'vite';
@@ -30,11 +29,10 @@ export async function buildSite({
   sourceMaps = false,
 }: SiteOptions): Promise<void> {
   await Promise.all([
-    existsSync(fromRoot('web/booking/main.tsx')) &&
-      esbuild.build({
-        ...bookingPageBundle(siteDir),
-        sourcemap: sourceMaps && 'external',
-      }),
+    esbuild.build({
+      ...bookingPageBundle(siteDir),
+      sourcemap: sourceMaps && 'external',
+    }),
     vite.build(
       vite.mergeConfig(
         viteConfig({
