@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import type {Column} from '../domain/calendar/columns';
 import type {Landing} from '../domain/calendar/grid';
 import type {Booking} from '../domain/model/booking';
@@ -22,10 +22,8 @@ export function useCalendarActions() {
   const move = useMoveBooking();
   const [absenceSubject, setAbsenceSubject] = useState<AbsenceSubject>();
 
-  const openBooking = useCallback(
-    ({id}: Booking) => navigation.navigate('BookingDetail', {bookingId: id}),
-    [navigation],
-  );
+  const openBooking = ({id}: Booking) =>
+    navigation.navigate('BookingDetail', {bookingId: id});
 
   function drop({column: {date, member}, booking, from, to}: Landing) {
     const [staffId, time] = [member.id, toClockTime(from)];
@@ -57,10 +55,7 @@ export function useCalendarActions() {
     block: ({date, member}: Place) =>
       setAbsenceSubject({staffId: member.id, date, kind: 'blocked'}),
     absenceSubject,
-    openAbsence: useCallback(
-      (absence: Absence) => setAbsenceSubject({absence}),
-      [],
-    ),
+    openAbsence: (absence: Absence) => setAbsenceSubject({absence}),
     closeAbsence: () => setAbsenceSubject(undefined),
   };
 }

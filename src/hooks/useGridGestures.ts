@@ -1,4 +1,4 @@
-import {useCallback, useRef} from 'react';
+import {useRef} from 'react';
 import {Platform} from 'react-native';
 import {
   type PanGestureConfig,
@@ -134,6 +134,6 @@ export function useGridGestures(
   return {
     gesture: useCompetingGestures(hold, swipe, tap),
     landing: drag.landing,
-    isGesturing: useCallback(() => isGesturing.current, []),
+    isGesturing: () => isGesturing.current,
   };
 }

@@ -4,9 +4,8 @@ import {toLocal} from '../domain/salonClock';
 import type {LocalDate} from '../domain/time';
 import type {GridViewport} from './useGridViewport';
 
-const SHOWN_BEFORE_NOW_MIN = 75;
-/** The grid starts an hour before the day does. */
-const SKIPPED_MARGIN_MIN = 45;
+/** Leaves room above the first hour's label. */
+const HEADROOM_MIN = 15;
 
 /**
  * Keeps the chosen date in sight: the grid scrolls to it, and scrolling it away
@@ -50,11 +49,14 @@ export function useGridPosition(
     if (hasOpened.current) return;
     hasOpened.current = true;
     const now = toLocal(Date.now());
-    const skipped =
+    const firstHour =
       now.date === date
-        ? now.minute - SHOWN_BEFORE_NOW_MIN - hours.from
-        : SKIPPED_MARGIN_MIN;
-    down.scrollTo(skipped * minuteHeight, reach.y);
+        ? Math.floor(now.minute / 60 - 0.5) * 60
+        : hours.from + 60;
+    down.scrollTo(
+      (firstHour - HEADROOM_MIN - hours.from) * minuteHeight,
+      reach.y,
+    );
     showDate();
   };
 }

@@ -1,5 +1,5 @@
 import {clamp} from 'es-toolkit';
-import {useMemo, useSyncExternalStore} from 'react';
+import {useDeferredValue, useMemo, useSyncExternalStore} from 'react';
 import type {Grid} from '../domain/calendar/grid';
 import {useContentPadding} from './useContentPadding';
 import {useLayout} from './useLayout';
@@ -55,12 +55,20 @@ export function useGridViewport({columns, hours, size, mustFit}: Layout) {
     across.subscribe,
     () => across.offset() > reach.x - 1,
   );
+  // A new page first paints what is in sight, and its surroundings just after.
+  const firstDate = columns[0]?.date;
+  const isSettled = useDeferredValue(firstDate) === firstDate;
+  const spare = isSettled ? 1 : 0;
+  const end = isSettled
+    ? (leftmost + 1) * columnWidth + size.width
+    : across.offset() + size.width;
   const near = columns
     .map((column, index) => ({column, index}))
-    .slice(
-      Math.max(0, leftmost - 1),
-      leftmost + Math.ceil(size.width / columnWidth) + 2,
-    );
+    .slice(Math.max(0, leftmost - spare), Math.ceil(end / columnWidth) + spare);
+  const topMinute = hours.from + down.offset() / minuteHeight;
+  const hoursDrawn = isSettled
+    ? hours
+    : {from: topMinute, to: topMinute + size.height / minuteHeight};
 
   return {
     grid,
@@ -71,6 +79,7 @@ export function useGridViewport({columns, hours, size, mustFit}: Layout) {
     across,
     down,
     near,
+    hoursDrawn,
     isAtStart,
     isAtEnd,
   };

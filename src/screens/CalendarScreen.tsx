@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 import {CalendarGrid} from '../components/calendar/CalendarGrid';
 import {CalendarNotices} from '../components/calendar/CalendarNotices';
 import {CalendarToolbar} from '../components/calendar/CalendarToolbar';
@@ -14,6 +15,7 @@ import {addDays} from '../domain/time';
 import {type CalendarParams, useCalendar} from '../hooks/useCalendar';
 import {useCalendarActions} from '../hooks/useCalendarActions';
 import {useLayout} from '../hooks/useLayout';
+import {useMe} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
 
 export default function CalendarScreen({
@@ -22,19 +24,30 @@ export default function CalendarScreen({
 }: TabScreenProps<'Calendar'>) {
   const {t} = useTranslation('calendar');
   const {isDesk} = useLayout();
+  const me = useMe();
   const page = useCalendar(route.params);
   const actions = useCalendarActions();
   const [returnsToToday, setReturnsToToday] = useState(0);
-  const {date, view, range, member} = page;
+  const {date, view, range, member, team} = page;
 
-  const show = (params: CalendarParams) => navigation.setParams(params);
-  const turnPage = (direction: 1 | -1) =>
-    show({date: addDays(date, direction * (view === 'week' ? 7 : 1))});
-  function showToday() {
+  // The grid is what she waits for, so the toolbar follows it by a frame.
+  const toolbarPage = useDeferredValue(page);
+  const toBlock = member ?? team.find(({id}) => id === me.id) ?? team[0];
+
+  const show = useLatestCallback((params: CalendarParams) =>
+    navigation.setParams(params),
+  );
+  const turnPage = useLatestCallback((direction: 1 | -1) =>
+    show({date: addDays(date, direction * (view === 'week' ? 7 : 1))}),
+  );
+  const showToday = useLatestCallback(() => {
     // With no date of its own, the page turns by itself at midnight.
     show({date: undefined});
     setReturnsToToday(returnsToToday + 1);
-  }
+  });
+  const block = useLatestCallback(() => {
+    if (toBlock) actions.block({date, member: toBlock});
+  });
 
   return (
     <Screen
@@ -57,7 +70,7 @@ export default function CalendarScreen({
         </>
       }
       fab={
-        page.team.length > 0 && (
+        team.length > 0 && (
           <Fab
             iconOnly={!isDesk}
             label={t('newBooking')}
@@ -66,8 +79,10 @@ export default function CalendarScreen({
         )
       }>
       <CalendarToolbar
-        page={page}
-        actions={actions}
+        page={toolbarPage}
+        onBlock={
+          toBlock && actions.canBlock({member: toBlock}) ? block : undefined
+        }
         onShow={show}
         onTurnPage={turnPage}
         onToday={showToday}

@@ -4,6 +4,7 @@ import {
   directoryOf,
   findClients,
   likelyDuplicates,
+  recentClients,
 } from '../../src/domain/clients/search';
 
 const card = (id, fullName, phone = null) =>
@@ -84,4 +85,16 @@ test('one changed card leaves the entries of the others alone', () => {
     entry => !directory.entries.includes(entry),
   );
   expect(fresh.map(({client}) => client.id)).toEqual(['3']);
+});
+
+test('the recent cards are those changed last', () => {
+  const cards = [3, 9, 1, 7, 8].map(updatedAt => ({
+    ...card(updatedAt, 'Nagy Kata'),
+    updatedAt,
+  }));
+  expect(recentClients(directoryOf(byId(cards)), 3).map(({id}) => id)).toEqual([
+    '9',
+    '8',
+    '7',
+  ]);
 });

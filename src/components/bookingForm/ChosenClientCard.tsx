@@ -36,7 +36,7 @@ export function ChosenClientCard({clientId, knownAs, onChange}: Props) {
         <Button variant="quiet" label={t('client.change')} onPress={onChange} />
       </Row>
       {client?.warning ? (
-        <Banner tone="warning" title={client.warning} />
+        <Banner tone="danger" icon="alert" title={client.warning} />
       ) : null}
     </Card>
   );

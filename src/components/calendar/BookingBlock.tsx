@@ -1,4 +1,4 @@
-import {compact} from 'es-toolkit';
+import {compact, memoize} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
@@ -16,8 +16,11 @@ import {Icon} from '../common/Icon';
 import {Touchable} from '../common/Touchable';
 
 export const BLOCK_RADIUS = 8;
-const LINE_HEIGHT = 15;
-const NARROW = 76;
+export const LINE_HEIGHT = 14;
+export const NARROW = 76;
+const NAME_HEIGHT = 16;
+
+const lookOf = memoize(statusLook);
 
 type Props = {
   booking: Booking;
@@ -32,6 +35,19 @@ type Props = {
   isLifted: boolean;
   onOpen: (booking: Booking) => void;
 };
+
+const WARNING_SIGN = {icon: 'alert', tone: 'danger'} as const;
+
+/** A narrow block cuts each line short, since wrapping would split its words. */
+function detailsOf(booking: Booking, isNarrow: boolean, lines: number) {
+  const [start, services] = [formatTime(booking.time), serviceNamesOf(booking)];
+  if (isNarrow) return [start, services];
+  return [
+    lines > 1
+      ? `${formatSpan(visitSpan(booking))}\n${services}`
+      : `${start} ${services}`,
+  ];
+}
 
 // A page has dozens of these, so it is as few elements as will do.
 export const BookingBlock = memo(function BookingBlock({
@@ -56,16 +72,23 @@ export const BookingBlock = memo(function BookingBlock({
     })),
   );
   const {status} = booking;
-  const look = statusLook(status);
+  const look = lookOf(status);
   const tone = memberTone(theme, colorIndex ?? 0);
   const isOver = status === 'done' || status === 'no_show';
   const isNarrow = width < NARROW;
   const span = formatSpan(visitSpan(booking));
   const services = serviceNamesOf(booking);
-  const time = isNarrow ? formatTime(booking.time) : span;
   const continued = isContinued && i18n.t('calendar:continued');
-  const spareLines = Math.floor((height - 4) / LINE_HEIGHT) - 1;
-  const sign = status === 'confirmed' ? undefined : look;
+  const sign = status === 'confirmed' ? !!warning && WARNING_SIGN : look;
+  const spareLines = Math.floor((height - NAME_HEIGHT - 4) / LINE_HEIGHT);
+  const details = continued
+    ? [continued]
+    : detailsOf(booking, isNarrow, spareLines);
+  // A narrow block gives its last line to the sign.
+  const shown = details.slice(
+    0,
+    Math.max(0, spareLines - (isNarrow && sign ? 1 : 0)),
+  );
 
   return (
     <Touchable
@@ -88,8 +111,8 @@ export const BookingBlock = memo(function BookingBlock({
           top: top + 1,
           left: left + 2,
           width: width - 2,
-          height: Math.max(LINE_HEIGHT, height - 2),
-          paddingTop: height < 2 * LINE_HEIGHT + 6 ? 0 : 3,
+          height: Math.max(NAME_HEIGHT, height - 2),
+          paddingTop: height < NAME_HEIGHT + LINE_HEIGHT + 6 ? 0 : 3,
           borderColor: isOver ? tone.line : tone.vivid,
           backgroundColor:
             isOver || status === 'pending' ? tone.wash : tone.tint,
@@ -100,35 +123,29 @@ export const BookingBlock = memo(function BookingBlock({
         maxFontSizeMultiplier={1.2}
         style={[
           isNarrow ? styles.narrowName : styles.name,
-          !isNarrow && (sign ?? warning) ? styles.besideSign : undefined,
+          !isNarrow && sign && styles.besideSign,
           status === 'no_show' && styles.struck,
           {color: isOver ? theme.colors.muted : theme.colors.text},
         ]}>
         {name}
       </Text>
-      {spareLines > 0 && (
+      {shown.map(detail => (
         <Text
-          numberOfLines={spareLines}
+          key={detail}
+          numberOfLines={isNarrow ? 1 : spareLines}
           maxFontSizeMultiplier={1.2}
           style={[
             styles.detail,
             {color: isOver ? theme.colors.muted : tone.text},
           ]}>
-          {continued ||
-            (spareLines > 1
-              ? `${time}\n${services}`
-              : `${formatTime(booking.time)} ${isNarrow ? '' : services}`)}
+          {detail}
         </Text>
-      )}
-      {(sign ?? warning) ? (
+      ))}
+      {sign && (
         <View style={isNarrow ? styles.lowSign : styles.sign}>
-          <Icon
-            name={sign?.icon ?? 'alert'}
-            tone={sign?.tone ?? 'danger'}
-            size={14}
-          />
+          <Icon name={sign.icon} tone={sign.tone} size={14} />
         </View>
-      ) : null}
+      )}
     </Touchable>
   );
 });
@@ -151,16 +168,16 @@ const styles = StyleSheet.create({
   },
   pending: {borderWidth: 1, borderLeftWidth: 1, borderStyle: 'dashed'},
   lifted: {opacity: 0.35},
-  name: {fontSize: 13, lineHeight: LINE_HEIGHT + 1, fontWeight: '700'},
+  name: {fontSize: 13, lineHeight: NAME_HEIGHT, fontWeight: '700'},
   narrowName: {
     fontSize: 11,
-    lineHeight: LINE_HEIGHT,
+    lineHeight: NAME_HEIGHT,
     fontWeight: '700',
     letterSpacing: -0.3,
   },
   besideSign: {paddingRight: 14},
   struck: {textDecorationLine: 'line-through'},
-  detail: {fontSize: 11, lineHeight: LINE_HEIGHT - 1, fontWeight: '500'},
+  detail: {fontSize: 11, lineHeight: LINE_HEIGHT, fontWeight: '500'},
   sign: {position: 'absolute', top: 3, right: 3},
   lowSign: {position: 'absolute', bottom: 1, right: 1},
 });

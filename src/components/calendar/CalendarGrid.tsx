@@ -1,6 +1,7 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {Animated, Platform, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import useLatestCallback from 'use-latest-callback';
 import type {Column} from '../../domain/calendar/columns';
 import type {Booking} from '../../domain/model/booking';
 import type {Absence} from '../../domain/model/schedule';
@@ -88,15 +89,11 @@ function MeasuredGrid({
     onTurnPage,
   });
 
-  const {openBooking, openAbsence} = actions;
-  const open = useCallback(
-    (item: Booking | Absence) => {
-      if (isGesturing()) return;
-      if ('services' in item) openBooking(item);
-      else openAbsence(item);
-    },
-    [isGesturing, openAbsence, openBooking],
-  );
+  const open = useLatestCallback((item: Booking | Absence) => {
+    if (isGesturing()) return;
+    if ('services' in item) actions.openBooking(item);
+    else actions.openAbsence(item);
+  });
 
   return (
     <>
@@ -139,6 +136,7 @@ function MeasuredGrid({
                 testID="calendar-grid"
                 style={{...content, ...browserPanning(viewport)}}>
                 <HourLines {...hours} minuteHeight={grid.minuteHeight} />
+                <NowLine grid={grid} />
                 {viewport.near.map(({column, index}) => (
                   <DayColumn
                     key={index}
@@ -146,12 +144,12 @@ function MeasuredGrid({
                     column={column}
                     index={index}
                     coloursByService={isSolo}
-                    opensAbsences={actions.canBlock(column)}
+                    hoursDrawn={viewport.hoursDrawn}
                     liftedId={landing?.booking?.id}
                     onOpen={open}
                   />
                 ))}
-                <NowLine grid={grid} />
+
                 {landing && <DragGhost grid={grid} landing={landing} />}
               </View>
             </View>

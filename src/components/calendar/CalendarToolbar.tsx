@@ -1,10 +1,9 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {CalendarPage, CalendarParams} from '../../hooks/useCalendar';
-import type {CalendarActions} from '../../hooks/useCalendarActions';
 import {useLayout} from '../../hooks/useLayout';
-import {useMe} from '../../hooks/useTeam';
 import {themedStyles} from '../../hooks/useTheme';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
@@ -15,15 +14,16 @@ import {WeekStrip} from './WeekStrip';
 
 type Props = {
   page: CalendarPage;
-  actions: CalendarActions;
+  /** Absent if she may block nobody's time on this page. */
+  onBlock?: () => void;
   onShow: (params: CalendarParams) => void;
   onTurnPage: (direction: 1 | -1) => void;
   onToday: () => void;
 };
 
-export function CalendarToolbar({
+export const CalendarToolbar = memo(function CalendarToolbar({
   page,
-  actions,
+  onBlock,
   onShow,
   onTurnPage,
   onToday,
@@ -31,9 +31,7 @@ export function CalendarToolbar({
   const {date, view, team} = page;
   const {t} = useTranslation(['calendar', 'common']);
   const styles = useStyles();
-  const me = useMe();
   const {isDesk} = useLayout();
-  const member = page.member ?? team.find(({id}) => id === me.id) ?? team[0];
   const BlockButton = isDesk ? Button : IconButton;
   // One member's week has the days as its column heads.
   const strip = !(view === 'week' && page.showsOneMember) && (
@@ -57,12 +55,12 @@ export function CalendarToolbar({
         </View>
         {isDesk && <View style={styles.strip}>{strip}</View>}
         <View style={styles.group}>
-          {member && actions.canBlock({member}) && (
+          {onBlock && (
             <BlockButton
               variant="quiet"
               icon="coffee-outline"
               label={t('block')}
-              onPress={() => actions.block({date, member})}
+              onPress={onBlock}
             />
           )}
           {team.length > 1 && (
@@ -83,7 +81,7 @@ export function CalendarToolbar({
       {!isDesk && strip}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   toolbar: {

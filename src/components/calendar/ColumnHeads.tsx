@@ -1,5 +1,5 @@
 import {uniq, upperFirst} from 'es-toolkit';
-import {useTranslation} from 'react-i18next';
+import {memo} from 'react';
 import {Animated, View} from 'react-native';
 import {memberTone, radii, spacing} from '../../config/tokens';
 import {holdsSlot} from '../../domain/bookings/status';
@@ -10,6 +10,7 @@ import {takesBookings} from '../../domain/team/members';
 import {calendarDay, type LocalDate} from '../../domain/time';
 import type {GridViewport} from '../../hooks/useGridViewport';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
+import {i18n} from '../../i18n';
 import {Avatar} from '../common/Avatar';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
@@ -17,6 +18,7 @@ import {Touchable} from '../common/Touchable';
 const ROOM_FOR_AVATAR = 124;
 const ROOM_FOR_FULL_NAME = 168;
 const BAND_LABEL_WIDTH = 150;
+const t = i18n.getFixedT(null, ['calendar', 'rota']);
 const oneLine = {numberOfLines: 1, maxFontSizeMultiplier: 1.2};
 
 type Props = {
@@ -64,7 +66,11 @@ export function ColumnHeads({
           {areDays ? (
             <DayHead date={column.date} isToday={column.date === today} />
           ) : (
-            <MemberHead column={column} width={width} />
+            <MemberHead
+              member={column.member}
+              summary={summaryOf(column)}
+              width={width}
+            />
           )}
         </Touchable>
       ))}
@@ -123,7 +129,7 @@ function DayHead({date, isToday}: Day) {
   );
 }
 
-function useDaySummary({
+function summaryOf({
   member,
   bookings,
   working,
@@ -131,7 +137,6 @@ function useDaySummary({
   shift,
   isSalonOpen,
 }: Column) {
-  const {t} = useTranslation(['calendar', 'rota']);
   const guests = bookings.filter(({status}) => holdsSlot(status)).length;
   if (!takesBookings(member)) return t('column.former');
   if (guests > 0) return t('column.guests', {number: guests});
@@ -140,11 +145,15 @@ function useDaySummary({
   return t(isSalonOpen ? 'column.dayOff' : 'column.closed');
 }
 
-function MemberHead({column, width}: {column: Column; width: number}) {
+type MemberProps = Pick<Column, 'member'> & {summary: string; width: number};
+
+const MemberHead = memo(function MemberHead({
+  member: {name, color},
+  summary,
+  width,
+}: MemberProps) {
   const styles = useStyles();
-  const {name, color} = column.member;
   const {vivid} = memberTone(useTheme(), color);
-  const summary = useDaySummary(column);
   return (
     <View style={[styles.member, {borderColor: vivid}]}>
       {width >= ROOM_FOR_AVATAR && (
@@ -160,7 +169,7 @@ function MemberHead({column, width}: {column: Column; width: number}) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({colors, tones}) => ({
   heads: {borderBottomWidth: 1, borderColor: colors.border},

@@ -28,7 +28,13 @@ export function NowLine({grid}: Props) {
   const now = useNowOnGrid(grid);
   if (!now) return null;
   const {top, left, width} = now;
-  return <View testID="now-line" style={[styles.line, {top, left, width}]} />;
+  // It shows only faintly through a booking, so as not to strike out a name.
+  return (
+    <>
+      <View testID="now-line" style={[styles.line, {top, left, width}]} />
+      <View style={[styles.line, styles.faint, {top, left, width}]} />
+    </>
+  );
 }
 
 const useStyles = themedStyles(({tones}) => ({
@@ -38,4 +44,5 @@ const useStyles = themedStyles(({tones}) => ({
     backgroundColor: tones.danger.vivid,
     pointerEvents: 'none',
   },
+  faint: {zIndex: 1, opacity: 0.25},
 }));
