@@ -11,6 +11,7 @@ import {
 import {isOpen} from '../domain/bookings/status';
 import type {Column} from '../domain/calendar/columns';
 import {gapAt, type Landing, spotAt} from '../domain/calendar/grid';
+import {takesBookings} from '../domain/team/members';
 import type {Minute} from '../domain/time';
 import {useGridDrag} from './useGridDrag';
 import type {GridViewport} from './useGridViewport';
@@ -42,7 +43,7 @@ export function useGridGestures(
 
   const panning = (config: PanGestureConfig): PanGestureConfig => ({
     ...config,
-    runOnJS: true,
+    disableReanimated: true,
     maxPointers: 1,
     onBegin: event => {
       pressed.current = event;
@@ -119,11 +120,12 @@ export function useGridGestures(
   );
 
   const tap = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     maxDistance: SLOP,
     onActivate: point => {
       const spot = spotAt(grid, point);
       if (!spot || spot.booking || spot.absence) return;
+      if (!takesBookings(spot.column.member)) return;
       handlers.onTapGap(
         spot.column,
         gapAt(spot.column, spot.minute, grid.hours).from,

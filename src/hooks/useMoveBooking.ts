@@ -10,6 +10,7 @@ import {useSalonStore} from '../store/salonStore';
 import {showToast} from '../utils/toast';
 import {useBookingFailure} from './useBookingFailure';
 import {useClashWarning} from './useClashWarning';
+import {useColumns} from './useTeam';
 
 type Place = Pick<Booking, 'date' | 'time' | 'staffId'>;
 
@@ -24,6 +25,7 @@ const describe = (before: Place, after: Place) =>
 /** Gives a function that moves one booking at once, and offers the way back. */
 export function useMoveBooking() {
   const {t} = useTranslation(['calendar', 'common']);
+  const team = useColumns();
   const withWarning = useClashWarning();
   const showFailure = useBookingFailure();
 
@@ -51,14 +53,18 @@ export function useMoveBooking() {
   return async function move(booking: Booking, place: Place) {
     const moved = await send(booking, place);
     if (!moved) return;
+    // A former colleague takes nothing back.
+    const canUndo = team.some(({id}) => id === booking.staffId);
     showToast({
       text: t(moved.seriesId ? 'movedOccurrence' : 'moved', {
         where: describe(booking, moved),
       }),
-      action: {
-        label: t('common:undo'),
-        onPress: () => void moveBack(moved, booking),
-      },
+      action: canUndo
+        ? {
+            label: t('common:undo'),
+            onPress: () => void moveBack(moved, booking),
+          }
+        : undefined,
     });
   };
 }

@@ -99,6 +99,7 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await page.reload();
   await expect(app.text('2027. márc. 22. – márc. 28.')).toBeVisible();
   await app.tap('Ma');
+  await expect(page).not.toHaveURL(/date=/);
   await block(page, own).tap();
   await expect(page).toHaveURL(/foglalas-adatai/);
 });

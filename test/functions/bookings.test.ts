@@ -58,6 +58,12 @@ test('a retry gets the stored result, and a stale write a conflict', async () =>
   expect(await salon.stored('bookings')).toMatchObject([{time: '11:00'}]);
 });
 
+test('a retry of an overridden move needs no second answer', async () => {
+  const booking = await salon.book();
+  const moved = await salon.update(booking, {time: '19:00', override: true});
+  expect(await salon.update(booking, {time: '19:00'})).toEqual(moved);
+});
+
 test.each([
   [{date: '2027-02-30'}, 'invalid_date'],
   [{serviceIds: []}, 'no_services'],

@@ -19,6 +19,7 @@ import {ColumnHeads} from './ColumnHeads';
 import {ColumnSheet} from './ColumnSheet';
 import {DayColumn} from './DayColumn';
 import {DragGhost} from './DragGhost';
+import {EmptyPageHint} from './EmptyPageHint';
 import {HourLines, RULER_WIDTH, TimeRuler} from './TimeRuler';
 import {NowLine} from './NowLine';
 
@@ -43,6 +44,7 @@ export function CalendarGrid(props: Props) {
         layout.width > 0 && setRoom(layout)
       }>
       {room && <MeasuredGrid {...props} room={room} />}
+      <EmptyPageHint page={props.page} />
     </View>
   );
 }
@@ -131,7 +133,7 @@ function MeasuredGrid({
           style={styles.scroller}
           contentContainerStyle={{paddingBottom: viewport.footRoom}}>
           <GestureDetector gesture={gesture} touchAction="manipulation">
-            <View collapsable={false}>
+            <View collapsable={false} style={styles.canvas}>
               <View
                 testID="calendar-grid"
                 style={{...content, ...browserPanning(viewport)}}>
@@ -171,5 +173,6 @@ function MeasuredGrid({
 const useStyles = themedStyles(({colors}) => ({
   paper: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
   sheet: {flexDirection: 'column'},
+  canvas: {cursor: 'pointer'},
   scroller: {flex: 1, outlineOffset: -2},
 }));

@@ -20,7 +20,7 @@ export function WeekStrip({page: {date, today, member}, onPick}: Props) {
   const booked = useBookedDates(member?.id);
   const monday = mondayOf(date);
   const swipe = usePanGesture({
-    runOnJS: true,
+    disableReanimated: true,
     activeOffsetX: [-SWIPE, SWIPE],
     onDeactivate: ({translationX, canceled}) => {
       if (!canceled) onPick(addDays(date, -7 * Math.sign(translationX)));
