@@ -3,6 +3,7 @@ import {MAX_OPEN_BOOKINGS} from '../../src/domain/guest/numberRules';
 import {addDays} from '../../src/domain/time';
 import {TODAY} from '../fakes/clock';
 import {newEmail, outcome} from '../support/apiClient';
+import {countReads} from '../support/countReads';
 import {FRIDAY, patch, verifiedGuest} from '../support/guest';
 import {openSalon} from '../support/salon';
 import {withServer} from '../support/withServer';
@@ -184,6 +185,21 @@ test('a number holds only so many open online bookings', async () => {
 
   await server.guestCall('booking.cancel', {link: booked[0].link});
   expect(await outcome(guest.book({time: '17:00'}))).toBe('ok');
+});
+
+test('with eight members, sixty days take 50 reads at most and a booking 35', async () => {
+  for (const n of range(7)) await salon.addMember({name: `Fodrász ${n}`});
+  await guest.book();
+  const serviceIds = ['cut', 'blow'];
+  const listing = await countReads(() =>
+    slots({serviceIds, from: TODAY, to: addDays(TODAY, 60)}),
+  );
+  const booking = await countReads(() => guest.book({serviceIds}));
+
+  const sheets = 8 * 3;
+  expect(listing).toBeGreaterThan(sheets);
+  expect(listing).toBeLessThanOrEqual(50);
+  expect(booking).toBeLessThanOrEqual(35);
 });
 
 test('50 simultaneous requests for one slot leave exactly one booking', async () => {

@@ -17,7 +17,7 @@ export function Strip({kind, label, chosen, scroller, children}: Props) {
   useLayoutEffect(() => {
     strip.current
       ?.querySelector(':checked')
-      ?.scrollIntoView({block: 'nearest', inline: 'nearest'});
+      ?.parentElement?.scrollIntoView({block: 'nearest', inline: 'nearest'});
   }, [strip, chosen]);
   return (
     <div

@@ -45,8 +45,9 @@ export function ServicesStep({steps, visit}: Props) {
 
   function next(event: Event) {
     event.preventDefault();
+    setIsEarly(!quote);
     if (quote) steps.go('time');
-    else setIsEarly(true);
+    else form.current?.querySelector<HTMLElement>('.option input')?.focus();
   }
 
   return (
@@ -70,9 +71,10 @@ export function ServicesStep({steps, visit}: Props) {
           <b>{member.name}</b>
           <button
             type="button"
-            class="link"
+            class="round"
+            aria-label={texts.services.everyone}
             onClick={() => change({staffId: ''})}>
-            {texts.services.everyone}
+            <Icon name="cross" />
           </button>
         </div>
       )}

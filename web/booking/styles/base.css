@@ -7,7 +7,7 @@
 html {
   color-scheme: light dark;
   /* Keeps what has the focus clear of the floating bar. */
-  scroll-padding: 16px 0 104px;
+  scroll-padding: 48px 0 104px;
   -webkit-text-size-adjust: 100%;
   -webkit-tap-highlight-color: transparent;
 }

@@ -108,6 +108,7 @@
   display: flex;
   align-items: center;
   gap: 8px;
+  max-width: 70vw;
   padding: 6px 16px 6px 6px;
   border-radius: 99px;
   font-size: 0.875rem;
@@ -155,7 +156,7 @@
 
 .times {
   display: grid;
-  grid-template-columns: repeat(4, 1fr);
+  grid-template-columns: repeat(auto-fill, minmax(max(3.75rem, 21%), 1fr));
   gap: 8px;
 }
 

@@ -127,7 +127,12 @@ small.danger {
 #code {
   position: absolute;
   z-index: 1;
-  opacity: 0.02;
+  border: 0;
+  outline: 0;
+  /* Keeps the colour of autofill off the boxes. */
+  background-clip: text;
+  caret-color: transparent;
+  color: transparent;
 }
 
 .boxes {

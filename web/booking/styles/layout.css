@@ -33,7 +33,7 @@
 }
 
 h1 {
-  font-size: clamp(1.75rem, 8vw, 2.75rem);
+  font-size: clamp(1.5rem, 8vw, 2.75rem);
 }
 
 .eyebrow {
@@ -206,7 +206,7 @@ body:has(.later) .hero {
   --sky-foot: var(--page);
 
   padding: 18px 0 96px;
-  margin-bottom: -64px;
+  margin-bottom: -80px;
 }
 
 body:has(.later) h1 {
@@ -224,7 +224,7 @@ body:has(.later) :is(.street, .eyebrow, .facts) {
 
   body:has(.later) .hero {
     padding: 32px 0 240px;
-    margin-bottom: -200px;
+    margin-bottom: -212px;
   }
 
   body > .sheets {
