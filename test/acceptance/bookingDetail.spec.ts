@@ -25,6 +25,15 @@ test('a booking shows its history, and is cancelled alone or with its series', a
   );
   await expectAccessible(page);
 
+  for (const [action, title] of [
+    ['Szerkesztés', 'Foglalás szerkesztése'],
+    ['Áthelyezés', 'Áthelyezés'],
+  ]) {
+    await app.tap(action);
+    await expect(page.getByRole('heading', {level: 1})).toHaveText(title);
+    await app.tap('Vissza');
+  }
+
   const sheet = dialog('Foglalás lemondása');
   await app.tap('Lemondás');
   await app.tap(page.getByRole('radio', {name: 'A vendég megbetegedett'}));

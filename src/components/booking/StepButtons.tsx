@@ -45,7 +45,7 @@ export function StepButtons({booking, inCard = false, onFinished}: Props) {
             variant={isMain && !isCalm ? 'primary' : 'secondary'}
             tone={statusLook(step).tone === 'danger' ? 'danger' : tone}
             compact={inCard || steps.length > 2}
-            grow={isMain || steps.length > 2}
+            grow
             onPress={() => take(step)}
           />
         );

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {radii, shadows, spacing} from '../../config/tokens';
 import {useBottomInset} from '../../hooks/useContentPadding';
+import {useLayout} from '../../hooks/useLayout';
 import {themedStyles} from '../../hooks/useTheme';
-import {Button} from '../common/Button';
+import {type Action, Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
 import {Row} from '../common/Row';
 
@@ -19,20 +20,25 @@ type Props = {
 export function ActionDock({staffId, children}: Props) {
   const {t} = useTranslation('today');
   const styles = useStyles();
+  const {isDesk} = useLayout();
   const navigation = useNavigation();
   const bottom = Math.max(useBottomInset(), spacing.md) + spacing.sm;
+  const newBooking: Required<Action> = {
+    icon: 'calendar-plus',
+    label: t('newBooking'),
+    onPress: () => navigation.navigate('BookingForm', {staffId}),
+  };
   return (
     <View style={[styles.dock, {bottom}]}>
       {children}
       <Row wrap justify="flex-end">
-        <View style={[styles.pill, styles.disc]}>
-          <IconButton
-            icon="calendar-plus"
-            tone="accent"
-            label={t('newBooking')}
-            onPress={() => navigation.navigate('BookingForm', {staffId})}
-          />
-        </View>
+        {isDesk ? (
+          <Button {...newBooking} variant="secondary" style={styles.pill} />
+        ) : (
+          <View style={[styles.pill, styles.disc]}>
+            <IconButton {...newBooking} tone="accent" />
+          </View>
+        )}
         <Button
           icon="walk"
           label={t('walkIn')}

@@ -1,34 +1,43 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {radii, shadows, sizes, spacing} from '../../config/tokens';
 import {formatHuf} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingStatus} from '../../hooks/useBookingStatus';
+import {useClient} from '../../hooks/useClient';
 import {useShortName} from '../../hooks/useGuestName';
 import {themedStyles} from '../../hooks/useTheme';
 import {AfterVisitButtons} from '../booking/AfterVisitButtons';
 import {PaymentChips} from '../booking/PaymentChips';
+import {AddPhotoSheet} from '../clients/AddPhotoSheet';
 import {IconButton} from '../common/IconButton';
-import {IconDisc} from '../common/IconDisc';
 import {Row} from '../common/Row';
+import {RowText} from '../common/RowText';
 import {Text} from '../common/Text';
 
 type Props = {booking: Booking; onClose: () => void};
 
 /** Keeps the guest at the till under the thumb, without blocking the day. */
 export function JustFinishedCard({booking, onClose}: Props) {
-  const {t} = useTranslation(['today', 'common']);
+  const {t} = useTranslation(['today', 'clients', 'common']);
   const styles = useStyles();
   const name = useShortName(booking);
+  const card = useClient(booking.clientId);
+  const [isAddingPhoto, setAddingPhoto] = useState(false);
   const {setPayment} = useBookingStatus();
   return (
     <View role="group" aria-label={t('justFinished')} style={styles.card}>
-      <Row style={styles.head}>
-        <IconDisc icon="check-all" size={32} />
-        <Text variant="name" numberOfLines={1} style={styles.name}>
-          {name}
-        </Text>
+      <Row gap="xs" style={styles.head}>
+        <RowText variant="heading" title={name} />
         <Text variant="figure">{formatHuf(booking.totalPriceHuf)}</Text>
+        {card && (
+          <IconButton
+            icon="camera-plus-outline"
+            label={t('clients:photos.add')}
+            onPress={() => setAddingPhoto(true)}
+          />
+        )}
         <IconButton icon="close" label={t('common:close')} onPress={onClose} />
       </Row>
       <PaymentChips
@@ -38,6 +47,13 @@ export function JustFinishedCard({booking, onClose}: Props) {
       <Row wrap>
         <AfterVisitButtons booking={booking} />
       </Row>
+      {card && isAddingPhoto && (
+        <AddPhotoSheet
+          clientId={card.id}
+          treatments={[booking]}
+          onClose={() => setAddingPhoto(false)}
+        />
+      )}
     </View>
   );
 }
@@ -54,6 +70,9 @@ const useStyles = themedStyles(({colors, tones}) => ({
     backgroundColor: colors.card,
     boxShadow: `${shadows.raised}, ${shadows.floating}`,
   },
-  head: {marginVertical: -spacing.xs, marginRight: -spacing.sm},
-  name: {flex: 1},
+  head: {
+    marginVertical: -spacing.xs,
+    marginLeft: spacing.xs,
+    marginRight: -spacing.sm,
+  },
 }));
