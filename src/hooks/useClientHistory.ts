@@ -32,8 +32,11 @@ const useHeld = (
   );
 
 /** Puts bookings into the store, where they stay live, and counts them. */
-function keep(bookings: Booking[]) {
-  receive('bookings', bookings);
+async function keep(fetching: Promise<Booking[]>) {
+  const {view} = useSalonStore.getState();
+  const bookings = await fetching;
+  // Meanwhile she may have signed out, or lost the right to see them.
+  if (useSalonStore.getState().view === view) receive('bookings', bookings);
   return bookings.length;
 }
 
@@ -43,7 +46,7 @@ export function useOpenBookings(client: Client) {
   const bookings = useHeld(client, isOpen, 'asc');
   useOnlineData(
     ['openBookings', client.id],
-    () => clientsApi.openBookings(me, client.id).then(keep),
+    () => keep(clientsApi.openBookings(me, client.id)),
     {enabled: bookings.length < client.bookedDates.length},
   );
   return bookings;
@@ -59,7 +62,7 @@ export function useClientHistory(client: Client) {
   const isWhole = held.length >= client.visitDates.length + client.noShows;
   const {data: fetched, ...loading} = useOnlineData(
     ['history', client.id, after?.id],
-    () => clientsApi.history(me, client.id, PAGE_SIZE, after).then(keep),
+    () => keep(clientsApi.history(me, client.id, PAGE_SIZE, after)),
     {enabled: !isWhole},
   );
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BookAgainBar} from '../components/clients/BookAgainBar';
 import {CardMenuSheet} from '../components/clients/CardMenuSheet';
-import {CardNotes} from '../components/clients/CardNotes';
+import {CardNotes, LastFormula} from '../components/clients/CardNotes';
 import {MissingCard} from '../components/clients/MissingCard';
 import {ProfileCard} from '../components/clients/ProfileCard';
 import {VisitRecord} from '../components/clients/VisitRecord';
@@ -73,6 +73,7 @@ function OpenCard({
               onPress={edit}
             />
           )}
+          {!isDesk && <LastFormula bookings={history.bookings} />}
         </View>
         <View style={[styles.stack, isDesk && styles.wide]}>
           <VisitRecord client={client} history={history} />

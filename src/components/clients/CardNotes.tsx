@@ -1,8 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import type {ToneName} from '../../config/tokens';
+import {formatDate} from '../../domain/format';
+import type {Booking} from '../../domain/model/booking';
 import type {Client} from '../../domain/model/client';
 import {Banner} from '../common/Banner';
 import {Card} from '../common/Card';
+import type {IconName} from '../common/Icon';
 import {IconDisc} from '../common/IconDisc';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
@@ -12,9 +16,23 @@ const TEXTS = [
   {field: 'notes', icon: 'note-text-outline'},
 ] as const;
 
-type Props = {client: Client};
+type NoteProps = {icon: IconName; tone?: ToneName; label: string; text: string};
 
-export function CardNotes({client}: Props) {
+function Note({icon, tone, label, text}: NoteProps) {
+  return (
+    <Row gap="md" align="flex-start">
+      <IconDisc icon={icon} tone={tone} size={32} />
+      <View style={styles.texts}>
+        <Text variant="label" tone="muted">
+          {label}
+        </Text>
+        <Text selectable>{text}</Text>
+      </View>
+    </Row>
+  );
+}
+
+export function CardNotes({client}: {client: Client}) {
   const {t} = useTranslation('clients');
   const written = TEXTS.filter(({field}) => client[field]);
   return (
@@ -25,19 +43,33 @@ export function CardNotes({client}: Props) {
       {written.length > 0 && (
         <Card>
           {written.map(({field, icon}) => (
-            <Row key={field} gap="md" align="flex-start">
-              <IconDisc icon={icon} size={32} />
-              <View style={styles.texts}>
-                <Text variant="label" tone="muted">
-                  {t(`fields.${field}`)}
-                </Text>
-                <Text selectable>{client[field]}</Text>
-              </View>
-            </Row>
+            <Note
+              key={field}
+              icon={icon}
+              label={t(`fields.${field}`)}
+              text={client[field]}
+            />
           ))}
         </Card>
       )}
     </>
+  );
+}
+
+/** What she looks for with the guest in the chair, without scrolling to it. */
+export function LastFormula({bookings}: {bookings: readonly Booking[]}) {
+  const {t} = useTranslation('clients');
+  const latest = bookings.find(({formula}) => formula);
+  if (!latest) return null;
+  return (
+    <Card tone="violet">
+      <Note
+        icon="flask-outline"
+        tone="violet"
+        label={t('card.lastFormula', {date: formatDate(latest.date, 'date')})}
+        text={latest.formula}
+      />
+    </Card>
   );
 }
 

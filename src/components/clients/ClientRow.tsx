@@ -27,6 +27,7 @@ function Standing({client, today}: Pick<Props, 'client' | 'today'>) {
   const {t} = useTranslation('clients');
   const next = nextBookedDate(client, today);
   const last = client.visitDates.at(-1);
+  const isMissed = isOverdue(client, today);
   return (
     <Row wrap style={styles.standing}>
       {next ? (
@@ -35,10 +36,10 @@ function Standing({client, today}: Pick<Props, 'client' | 'today'>) {
         </Text>
       ) : null}
       {last && !next ? (
-        <Text
-          variant="label"
-          tone={isOverdue(client, today) ? 'warning' : 'muted'}>
-          {t('list.lastVisit', {when: timeSince(last, today)})}
+        <Text variant="label" tone={isMissed ? 'warning' : 'muted'}>
+          {t(isMissed ? 'list.overdue' : 'list.lastVisit', {
+            when: timeSince(last, today),
+          })}
         </Text>
       ) : null}
       {client.noShows > 0 && (

@@ -7,15 +7,19 @@ import {useTheme} from '../../hooks/useTheme';
 import {imageUri} from '../../utils/imageUri';
 import {Unavailable} from './Unavailable';
 
-type Props = {photo: ClientPhoto; width: number; isInFront: boolean};
+type Props = {
+  photo: ClientPhoto;
+  size: Record<'width' | 'height', number>;
+  isInFront: boolean;
+};
 
 /** The thumbnail stands in until the large copy arrives. */
-export function PhotoPage({photo, width, isInFront}: Props) {
+export function PhotoPage({photo, size, isInFront}: Props) {
   const {t} = useTranslation(['clients', 'common']);
   const {colors} = useTheme();
   const {data, isLoading, failure, retry} = useLargePhoto(photo, isInFront);
   return (
-    <View style={[styles.page, {width}]}>
+    <View style={[styles.page, size]}>
       <Image
         aria-hidden
         testID={data && isInFront ? 'large-photo' : undefined}
@@ -43,6 +47,6 @@ export function PhotoPage({photo, width, isInFront}: Props) {
 }
 
 const styles = StyleSheet.create({
-  page: {height: '100%', alignItems: 'center', justifyContent: 'flex-end'},
+  page: {alignItems: 'center', justifyContent: 'flex-end'},
   notice: {width: '100%', maxWidth: sizes.dialog, padding: spacing.lg},
 });

@@ -23,6 +23,7 @@ export function PhotoPager({photos, photo, width, onTurn}: Props) {
   const list = useRef<FlatList<ClientPhoto>>(null);
   const index = photos.indexOf(photo);
   const [firstIndex] = useState(index);
+  const [height, setHeight] = useState(0);
   const step = (by: number) =>
     list.current?.scrollToIndex({index: index + by, animated: false});
 
@@ -44,8 +45,14 @@ export function PhotoPager({photos, photo, width, onTurn}: Props) {
           offset: at * width,
         })}
         renderItem={({item}) => (
-          <PhotoPage photo={item} width={width} isInFront={item === photo} />
+          <PhotoPage
+            photo={item}
+            size={{width, height}}
+            isInFront={item === photo}
+          />
         )}
+        style={styles.fill}
+        onLayout={({nativeEvent: {layout}}) => setHeight(layout.height)}
         onScroll={({nativeEvent: {contentOffset}}) => {
           const inFront = photos[Math.round(contentOffset.x / width)];
           if (inFront) onTurn(inFront.id);
@@ -59,7 +66,7 @@ export function PhotoPager({photos, photo, width, onTurn}: Props) {
           disabled={index === 0}
           onPress={() => step(-1)}
         />
-        <View aria-live="polite" style={styles.texts}>
+        <View aria-live="polite" style={styles.fill}>
           {photo.caption ? (
             <Text variant="item" align="center">
               {photo.caption}
@@ -88,5 +95,5 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     padding: spacing.lg,
   },
-  texts: {flex: 1},
+  fill: {flex: 1},
 });

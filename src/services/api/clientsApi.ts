@@ -39,7 +39,7 @@ const bookingsOf = (
 
 export const clientsApi = {
   create: operation('client.create'),
-  update: operation('client.update', LONG_TIMEOUT_MS),
+  update: operation('client.update'),
   delete: operation('client.delete', LONG_TIMEOUT_MS),
   merge: operation('client.merge', LONG_TIMEOUT_MS),
   spend: operation('client.spend'),
