@@ -27,6 +27,7 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
   const query = useDeferredValue(typed.trim());
   const {clients, counts} = useClientList(query, segment);
   const hasAny = counts.all > 0;
+  const onlyMatch = clients.length === 1 ? clients[0] : undefined;
   const open = useCallback(
     ({id}: Client) => navigation.navigate('ClientCard', {clientId: id}),
     [navigation],
@@ -55,6 +56,7 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
               placeholder={t('list.searchHint')}
               value={typed}
               onChangeText={setTyped}
+              onSubmit={() => onlyMatch && open(onlyMatch)}
             />
             <ChipRow scroll label={t('list.filters')}>
               {SEGMENT_NAMES.map(name => (
