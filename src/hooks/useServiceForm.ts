@@ -2,6 +2,7 @@ import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import type {Service} from '../domain/model/service';
 import {serviceInput} from '../domain/operations/services';
+import {useSalonStore} from '../store/salonStore';
 import {serviceActions} from '../store/serviceActions';
 import {newId} from '../utils/newId';
 import {useScreenForm} from './useScreenForm';
@@ -21,12 +22,14 @@ const BLANK = {
 /** Edits the service, or makes a new one. */
 export function useServiceForm(service: Service | undefined) {
   const [id] = useState(newId);
+  // A save whose answer was lost has made it all the same.
+  const wasMade = useSalonStore(({services}) => services.has(id));
   return useScreenForm(
     serviceInput,
     service
       ? omit(service, ['salonId', 'sortOrder', 'archived', 'updatedAt'])
       : {...BLANK, id},
-    service ? serviceActions.update : serviceActions.create,
+    service || wasMade ? serviceActions.update : serviceActions.create,
   );
 }
 

@@ -1,4 +1,5 @@
-import {omit} from 'es-toolkit';
+import {isEqual, pickBy} from 'es-toolkit';
+import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -26,8 +27,12 @@ import {settingsApi} from '../services/api/settingsApi';
 
 export default function BookingSettingsScreen() {
   const {t} = useTranslation('settings', {keyPrefix: 'booking'});
-  const form = useScreenForm(settingsInput, useSalon().settings, settings =>
-    settingsApi.update(omit(settings, ['smsAccents'])),
+  const [opened] = useState(useSalon().settings);
+  // Only what she has changed, so that a colleague's change meanwhile stays.
+  const form = useScreenForm(settingsInput, opened, settings =>
+    settingsApi.update(
+      pickBy(settings, (value, key) => !isEqual(value, opened[key])),
+    ),
   );
   const {control} = form;
   const autoConfirm = useFormField(control, 'autoConfirm');

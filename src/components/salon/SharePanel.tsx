@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
-import {palettes, radii, shadows, spacing} from '../../config/tokens';
+import {radii, spacing} from '../../config/tokens';
 import type {Staff} from '../../domain/model/staff';
 import {useBookingLink} from '../../hooks/useBookingLink';
 import {useLayout} from '../../hooks/useLayout';
@@ -11,10 +10,7 @@ import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
-
-const QR_SIZE = 180;
-/** Dark on white in either theme, as not every camera reads the inverse. */
-const {text: INK, card: PAPER} = palettes.light.colors;
+import {LinkCode} from './LinkCode';
 
 type Props = {member: Staff | undefined};
 
@@ -26,14 +22,7 @@ export function SharePanel({member}: Props) {
   const {link, copy, share, open} = useBookingLink(member?.id);
   return (
     <Card contentStyle={isDesk && styles.sideBySide}>
-      <View accessible role="img" aria-label={t('qr')} style={styles.code}>
-        <QRCode
-          value={link}
-          size={QR_SIZE}
-          color={INK}
-          backgroundColor={PAPER}
-        />
-      </View>
+      <LinkCode link={link} fileName={`${salon.slug}-qr.png`} />
       <View style={[styles.ways, isDesk && styles.fill]}>
         <View>
           <Text variant="name" align="center">
@@ -74,14 +63,7 @@ export function SharePanel({member}: Props) {
 
 const useStyles = themedStyles(({colors, tones}) => ({
   sideBySide: {flexDirection: 'row', gap: spacing.xl, padding: spacing.xl},
-  fill: {flex: 1},
-  code: {
-    alignSelf: 'center',
-    padding: spacing.lg,
-    borderRadius: radii.compact,
-    backgroundColor: PAPER,
-    boxShadow: shadows.raised,
-  },
+  fill: {flex: 1, justifyContent: 'center'},
   ways: {gap: spacing.md},
   link: {
     padding: spacing.md,

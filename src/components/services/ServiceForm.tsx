@@ -74,9 +74,7 @@ export function ServiceForm({service}: Props) {
           <CategoryField control={control} />
         </Card>
       </Section>
-      {service && !service.archived && (
-        <ArchiveButton service={service} onArchived={form.leave} />
-      )}
+      {service && <ArchiveButton service={service} onArchived={form.leave} />}
     </FormScreen>
   );
 }

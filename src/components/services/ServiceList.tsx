@@ -41,7 +41,9 @@ export function ServiceList({onOpen, whenEmpty}: Props) {
             rowGap={spacing.sm}
             scrollableRef={scroller}
             customHandle
+            // A touch on the handle is always a drag, however quick.
             dragActivationDelay={0}
+            dragActivationFailOffset={Infinity}
             enableActiveItemSnap={false}
             overDrag="vertical"
             activeItemScale={1.03}
