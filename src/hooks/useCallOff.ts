@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
-import {newsFor} from '../domain/messages/plan';
+import {wouldText} from '../domain/messages/wouldText';
 import type {Booking} from '../domain/model/booking';
 import {bookingActions} from '../store/bookingActions';
 import {changeAhead} from '../store/changeAhead';
@@ -37,11 +37,10 @@ export function useCallOff(
     },
   });
 
-  const news = newsFor(
-    {before: booking, after: {...booking, status}},
-    undefined,
-    instant,
-  );
-  const takesTexts = !card || (card.smsOptIn && card.phone !== null);
-  return {callOff: mutate, isBusy: isPending, wouldText: !!news && takesTexts};
+  const change = {before: booking, after: {...booking, status}};
+  return {
+    callOff: mutate,
+    isBusy: isPending,
+    wouldText: wouldText(change, card, instant),
+  };
 }
