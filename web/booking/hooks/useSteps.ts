@@ -5,7 +5,11 @@ import {type Choice, parseChoice, queryOf, type Step} from '../choice';
 /** Steps that the browser's Back button should not lead to again. */
 const PASSING: Step[] = ['code', 'gone', 'move', 'cancel'];
 
-const addressOf = (choice: Choice) => location.pathname + queryOf(choice);
+function showInAddress(choice: Choice) {
+  const query = queryOf(choice);
+  if (query === location.search) return;
+  history.replaceState(history.state, '', location.pathname + query);
+}
 
 /** Where the guest is and what she has chosen, kept in the address. */
 export function useSteps(firstQuery: string) {
@@ -16,7 +20,7 @@ export function useSteps(firstQuery: string) {
 
   const change = useCallback((changes: Partial<Choice>) => {
     latest.current = {...latest.current, ...changes};
-    history.replaceState(history.state, '', addressOf(latest.current));
+    showInAddress(latest.current);
     setChoice(latest.current);
     setFailure(undefined);
   }, []);
