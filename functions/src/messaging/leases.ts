@@ -1,8 +1,7 @@
-import {compact} from 'es-toolkit';
+import {zipWith} from 'es-toolkit';
 import {
   type DocumentReference,
   GrpcStatus,
-  type QueryDocumentSnapshot,
   type Timestamp,
 } from 'firebase-admin/firestore';
 import {z} from 'zod';
@@ -45,19 +44,14 @@ function letGo(error: unknown) {
   return null;
 }
 
-async function lease(
+/**
+ * Takes the messages that have been due longest: all of them or, after a lost
+ * race, none. Null when nothing is due.
+ */
+export async function leaseDue(
   context: Context,
-  stored: QueryDocumentSnapshot<Notification>,
-): Promise<Lease> {
-  const {writeTime} = await stored.ref.update(
-    {dueAt: context.clock() + LEASE_MS, leased: true},
-    {lastUpdateTime: stored.updateTime},
-  );
-  return {message: stored.data(), ref: stored.ref, lastUpdateTime: writeTime};
-}
-
-/** Those of the longest due that this run has won, or null if none is due. */
-export async function leaseDue(context: Context, limit: number) {
+  limit: number,
+): Promise<Lease[] | null> {
   const {docs} = await context.db
     .collectionGroup('notifications')
     .withConverter(serverOnly<Notification>())
@@ -67,9 +61,19 @@ export async function leaseDue(context: Context, limit: number) {
     .limit(limit)
     .get();
   if (docs.length === 0) return null;
-  return compact(
-    await Promise.all(docs.map(doc => lease(context, doc).catch(letGo))),
-  );
+
+  const batch = context.db.batch();
+  const leased = {dueAt: context.clock() + LEASE_MS, leased: true};
+  for (const {ref, updateTime} of docs) {
+    batch.update(ref, leased, {lastUpdateTime: updateTime});
+  }
+  const writes = await batch.commit().catch(letGo);
+  if (!writes) return [];
+  return zipWith(docs, writes, (doc, {writeTime}) => ({
+    message: doc.data(),
+    ref: doc.ref,
+    lastUpdateTime: writeTime,
+  }));
 }
 
 async function reportFailure(
