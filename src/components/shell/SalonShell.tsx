@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {usePushRegistration} from '../../hooks/usePushRegistration';
 import {ScreenSlots} from '../common/Screen';
 import {AccountControls} from './AccountControls';
 import {OfflineBanner} from './OfflineBanner';
@@ -9,5 +10,6 @@ const slots = {banner: <OfflineBanner />, account: <AccountControls />};
 
 /** Gives every screen of a salon the parts that they all share. */
 export function SalonShell({children}: Props) {
+  usePushRegistration();
   return <ScreenSlots value={slots}>{children}</ScreenSlots>;
 }
