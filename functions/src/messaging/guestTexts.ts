@@ -4,10 +4,10 @@ import {
   type Skipped,
   skipped,
   whyStale,
+  whyUnreachable,
 } from '../../../src/domain/messages/delivery';
 import {guestText} from '../../../src/domain/messages/texts';
 import type {GuestMessage} from '../../../src/domain/model/notification';
-import {isMobile} from '../../../src/domain/phones';
 import {issueManageLink} from '../data/manageLinks';
 import type {SalonScope} from '../data/salonScope';
 import {IN_LIMIT} from './guestQueue';
@@ -18,17 +18,15 @@ const t = translate('messages');
 
 /** An opt-out on any card holds for every card with that number. */
 const optOutLoader = ({data, read}: SalonScope) =>
-  new DataLoader(
-    async (phones: readonly string[]) => {
-      const cards = await read.list(
-        data.clients
-          .where('smsOptIn', '==', false)
-          .where('phone', 'in', phones),
-      );
-      return phones.map(phone => cards.some(card => card.phone === phone));
-    },
-    {maxBatchSize: IN_LIMIT},
-  );
+  new DataLoader(async (phones: readonly string[]) => {
+    const optedOut = data.clients.where('smsOptIn', '==', false);
+    const cards = await read.list(
+      phones.length > IN_LIMIT
+        ? optedOut
+        : optedOut.where('phone', 'in', phones),
+    );
+    return phones.map(phone => cards.some(card => card.phone === phone));
+  });
 
 /**
  * Writes a salon's texts from the booking and the card as they are now. Those
@@ -48,13 +46,14 @@ export function guestTextWriter(scope: SalonScope) {
     const staleness = whyStale(message, booking, offsets, context.clock());
     if (staleness) return skipped(staleness);
 
-    const to = (await read.find(data.clients.doc(booking.clientId)))?.phone;
-    if (!to) return skipped('no_phone');
-    if (!isMobile(to)) return skipped('not_mobile');
-    if (await optOuts.load(to)) return skipped('opted_out');
+    const card = await read.find(data.clients.doc(booking.clientId));
+    if (!card?.phone) return skipped('no_phone');
+    const obstacle = whyUnreachable(card);
+    if (obstacle) return skipped(obstacle);
+    if (await optOuts.load(card.phone)) return skipped('opted_out');
 
     const link = await issueManageLink(context, booking);
     const text = guestText(t, message, {salon, booking, link});
-    return {via: 'sms', to, text, purpose: 'booking', salonId};
+    return {via: 'sms', to: card.phone, text, purpose: 'booking', salonId};
   };
 }

@@ -3,7 +3,6 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingMessages} from '../../hooks/useMessages';
-import {useNow} from '../../hooks/useNow';
 import {Card} from '../common/Card';
 import {Section} from '../common/Section';
 import {Text} from '../common/Text';
@@ -20,7 +19,6 @@ function whyNone({notify, status}: Booking) {
 function MessageList({booking}: Props) {
   const {t} = useTranslation('messages');
   const {data: messages, failure, reload} = useBookingMessages(booking);
-  const isInTime = useNow().instant < Date.parse(booking.start);
 
   if (!messages) return <Unloaded failure={failure} reload={reload} />;
   return (
@@ -30,11 +28,7 @@ function MessageList({booking}: Props) {
       ) : (
         <View role="list" style={styles.list}>
           {messages.map(message => (
-            <MessageRow
-              key={message.id}
-              message={message}
-              isInTime={isInTime}
-            />
+            <MessageRow key={message.id} message={message} booking={booking} />
           ))}
         </View>
       )}

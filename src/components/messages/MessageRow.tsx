@@ -1,7 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing, type ToneName} from '../../config/tokens';
+import {whyUnreachable} from '../../domain/messages/delivery';
+import type {Booking} from '../../domain/model/booking';
+import type {Client} from '../../domain/model/client';
 import type {BookingMessage} from '../../domain/operations/messages';
+import {useClient} from '../../hooks/useClient';
+import {useNow} from '../../hooks/useNow';
 import type {IconName} from '../../types/icon';
 import {Row} from '../common/Row';
 import {RowText} from '../common/RowText';
@@ -13,22 +18,28 @@ import {useMomentText} from './useMomentText';
 const STATES = {
   queued: {tone: 'info', icon: 'clock-outline'},
   retrying: {tone: 'warning', icon: 'refresh'},
+  blocked: {tone: 'neutral', icon: 'minus-circle-outline'},
   sent: {tone: 'accent', icon: 'check'},
   failed: {tone: 'danger', icon: 'alert-circle-outline'},
   skipped: {tone: 'neutral', icon: 'minus-circle-outline'},
 } satisfies Record<string, {tone: ToneName; icon: IconName}>;
 
-type Props = {
-  message: BookingMessage;
-  /** Whether a failed one is still worth sending by hand. */
-  isInTime: boolean;
-};
+type Props = {message: BookingMessage; booking: Booking};
 
-export function MessageRow({message, isInTime}: Props) {
+/** A queued text that her card will stop must not look like a promise. */
+function outlookOf({status, attempts, reason}: BookingMessage, card?: Client) {
+  if (status !== 'queued') return {state: status, reason};
+  const obstacle = card && whyUnreachable(card);
+  if (obstacle) return {state: 'blocked', reason: obstacle} as const;
+  return {state: attempts > 0 ? 'retrying' : status, reason} as const;
+}
+
+export function MessageRow({message, booking}: Props) {
   const {t} = useTranslation('messages');
-  const {id, kind, status, attempts, reason} = message;
-  const moment = useMomentText(message.at);
-  const state = status === 'queued' && attempts > 0 ? 'retrying' : status;
+  const {id, kind, at} = message;
+  const moment = useMomentText(at);
+  const {state, reason} = outlookOf(message, useClient(booking.clientId));
+  const isInTime = useNow().instant < Date.parse(booking.start);
   return (
     <View role="listitem" style={styles.message}>
       <Row>
@@ -40,7 +51,7 @@ export function MessageRow({message, isInTime}: Props) {
           {t(`reasons.${reason}`)}
         </Text>
       )}
-      {status === 'failed' && isInTime && (
+      {state === 'failed' && isInTime && (
         <Row>
           <SendMyselfButton messageId={id} />
         </Row>

@@ -1,4 +1,5 @@
 import type {Booking, BookingStatus} from '../model/booking';
+import type {Client} from '../model/client';
 import type {
   Delivery,
   FailureReason,
@@ -6,6 +7,7 @@ import type {
   GuestMessageKind,
   SkipReason,
 } from '../model/notification';
+import {isMobile} from '../phones';
 import type {Instant} from '../salonClock';
 import {MINUTE_MS} from '../time';
 import {reminderTime} from './plan';
@@ -57,6 +59,13 @@ export function whyStale(
     other => other < offsetMin && reminderTime(booking, other) <= now,
   );
   return isLaterOneDue ? 'superseded' : null;
+}
+
+/** Why the guest gets no text at all, if she does not. */
+export function whyUnreachable({phone, smsOptIn}: Client): SkipReason | null {
+  if (!phone) return 'no_phone';
+  if (!isMobile(phone)) return 'not_mobile';
+  return smsOptIn ? null : 'opted_out';
 }
 
 /** Where a message stands once the sender has dealt with it. */
