@@ -1,5 +1,5 @@
 import {at, TODAY} from '../fakes/clock';
-import {FRIDAY, patch} from '../support/guest';
+import {FRIDAY} from '../support/guest';
 import {sentByJob, withoutLink} from '../support/messages';
 import {expectAccessible} from './support/app';
 import {driveBookingPage} from './support/bookingPage';
@@ -54,7 +54,6 @@ test('check 5: a booking three hours ahead gets only the two-hour reminder', asy
   app,
   page,
   salon,
-  server,
 }) => {
   const client = await salon.addClient();
   await salon.owner.call('settings.update', {reminderOffsetsMin: [1440, 120]});
@@ -74,7 +73,11 @@ test('check 5: a booking three hours ahead gets only the two-hour reminder', asy
     {status: 'queued', dueAt: at(TODAY, '09:00')},
   ]);
 
-  await patch(server, salon, `clients/${client.id}`, {smsOptIn: false});
+  await salon.owner.call('client.update', {
+    id: client.id,
+    changes: {smsOptIn: false},
+    seen: {smsOptIn: true},
+  });
   await expect(bookingTexts(page).last()).toHaveText(
     /Nem küldjük el.*nem kérnek SMS-t/,
   );

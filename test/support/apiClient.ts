@@ -13,8 +13,7 @@ async function post(url, body, headers = {}) {
   return response.json();
 }
 
-async function idTokenFor(token) {
-  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
+async function idTokenFor(token, host) {
   const {idToken} = await post(
     `http://${host}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=any`,
     {token, returnSecureToken: true},
@@ -23,7 +22,11 @@ async function idTokenFor(token) {
 }
 
 /** Calls a server over HTTP. A refusal throws an error with its details. */
-export function apiClient(url, readOutbox) {
+export function apiClient(
+  url,
+  readOutbox,
+  authHost = process.env.FIREBASE_AUTH_EMULATOR_HOST,
+) {
   async function call(name, data, headers?) {
     const {result, error} = await post(`${url}/${name}`, {data}, headers);
     if (!error) return result;
@@ -47,10 +50,10 @@ export function apiClient(url, readOutbox) {
     const user = {
       contact,
       invitation,
-      idToken: await idTokenFor(token),
+      idToken: await idTokenFor(token, authHost),
       /** Takes up the claims that have changed since. */
       async refresh() {
-        user.idToken = await idTokenFor(token);
+        user.idToken = await idTokenFor(token, authHost);
       },
       callFunction: (name, data) =>
         call(name, data, {authorization: `Bearer ${user.idToken}`}),
