@@ -21,7 +21,7 @@ export function useParting(
   async function part() {
     await teamActions[way]({id});
     showToast({text: t(`${way}.done`)});
-    if (leavesTeam) navigation.goBack();
+    if (leavesTeam && navigation.isFocused()) navigation.goBack();
   }
 
   return useAction(async () => {

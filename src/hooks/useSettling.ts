@@ -1,14 +1,17 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Booking} from '../domain/model/booking';
 import {isRefusal} from '../domain/refusal';
 import {calledOffStatus, type Remedy} from '../domain/schedule/remedies';
 import {errorText} from '../i18n/errorText';
 import {bookingActions} from '../store/bookingActions';
 import {showToast} from '../utils/toast';
+import {showFailure} from './useAction';
 import {useConfirm} from './useConfirm';
 
 export type Way = 'handOver' | 'move' | 'cancel';
-export type Settle = (way: Way, remedy: Remedy) => void;
+/** One booking is cancelled in a sheet of its own, which asks why. */
+export type Settle = (way: Exclude<Way, 'cancel'>, remedy: Remedy) => void;
 
 export const WAY_ICONS = {
   handOver: 'account-arrow-right-outline',
@@ -19,8 +22,11 @@ export const WAY_ICONS = {
 export const canGo = (way: Way, {colleague, newTime}: Remedy) =>
   ({handOver: !!colleague, move: !!newTime, cancel: true})[way];
 
+const putBack = ({staffId, date, time}: Booking, {id, updatedAt}: Booking) =>
+  bookingActions.update({id, updatedAt, staffId, date, time, override: true});
+
 export function useSettling() {
-  const {t} = useTranslation('rota', {keyPrefix: 'affected'});
+  const {t, i18n} = useTranslation('rota', {keyPrefix: 'affected'});
   const confirm = useConfirm();
   const [progress, setProgress] = useState<{done: number; total: number}>();
 
@@ -41,43 +47,58 @@ export function useSettling() {
   }
 
   /** One after another, since they would all queue for the same month sheet. */
-  async function settle(way: Way, remedies: readonly Remedy[]) {
-    const total = remedies.length;
-    let done = 0;
+  async function sendInTurn(way: Way, remedies: readonly Remedy[]) {
+    const saved: Booking[] = [];
     let failure: unknown;
     for (const remedy of remedies) {
-      setProgress({done, total});
+      setProgress({done: saved.length, total: remedies.length});
       try {
-        await send(way, remedy);
-        done += 1;
+        saved.push(...(await send(way, remedy)).bookings);
       } catch (error) {
         failure = error;
         if (isRefusal(error, 'unreachable')) break;
       }
     }
     setProgress(undefined);
+    return {saved, failure};
+  }
 
-    if (done === total) {
-      showToast({text: t(`${way}.done`, {done})});
-      return;
-    }
-    const reason = errorText(failure);
-    const text = done > 0 ? t('partly', {done, total, reason}) : reason;
-    showToast({text, tone: 'danger'});
+  async function settleOne(...[way, remedy]: Parameters<Settle>) {
+    const {saved, failure} = await sendInTurn(way, [remedy]);
+    const [after] = saved;
+    if (!after) { showFailure(failure); return; }
+    const onPress = () =>
+      void putBack(remedy.booking, after).catch(showFailure);
+    showToast({
+      text: t(`${way}.done`, {done: 1}),
+      // One who has left cannot be given it back.
+      action:
+        remedy.cause === 'no_member'
+          ? undefined
+          : {label: i18n.t('undo'), onPress},
+    });
   }
 
   async function settleAll(way: Way, all: readonly Remedy[]) {
     const remedies = all.filter(remedy => canGo(way, remedy));
+    const total = remedies.length;
     const agreed = await confirm({
-      title: t(`${way}.question`, {total: remedies.length}),
+      title: t(`${way}.question`, {total}),
       message: t(`${way}.explanation`),
       confirmLabel: t(`${way}.action`),
       tone: way === 'cancel' ? 'danger' : 'accent',
       icon: WAY_ICONS[way],
     });
-    if (agreed) await settle(way, remedies);
+    if (!agreed) return;
+
+    const {saved, failure} = await sendInTurn(way, remedies);
+    const result = {done: saved.length, total, reason: errorText(failure)};
+    showToast(
+      failure
+        ? {text: t('partly', result), tone: 'danger'}
+        : {text: t(`${way}.done`, result)},
+    );
   }
 
-  const settleOne: Settle = (way, remedy) => void settle(way, [remedy]);
   return {settleOne, settleAll, progress};
 }

@@ -77,7 +77,7 @@ export default function AffectedBookingsScreen({
         remedies={remedies}
         settled={settled}
         isBusy={!!progress}
-        onSettle={settleOne}
+        onSettle={(way, remedy) => void settleOne(way, remedy)}
       />
     </Screen>
   );

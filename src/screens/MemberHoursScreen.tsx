@@ -53,7 +53,9 @@ function HoursForm({member}: {member: Staff}) {
       <WeekEditor week={week} onChange={setWeek} />
       {draft.alternates && (
         <Button
-          variant="quiet"
+          compact
+          variant="secondary"
+          tone="neutral"
           icon="swap-horizontal"
           label={t('hours.swap')}
           onPress={draft.swap}
@@ -61,7 +63,9 @@ function HoursForm({member}: {member: Staff}) {
       )}
       {week.some(day => !day.followsSalon) && (
         <Button
-          variant="quiet"
+          compact
+          variant="secondary"
+          tone="neutral"
           icon="store-clock-outline"
           label={t('hours.followAll')}
           onPress={() =>

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {formatStart} from '../../domain/diary/describe';
+import {formatDate, formatTime} from '../../domain/format';
+import {guessShortName} from '../../domain/names';
 import type {Remedy} from '../../domain/schedule/remedies';
 import {type Settle, WAY_ICONS} from '../../hooks/useSettling';
 import {BookingRow} from '../booking/BookingRow';
@@ -19,14 +20,15 @@ export function AffectedRow({remedy, isBusy, onSettle, onChoose}: Props) {
   const {booking, colleague, newTime} = remedy;
   const handOver = colleague && {
     icon: WAY_ICONS.handOver,
-    label: t('handOver.to', {name: colleague.name}),
+    label: t('handOver.to', {name: guessShortName(colleague.name)}),
     onPress: () => onSettle('handOver', remedy),
   };
   const move = newTime && {
     icon: WAY_ICONS.move,
     tone: 'info' as const,
-    label: formatStart(newTime),
-    'aria-label': t('move.to', {time: formatStart(newTime)}),
+    label: t('move.to', {
+      time: `${formatDate(newTime.date, 'short')} ${formatTime(newTime.time)}`,
+    }),
     onPress: () => onSettle('move', remedy),
   };
   const likeliest = handOver ?? move;

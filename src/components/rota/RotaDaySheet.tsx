@@ -70,7 +70,6 @@ export function RotaDaySheet({member, day, onClose}: Props) {
       {canEditMember(me, member) && !exception?.closed && (
         <ListRow
           icon="clock-edit-outline"
-          tone="violet"
           title={t('day.change')}
           onPress={() => setChanging(true)}
         />

@@ -23,7 +23,7 @@ export function RotaLine({lead, children}: Props) {
 const styles = StyleSheet.create({
   line: {padding: spacing.sm},
   deskLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  deskLead: {width: 250},
+  deskLead: {width: 270},
   days: {flexDirection: 'row', gap: 3},
   deskDays: {flex: 1, gap: 6},
 });

@@ -5,15 +5,20 @@ import type {WorkingHours} from '../../domain/model/staff';
 import type {ExceptionRun} from '../../domain/schedule/exceptionRuns';
 import type {Weeks} from '../../domain/schedule/planning';
 import {formatOpeningWeek} from '../../domain/setup/openingWeek';
-import type {DateRange, LocalDate} from '../../domain/time';
+import {
+  calendarDay,
+  type DateRange,
+  type LocalDate,
+  monthOf,
+} from '../../domain/time';
 import {i18n} from '../../i18n';
 
 const t = i18n.getFixedT(null, 'rota');
 
 const ABSENCE_LOOKS = {
   leave: {icon: 'beach', tone: 'info'},
-  sick: {icon: 'thermometer', tone: 'danger'},
-  blocked: {icon: 'clock-remove-outline', tone: 'warning'},
+  sick: {icon: 'thermometer', tone: 'warning'},
+  blocked: {icon: 'clock-remove-outline', tone: 'violet'},
 } as const;
 
 export const absenceLook = (kind: Absence['kind']) => ({
@@ -25,12 +30,14 @@ export const absenceLook = (kind: Absence['kind']) => ({
 export const awayLook = () =>
   ({icon: 'account-off-outline', tone: 'neutral', title: t('away')}) as const;
 
-/** Names the year only if it is not this one. */
+/** márc. 1–7., with the year only if it is not this one. */
 export function describeDates({from, to}: DateRange, today: LocalDate) {
   const isThisYear = from.startsWith(today.slice(0, 4));
   if (from === to) return formatDate(from, isThisYear ? 'day' : 'full');
   const first = formatDate(from, isThisYear ? 'short' : 'date');
-  return `${first} – ${formatDate(to, 'short')}`;
+  return monthOf(from) === monthOf(to)
+    ? `${first.slice(0, -1)}–${calendarDay(to).date()}.`
+    : `${first} – ${formatDate(to, 'short')}`;
 }
 
 export const describeAbsenceTimes = ({from, to}: Absence) =>

@@ -87,7 +87,6 @@ export function WeekdaySheet({initial, onDone, onClose}: Props) {
               aria-label={formatWeekday(weekday)}
               selected={others.includes(weekday)}
               onPress={() => setOthers(xor(others, [weekday]))}
-              grow
             />
           ))}
         </ChipRow>
