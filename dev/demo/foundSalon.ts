@@ -1,4 +1,4 @@
-import {omit, uniq} from 'es-toolkit';
+import {omit} from 'es-toolkit';
 
 import type {Instant} from '../../src/domain/salonClock';
 import {signIn} from './actors';
@@ -27,7 +27,11 @@ export async function foundSalon(at: Instant) {
     await asOwner(at, 'staff.invite', omit(colleague, ['visits']));
   }
   for (const member of team) {
-    const offers = uniq(member.visits.flat()).map(serviceId => ({serviceId}));
+    const hers = new Set<string>(member.visits.flat());
+    const offers = services.map(({id}) => ({
+      serviceId: id,
+      offered: hers.has(id),
+    }));
     await asOwner(at, 'staff.setServices', {id: idOf(member), offers});
   }
   for (const step of ['link', 'rules'] as const) {

@@ -1,26 +1,28 @@
 import {faker} from '@faker-js/faker/locale/hu';
+import {mapValues} from 'es-toolkit';
 
 import {sendDueMessages} from '../../functions/src/messaging/sendDueMessages';
 import {type Instant, toLocal} from '../../src/domain/salonClock';
-import {addDays, DAY_MS, mondayOf} from '../../src/domain/time';
+import {addDays, DAY_MS, mondayOf, toClockTime} from '../../src/domain/time';
 import {type Actor, serverAt, signIn} from './actors';
 import {bookOnline} from './bookOnline';
-import {planDiary} from './diary';
+import {planDiary, specialHours} from './diary';
 import {foundSalon} from './foundSalon';
 import {regularsOf} from './guests';
 import {playVisit} from './playVisit';
-import {DAILY_HOURS, type DemoMember, opensOn, team} from './salon';
+import {type DemoMember, team} from './salon';
 
 const foundedAt = (now: Instant) => now - 30 * DAY_MS;
 
 async function noteUnusualDays(asOwner: Actor, now: Instant) {
   const today = toLocal(now).date;
-  if (!opensOn(today)) {
+  const hours = specialHours(toLocal(now));
+  if (hours) {
     await asOwner(now, 'exceptionDay.set', {
-      ...DAILY_HOURS,
+      ...mapValues(hours, toClockTime),
       date: today,
       closed: false,
-      reason: 'Esküvői hétvége',
+      reason: 'Születésnapos a szalon',
     });
   }
   const monday = addDays(mondayOf(today), 21);

@@ -4,6 +4,8 @@ import {DAY_MS, type Minute, toClockTime} from '../../src/domain/time';
 import type {Actor} from './actors';
 import type {Visit} from './diary';
 
+type Saved = {bookings: Booking[]};
+
 function stepsTo(status: BookingStatus): BookingStatus[] {
   if (status === 'confirmed') return [];
   return status === 'in_progress' ? ['arrived', status] : [status];
@@ -18,13 +20,13 @@ export async function playVisit(
 ) {
   const id = `${guest.card.id}-${date}-${from}`;
   const at = (minute: Minute) => Math.min(toInstant(date, minute), now);
-  const seen = ({bookings}: {bookings: Booking[]}) => ({
+  const seen = ({bookings}: Saved) => ({
     id,
     updatedAt: Math.max(...bookings.map(booking => booking.updatedAt)),
   });
 
   const bookedAt = toInstant(date, from) - 14 * DAY_MS;
-  let latest = await act(bookedAt, 'booking.create', {
+  let latest: Saved = await act(bookedAt, 'booking.create', {
     id,
     clientId: guest.card.id,
     serviceIds: guest.serviceIds,

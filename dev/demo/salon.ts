@@ -22,7 +22,7 @@ const terms = (
 export const services: DemoService[] = [
   {...terms('cut', 'Női hajvágás', 45, 8500), ...hair},
   {...terms('mens-cut', 'Férfi hajvágás', 30, 5500), ...hair},
-  {...terms('blow-dry', 'Mosás, szárítás', 30, 5000), ...hair},
+  {...terms('blow-dry', 'Mosás és szárítás', 30, 5000), ...hair},
   {
     ...terms('roots', 'Tőfestés', 90, 14_000),
     ...hair,

@@ -5,10 +5,11 @@ import {phonePersistence} from '../../src/services/api/phonePersistence';
 import {createPhoneDevice} from '../../src/services/device/phone';
 import {addressesOf, USUAL_PORTS} from '../addresses';
 import {connectEmulators} from '../emulatorBackend';
+import {pushToken} from '../pushToken';
 
 const services = {
   backend: connectEmulators(addressesOf(USUAL_PORTS), phonePersistence),
-  device: createPhoneDevice(),
+  device: {...createPhoneDevice(), pushToken},
 };
 
 AppRegistry.registerComponent(app.name, () => () => (

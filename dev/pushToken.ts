@@ -1,0 +1,2 @@
+/** The logging push gateway takes any token. */
+export const pushToken = () => Promise.resolve('dev-device');
