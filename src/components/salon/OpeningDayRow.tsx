@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatWeekday} from '../../domain/format';
 import type {OpeningHours} from '../../domain/model/salon';
 import {openingDayInput} from '../../domain/operations/openingHours';
+import {useLayout} from '../../hooks/useLayout';
 import {errorText} from '../../i18n/errorText';
 import {CheckRow} from '../common/CheckRow';
 import {Field} from '../common/Field';
@@ -11,18 +12,22 @@ import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {TimeField} from '../common/TimeField';
 
+/** On a narrower phone, Csütörtök would push its times onto the next line. */
+const FULL_NAMES_WIDTH = 390;
+
 type Props = {day: OpeningHours; onChange: (day: OpeningHours) => void};
 
 export function OpeningDayRow({day, onChange}: Props) {
   const {t} = useTranslation('salon');
   const name = upperFirst(formatWeekday(day.weekday));
+  const isNarrow = useLayout().width < FULL_NAMES_WIDTH;
   const problem = openingDayInput.safeParse(day).error?.issues[0];
   return (
     <Field label={name} hideLabel error={problem && errorText(problem.message)}>
       <Row wrap gap="xs">
-        <View style={styles.name}>
+        <View style={[styles.name, isNarrow && styles.shortName]}>
           <CheckRow
-            label={name}
+            label={isNarrow ? formatWeekday(day.weekday, 'weekdayShort') : name}
             checked={day.isOpen}
             onChange={isOpen => onChange({...day, isOpen})}
           />
@@ -58,5 +63,6 @@ export function OpeningDayRow({day, onChange}: Props) {
 
 const styles = StyleSheet.create({
   name: {flexGrow: 1, flexBasis: 116},
+  shortName: {flexBasis: 64},
   time: {minWidth: 100},
 });

@@ -19,7 +19,7 @@ export function SalonCard() {
       <Row gap="md">
         <IconDisc icon={SALON_ICONS[type]} size={56} />
         <View style={styles.texts}>
-          <Text variant="figure">{name}</Text>
+          <Text variant="name">{name}</Text>
           <Text variant="hint" tone="muted">
             {t(`types.${type}`)} · {compact([city, address]).join(', ')}
           </Text>

@@ -44,7 +44,7 @@ export function SalonTypeField({value, onChange}: Props) {
 
 const useStyles = themedStyles(({colors, tones}) => ({
   tile: {
-    minWidth: 96,
+    minWidth: 90,
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
