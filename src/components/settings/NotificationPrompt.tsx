@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
+import {device} from '../../services';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {IconDisc} from '../common/IconDisc';
@@ -12,7 +13,8 @@ export function NotificationPrompt() {
   const {t} = useTranslation('settings', {keyPrefix: 'notifications'});
   const {status, request} = useNotificationPermission();
   const [isPutOff, setPutOff] = useState(false);
-  if (status !== 'undecided' || isPutOff) return null;
+  // Without a gateway it would promise pushes that never come.
+  if (status !== 'undecided' || !device().pushToken || isPutOff) return null;
   return (
     <Card
       tone="info"

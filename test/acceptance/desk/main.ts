@@ -6,5 +6,5 @@ import {mountDesk} from '../../../web/desk/mountDesk';
 // Each test has a server of its own, and leaves its addresses on the window.
 mountDesk({
   backend: connectEmulators(window.testAddresses, browserLocalPersistence),
-  device: createBrowserDevice(),
+  device: {...createBrowserDevice(), pushToken: async () => 'test-device'},
 });
