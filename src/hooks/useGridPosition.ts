@@ -49,10 +49,11 @@ export function useGridPosition(
     if (hasOpened.current) return;
     hasOpened.current = true;
     const now = toLocal(Date.now());
-    const firstHour =
-      now.date === date
-        ? Math.floor(now.minute / 60 - 0.5) * 60
-        : hours.from + 60;
+    const recentHour = Math.floor(now.minute / 60 - 0.5) * 60;
+    const firstHour = Math.max(
+      hours.from + 60,
+      now.date === date ? recentHour : 0,
+    );
     down.scrollTo(
       (firstHour - HEADROOM_MIN - hours.from) * minuteHeight,
       reach.y,

@@ -134,7 +134,7 @@ test('a walk-in takes three taps, goes to a free member and gets a card later', 
   });
 
   await app.open(`foglalas?bookingId=${walkIn.id}`);
-  await app.tap('Kartonhoz kapcsolás');
+  await app.tap('Kartonhoz kötés');
   await app.tap('Nagy Kata');
   await app.tap('Mentés');
   await expect

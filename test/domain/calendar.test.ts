@@ -3,6 +3,7 @@ import {newBooking} from '../../src/domain/bookings/create';
 import {
   checkedDraft,
   draftOf,
+  newDraft,
   updateFor,
   withAdjustment,
 } from '../../src/domain/bookings/draft';
@@ -200,6 +201,17 @@ describe('the form', () => {
       updatedAt: 1,
       note: 'Frufru',
     });
+  });
+
+  test('an empty form names all that it lacks at once', () => {
+    const {error} = checkedDraft.safeParse(
+      newDraft({id: 'b', staffId: 'rita', date: TODAY}),
+    );
+    expect(error.issues.flatMap(({path}) => path).sort()).toEqual([
+      'clientId',
+      'serviceIds',
+      'time',
+    ]);
   });
 
   test('a booking whose client was deleted can still be corrected', () => {

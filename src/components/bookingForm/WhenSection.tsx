@@ -40,7 +40,7 @@ export function WhenSection({form, offersTimes}: Props) {
           <TimeField
             label={t('when.time')}
             value={time.value ?? undefined}
-            error={time.error}
+            error={time.error && !time.value ? t('when.missing') : time.error}
             onChange={time.onChange}
             style={styles.time}
           />

@@ -2,7 +2,7 @@ import {compact, memoize} from 'es-toolkit';
 import {memo} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
 import {useShallow} from 'zustand/react/shallow';
-import {memberTone} from '../../config/tokens';
+import {memberTone, sizes, spacing, typeScale} from '../../config/tokens';
 import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatSpan, formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
@@ -18,6 +18,7 @@ import {Touchable} from '../common/Touchable';
 export const BLOCK_RADIUS = 8;
 export const LINE_HEIGHT = 14;
 export const NARROW = 76;
+const ROOMY = 180;
 const NAME_HEIGHT = 16;
 
 const lookOf = memoize(statusLook);
@@ -37,6 +38,9 @@ type Props = {
 };
 
 const WARNING_SIGN = {icon: 'alert', tone: 'danger'} as const;
+
+const linesUnder = (height: number, nameHeight: number, lineHeight: number) =>
+  Math.floor((height - nameHeight - spacing.xs) / lineHeight);
 
 /** A narrow block cuts each line short, since wrapping would split its words. */
 function detailsOf(booking: Booking, isNarrow: boolean, lines: number) {
@@ -76,11 +80,14 @@ export const BookingBlock = memo(function BookingBlock({
   const tone = memberTone(theme, colorIndex ?? 0);
   const isOver = status === 'done' || status === 'no_show';
   const isNarrow = width < NARROW;
+  const isRoomy = width >= ROOMY && height >= sizes.target;
   const span = formatSpan(visitSpan(booking));
   const services = serviceNamesOf(booking);
   const continued = isContinued && i18n.t('calendar:continued');
   const sign = status === 'confirmed' ? !!warning && WARNING_SIGN : look;
-  const spareLines = Math.floor((height - NAME_HEIGHT - 4) / LINE_HEIGHT);
+  const spareLines = isRoomy
+    ? linesUnder(height, typeScale.button.lineHeight, typeScale.hint.lineHeight)
+    : linesUnder(height, NAME_HEIGHT, LINE_HEIGHT);
   const details = continued
     ? [continued]
     : detailsOf(booking, isNarrow, spareLines);
@@ -105,6 +112,7 @@ export const BookingBlock = memo(function BookingBlock({
       style={[
         styles.block,
         isNarrow && styles.narrow,
+        isRoomy && styles.roomy,
         status === 'pending' && styles.pending,
         isLifted && styles.lifted,
         {
@@ -123,6 +131,7 @@ export const BookingBlock = memo(function BookingBlock({
         maxFontSizeMultiplier={1.2}
         style={[
           isNarrow ? styles.narrowName : styles.name,
+          isRoomy && styles.roomyName,
           !isNarrow && sign && styles.besideSign,
           status === 'no_show' && styles.struck,
           {color: isOver ? theme.colors.muted : theme.colors.text},
@@ -136,6 +145,7 @@ export const BookingBlock = memo(function BookingBlock({
           maxFontSizeMultiplier={1.2}
           style={[
             styles.detail,
+            isRoomy && styles.roomyDetail,
             {color: isOver ? theme.colors.muted : tone.text},
           ]}>
           {detail}
@@ -175,6 +185,9 @@ const styles = StyleSheet.create({
     fontWeight: '700',
     letterSpacing: -0.3,
   },
+  roomy: {paddingLeft: spacing.sm},
+  roomyName: typeScale.button,
+  roomyDetail: typeScale.hint,
   besideSign: {paddingRight: 14},
   struck: {textDecorationLine: 'line-through'},
   detail: {fontSize: 11, lineHeight: LINE_HEIGHT, fontWeight: '500'},

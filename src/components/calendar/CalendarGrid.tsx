@@ -20,8 +20,8 @@ import {ColumnSheet} from './ColumnSheet';
 import {DayColumn} from './DayColumn';
 import {DragGhost} from './DragGhost';
 import {EmptyPageHint} from './EmptyPageHint';
-import {HourLines, RULER_WIDTH, TimeRuler} from './TimeRuler';
 import {NowLine} from './NowLine';
+import {HourLines, RULER_WIDTH, TimeRuler} from './TimeRuler';
 
 type Props = {
   page: CalendarPage;

@@ -85,8 +85,8 @@ export const CalendarToolbar = memo(function CalendarToolbar({
 
 const useStyles = themedStyles(({colors}) => ({
   toolbar: {
-    paddingHorizontal: spacing.xs,
-    paddingVertical: spacing.xs,
+    gap: spacing.xs,
+    padding: spacing.xs,
     borderBottomWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,

@@ -58,7 +58,12 @@ const walkInNameOf = ({clientId, walkInName}: BookingDraft) =>
 
 /** A new booking and an edited one must pass the same checks. */
 export const checkedDraft = z.preprocess(
-  (draft: BookingDraft) => ({...draft, walkInName: walkInNameOf(draft)}),
+  (draft: BookingDraft) => ({
+    ...draft,
+    walkInName: walkInNameOf(draft),
+    // A wrong type would stop the checks early, and hide what else is missing.
+    time: draft.time ?? '',
+  }),
   bookingOperations['booking.create'].input,
 );
 
