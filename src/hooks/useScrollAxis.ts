@@ -25,7 +25,7 @@ export function useScrollAxis(axis: 'x' | 'y') {
       ref,
       position,
       /** Moves what lies outside the scroller along with it. */
-      shift: Animated.multiply(position, -1),
+      shift: position.interpolate({inputRange: [0, 1], outputRange: [0, -1]}),
       offset: () => offset,
       subscribe: (listener: () => void) => {
         listeners.add(listener);

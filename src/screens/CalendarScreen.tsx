@@ -10,6 +10,7 @@ import {Fab} from '../components/common/Fab';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
 import {AbsenceSheet} from '../components/rota/AbsenceSheet';
+import {describeDates} from '../components/rota/describe';
 import {formatDate} from '../domain/format';
 import {addDays} from '../domain/time';
 import {type CalendarParams, useCalendar} from '../hooks/useCalendar';
@@ -28,7 +29,7 @@ export default function CalendarScreen({
   const page = useCalendar(route.params);
   const actions = useCalendarActions();
   const [returnsToToday, setReturnsToToday] = useState(0);
-  const {date, view, range, member, team} = page;
+  const {date, view, member, team} = page;
 
   // The grid is what she waits for, so the toolbar follows it by a frame.
   const toolbarPage = useDeferredValue(page);
@@ -55,7 +56,7 @@ export default function CalendarScreen({
       subtitle={
         view === 'day'
           ? formatDate(date)
-          : `${formatDate(range.from, 'date')} – ${formatDate(range.to, 'short')}`
+          : describeDates(page.range, page.today)
       }
       width="full"
       scroll={false}

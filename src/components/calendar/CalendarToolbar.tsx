@@ -28,7 +28,7 @@ export const CalendarToolbar = memo(function CalendarToolbar({
   onTurnPage,
   onToday,
 }: Props) {
-  const {date, view, team} = page;
+  const {view, team} = page;
   const {t} = useTranslation(['calendar', 'common']);
   const styles = useStyles();
   const {isDesk} = useLayout();

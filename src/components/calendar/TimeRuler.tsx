@@ -5,6 +5,7 @@ import {radii} from '../../config/tokens';
 import type {Grid} from '../../domain/calendar/grid';
 import {formatTime} from '../../domain/format';
 import type {Span} from '../../domain/schedule/spans';
+import type {ScrollAxis} from '../../hooks/useScrollAxis';
 import {themedStyles} from '../../hooks/useTheme';
 import {Text} from '../common/Text';
 import {useNowOnGrid} from './NowLine';
@@ -18,7 +19,7 @@ type Props = {
   grid: Grid;
   /** The height of the column heads. */
   top: number;
-  shift: Animated.AnimatedMultiplication<number>;
+  shift: ScrollAxis['shift'];
 };
 
 export function TimeRuler({grid, top, shift}: Props) {
