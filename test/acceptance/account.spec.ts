@@ -1,7 +1,7 @@
 import {DAY_MS} from '../../src/domain/time';
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
-import {answer, openSetting, row} from './support/settings';
+import {answer, openSetting, row} from './support/sheets';
 
 test('a member finds her own link, leaves, misses an invitation and deletes her account', async ({
   app,

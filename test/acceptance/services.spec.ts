@@ -3,7 +3,7 @@ import {expectAccessible} from './support/app';
 import {driveBookingPage} from './support/bookingPage';
 import {centreOf, finger, mouse} from './support/fingers';
 import {expect, test} from './support/fixtures';
-import {answer, openSetting, row} from './support/settings';
+import {answer, openSetting, row} from './support/sheets';
 
 test.use({hasTouch: true});
 

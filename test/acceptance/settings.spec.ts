@@ -3,12 +3,17 @@ import {FRIDAY} from '../support/guest';
 import {openSalon} from '../support/salon';
 import {driveApp, expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
-import {choose, openSetting, row, setTime} from './support/settings';
+import {openSetting, row, typeTime} from './support/sheets';
 
 test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
 const storedSalon = async (server, {id}) =>
   (await server.db.doc(`salons/${id}`).get()).data();
+
+async function choose({page}, label, option) {
+  await row(page, label).click();
+  await page.getByRole('radio', {name: option, exact: true}).click();
+}
 
 test('the checklist leads through settings that refuse bad input, and then goes', async ({
   app,
@@ -82,10 +87,10 @@ test('shorter opening hours are copied to all days, and list whom they shut out'
   await salon.book({date: FRIDAY, time: '17:00'});
   await app.signIn(salon.owner);
   await openSetting(app, 'Nyitvatartás');
-  await setTime(app, 'Hétfő, zárás', '8');
+  await typeTime(app, 'Hétfő, zárás', '8');
   await expect(app.text('A vége legyen később')).toBeVisible();
   await expectAccessible(page);
-  await setTime(app, 'Hétfő, zárás', '16');
+  await typeTime(app, 'Hétfő, zárás', '16');
   await app.tap('9:00–16:00 minden nyitott napra');
   await app.tap('Mentés');
 
