@@ -1,25 +1,24 @@
-import {mapValues} from 'es-toolkit';
+import {countBy} from 'es-toolkit';
 import {useMemo} from 'react';
-import {type Segment, SEGMENTS} from '../domain/clients/segments';
+import {type Segment, segmenterOn} from '../domain/clients/segments';
 import {useClientSearch} from './useClientSearch';
 import {useToday} from './useNow';
 
-/** The cards are sorted into segments once, so a keystroke only looks them up. */
 export function useClientList(query: string, segment: Segment) {
   const today = useToday();
+  const segmentsOf = useMemo(() => segmenterOn(today), [today]);
   const everyone = useClientSearch('');
   const found = useClientSearch(query);
-  const segments = useMemo(
-    () =>
-      mapValues(
-        SEGMENTS,
-        belongs => new Set(everyone.filter(client => belongs(client, today))),
-      ),
-    [everyone, today],
+  const counts: Partial<Record<Segment, number>> = useMemo(
+    () => countBy(everyone.flatMap(segmentsOf), name => name),
+    [everyone, segmentsOf],
   );
   const clients = useMemo(
-    () => found.filter(client => segments[segment].has(client)),
-    [found, segments, segment],
+    () =>
+      segment === 'all'
+        ? found
+        : found.filter(client => segmentsOf(client).includes(segment)),
+    [found, segmentsOf, segment],
   );
-  return {clients, counts: mapValues(segments, ({size}) => size)};
+  return {clients, counts, hasAny: everyone.length > 0};
 }

@@ -25,8 +25,7 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
   const [typed, setTyped] = useState('');
   const [segment, setSegment] = useState<Segment>('all');
   const query = useDeferredValue(typed.trim());
-  const {clients, counts} = useClientList(query, segment);
-  const hasAny = counts.all > 0;
+  const {clients, counts, hasAny} = useClientList(query, segment);
   const onlyMatch = clients.length === 1 ? clients[0] : undefined;
   const open = useCallback(
     ({id}: Client) => navigation.navigate('ClientCard', {clientId: id}),
@@ -63,7 +62,7 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
                 <Chip
                   key={name}
                   label={t(`segments.${name}`)}
-                  count={counts[name]}
+                  count={counts[name] ?? 0}
                   selected={name === segment}
                   onPress={() => setSegment(name)}
                 />

@@ -3,7 +3,7 @@ import {newClient} from '../../src/domain/clients/cards';
 import {detailsFromSearch, joinedText} from '../../src/domain/clients/details';
 import {mergedCard} from '../../src/domain/clients/merge';
 import {timesToOffer} from '../../src/domain/clients/offer';
-import {SEGMENT_NAMES, SEGMENTS} from '../../src/domain/clients/segments';
+import {segmenterOn} from '../../src/domain/clients/segments';
 import {addDays} from '../../src/domain/time';
 import {TODAY} from '../fakes/clock';
 
@@ -35,10 +35,7 @@ test.each([
   ['three services on two days', [-200, -200, -170], [], []],
 ])('the segments of %s', (_, visits, booked, expected) => {
   const client = card({visitDates: days(visits), bookedDates: days(booked)});
-  expect(SEGMENT_NAMES.filter(name => SEGMENTS[name](client, TODAY))).toEqual([
-    'all',
-    ...expected,
-  ]);
+  expect(segmenterOn(TODAY)(client)).toEqual(['all', ...expected]);
 });
 
 test('two additions to one text are joined without repeating it', () => {

@@ -39,7 +39,7 @@ function isNew({visitDates, bookedDates}: Figures, today: LocalDate) {
   return !!first && daysBetween(first, today) <= NEW_FOR_DAYS;
 }
 
-export const SEGMENTS = {
+const SEGMENTS = {
   all: () => true,
   new: isNew,
   overdue: isOverdue,
@@ -49,3 +49,15 @@ export const SEGMENTS = {
 export type Segment = keyof typeof SEGMENTS;
 
 export const SEGMENT_NAMES = Object.keys(SEGMENTS) as Segment[];
+
+/** Judges each version of a card once, however often the list is drawn. */
+export function segmenterOn(today: LocalDate) {
+  const judged = new WeakMap<Figures, Segment[]>();
+  return (client: Figures) => {
+    const known = judged.get(client);
+    if (known) return known;
+    const names = SEGMENT_NAMES.filter(name => SEGMENTS[name](client, today));
+    judged.set(client, names);
+    return names;
+  };
+}
