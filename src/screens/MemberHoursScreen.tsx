@@ -49,18 +49,16 @@ function HoursForm({member}: {member: Staff}) {
             onChange={draft.show}
           />
         )}
+        {draft.alternates && (
+          <Button
+            variant="quiet"
+            icon="swap-horizontal"
+            label={t('hours.swap')}
+            onPress={draft.swap}
+          />
+        )}
       </Card>
       <WeekEditor week={week} onChange={setWeek} />
-      {draft.alternates && (
-        <Button
-          compact
-          variant="secondary"
-          tone="neutral"
-          icon="swap-horizontal"
-          label={t('hours.swap')}
-          onPress={draft.swap}
-        />
-      )}
       {week.some(day => !day.followsSalon) && (
         <Button
           compact

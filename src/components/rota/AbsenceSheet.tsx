@@ -38,6 +38,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
   const to = useFormField(control, 'to');
   const member = useMember(staffId.value);
 
+  const anHour = hourFrom(formState.defaultValues?.from ?? undefined);
   const isNew = !('absence' in subject);
   const isTeam = team.length > 1;
   const choices = team.filter(({id}) => isNew && canManageAbsences(me, id));
@@ -70,7 +71,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
         onChange={value => {
           kind.onChange(value);
           if (value === kind.value) return;
-          setTimes(value === 'blocked' ? hourFrom() : ALL_DAY);
+          setTimes(value === 'blocked' ? anHour : ALL_DAY);
         }}
       />
       {choices.length > 1 && (
@@ -92,7 +93,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
       <SwitchRow
         label={t('allDay')}
         value={!from.value}
-        onChange={allDay => setTimes(allDay ? ALL_DAY : hourFrom())}
+        onChange={allDay => setTimes(allDay ? ALL_DAY : anHour)}
       />
       {from.value && to.value ? (
         <TimeRangeFields

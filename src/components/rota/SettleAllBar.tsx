@@ -34,7 +34,12 @@ export function SettleAllBar({remedies, isBusy, onSettleAll}: Props) {
           onPress={() => onSettleAll(way)}
           {...(index === 0 && way !== 'cancel'
             ? {icon: WAY_ICONS[way], style: styles.main}
-            : {variant: 'secondary', tone: TONES[way], compact: true})}
+            : {
+                variant: 'secondary',
+                tone: TONES[way],
+                compact: true,
+                style: styles.other,
+              })}
         />
       ))}
     </Row>
@@ -44,4 +49,5 @@ export function SettleAllBar({remedies, isBusy, onSettleAll}: Props) {
 const styles = StyleSheet.create({
   // Wide enough to take a line of its own on a phone.
   main: {flexBasis: 280},
+  other: {flexBasis: 130},
 });
