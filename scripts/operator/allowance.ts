@@ -1,10 +1,8 @@
-import {initializeApp} from 'firebase-admin/app';
-import {getFirestore} from 'firebase-admin/firestore';
 import {z} from 'zod';
-import {rootData, salonData} from '../../functions/src/data/collections';
 import {allowanceRef} from '../../functions/src/messaging/allowance';
 import {slugInput} from '../../src/domain/slug';
 import {runCommand, SetupError} from '../support/command';
+import {findSalon} from './findSalon';
 
 const USAGE = `Shows or sets the SMS segments that a salon may use in a month.
 Usage: npm run allowance -- <project id> <salon's slug> [<segments> | default]`;
@@ -23,11 +21,7 @@ runCommand(async () => {
   if (!given) throw new SetupError(USAGE);
   const [projectId, slug, wanted] = given;
 
-  const db = getFirestore(initializeApp({projectId}));
-  const holder = (await rootData(db).slugs.doc(slug).get()).data();
-  if (!holder) throw new SetupError(`No salon has the slug ${slug}.`);
-
-  const ref = allowanceRef({data: salonData(db, holder.salonId)});
+  const ref = allowanceRef({data: await findSalon(projectId, slug)});
   if (wanted === 'default') await ref.delete();
   else if (wanted) await ref.set({segments: Number(wanted)});
 

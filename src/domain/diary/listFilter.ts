@@ -25,6 +25,9 @@ export const periodsAround = (today: LocalDate) =>
     {name: 'all', ...ALL_DATES},
   ] as const;
 
+/** Stands in a filter for a way of paying that was not recorded. */
+export const NO_PAYMENT = 'none';
+
 const lenient = <Schema extends z.ZodType>(schema: Schema) =>
   schema.optional().catch(undefined);
 
@@ -34,7 +37,7 @@ const parameters = z.object({
   staffId: lenient(id),
   serviceId: lenient(id),
   source: lenient(booking.shape.source),
-  payment: lenient(payment),
+  payment: lenient(payment.or(z.literal(NO_PAYMENT))),
   statuses: z
     .string()
     .catch('')
@@ -62,7 +65,7 @@ export const passes = (booking: Booking, filter: ListFilter) =>
   isWithin(booking.date, filter) &&
   (filter.statuses.length === 0 || filter.statuses.includes(booking.status)) &&
   (['staffId', 'source', 'payment'] as const).every(
-    field => !filter[field] || filter[field] === booking[field],
+    field => !filter[field] || filter[field] === (booking[field] ?? NO_PAYMENT),
   ) &&
   (!filter.serviceId ||
     booking.services.some(line => line.serviceId === filter.serviceId));
