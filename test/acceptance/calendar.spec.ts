@@ -97,7 +97,7 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await app.tap(radio(page, 'Hét'));
   await page.waitForURL(/view=week/);
   await page.reload();
-  await expect(app.text('márc. 22. – márc. 28.')).toBeVisible();
+  await expect(app.text('márc. 22–28.')).toBeVisible();
   await app.tap('Ma');
   await expect(page).not.toHaveURL(/date=/);
   await block(page, own).tap();
