@@ -1,0 +1,65 @@
+import {maxBy} from 'es-toolkit';
+import iconv from 'iconv-lite';
+import {chardet} from 'jschardet';
+import type {ImportPreview} from '../../../src/domain/operations/transfer';
+import {refuse} from '../../../src/domain/refusal';
+import {recognisedCells, tableOf} from '../../../src/domain/transfer/layout';
+import {MAX_FILE_BYTES} from '../../../src/domain/transfer/table';
+import {readCsv} from './readCsv';
+import {readVcards} from './readVcards';
+import type {Sheet} from './sheet';
+
+type Content = Omit<ImportPreview, 'rows'>;
+
+/** Control characters, markup, JSON or RTF. */
+const NOT_A_LIST =
+  /(?![\s\x7f-\x9f])\p{Cc}(?!$)|^\s*(<[!?a-z]|\[?\s*\{\s*["\\])/iu;
+
+function textOf(bytes: Buffer) {
+  const {encoding} = chardet.detect(bytes, {
+    includeEncodings: ['UTF-8', 'windows-1250', 'UTF-16LE', 'UTF-16BE'],
+    noMatchEncoding: 'UTF-8',
+    // The first accent may come after a contact's photo.
+    maxBytes: MAX_FILE_BYTES,
+  });
+  return iconv.decode(bytes, encoding ?? 'utf-8');
+}
+
+/** Unless she has chosen, the sheet that looks most like a list of guests. */
+function fromSheets(all: Sheet[], wanted?: number | null): Content {
+  const sheets = all.filter(({lines}) => lines.length > 0);
+  const chosen =
+    wanted == null
+      ? maxBy(sheets, ({lines}) =>
+          recognisedCells(lines.map(line => line.cells)),
+        )
+      : sheets[wanted];
+  if (!chosen) refuse('import_empty');
+  return {
+    kind: 'spreadsheet',
+    table: tableOf(chosen.lines),
+    sheets: sheets.map(({name}) => name),
+    sheet: sheets.indexOf(chosen),
+  };
+}
+
+/** Tells the kind of file by how it begins. */
+export async function readFile(
+  bytes: Buffer,
+  sheet?: number | null,
+): Promise<Content> {
+  const start = bytes.toString('latin1', 0, 4);
+  if (start === '%PDF') refuse('import_pdf');
+  if (start === '\xd0\xcf\x11\xe0') refuse('import_old_excel');
+  if (start === 'PK\x03\x04') {
+    const {readWorkbook} = await import('./readWorkbook');
+    return fromSheets(await readWorkbook(bytes), sheet);
+  }
+
+  const text = textOf(bytes);
+  if (/^\s*BEGIN:VCARD/i.test(text)) {
+    return {kind: 'contacts', table: readVcards(text), sheets: [], sheet: 0};
+  }
+  if (NOT_A_LIST.test(text.slice(0, 1000))) refuse('import_unknown_kind');
+  return fromSheets([{name: '', lines: readCsv(text)}]);
+}

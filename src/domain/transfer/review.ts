@@ -1,0 +1,101 @@
+import {compact, groupBy, omit} from 'es-toolkit';
+import {type CardDetails, cardDetails, joinedText} from '../clients/details';
+import {strictestRules} from '../clients/sharedNumber';
+import {nameKey} from '../names';
+import {type ImportRow, isUnreadable} from './rows';
+
+/**
+ * Equal for two cards of one person. A number alone is not enough, since a
+ * family shares one; nor is a name, so without a number the rest has to agree.
+ */
+export const identityOf = ({fullName, phone, email, notes}: CardDetails) =>
+  `${nameKey(fullName) || fullName}\n${phone ?? email ?? notes}`;
+
+type Verdict = 'new' | 'known' | 'repeated' | 'unreadable';
+
+export type ReviewedRow = Pick<ImportRow, 'line' | 'problem'> & {
+  card: CardDetails;
+  verdict: Verdict;
+  /** A card has this name, and no two numbers show that it is someone else. */
+  mayBeKnown: boolean;
+};
+
+/** One card with all that two rows say, or undefined if that is too much. */
+function folded(first: CardDetails, second: CardDetails) {
+  const email = first.email ?? second.email;
+  const notes = compact([second.notes, second.email !== email && second.email]);
+  return cardDetails.safeParse({
+    ...first,
+    ...strictestRules([first, second]),
+    email,
+    shortName: first.shortName ?? second.shortName,
+    warning: joinedText('warning', first.warning, second.warning),
+    preferences: joinedText(
+      'preferences',
+      first.preferences,
+      second.preferences,
+    ),
+    notes: joinedText('notes', first.notes, notes.join('\n')),
+  }).data;
+}
+
+/** Gives each guest's first row what her later ones add. */
+function foldRepeats(rows: ReviewedRow[]) {
+  const fresh = rows.filter(({verdict}) => verdict === 'new');
+  const guests = groupBy(fresh, ({card}) => identityOf(card));
+  const changed = new Map<ReviewedRow, Partial<ReviewedRow>>();
+  for (const [first, ...repeats] of Object.values(guests)) {
+    if (!first) continue;
+    for (const repeat of repeats) {
+      const card = folded(changed.get(first)?.card ?? first.card, repeat.card);
+      if (card) changed.set(first, {card}).set(repeat, {verdict: 'repeated'});
+      else changed.set(repeat, {verdict: 'unreadable', problem: 'long_notes'});
+    }
+  }
+  return rows.map(row => ({...row, ...changed.get(row)}));
+}
+
+/** What importing would do with each row, given the cards that exist. */
+export function review(
+  rows: readonly ImportRow[],
+  existing: readonly CardDetails[],
+): ReviewedRow[] {
+  const namesOf = (cards: readonly CardDetails[]) =>
+    new Set(cards.map(({fullName}) => nameKey(fullName)));
+  const known = new Set(existing.map(identityOf));
+  const names = namesOf(existing);
+  const numberless = namesOf(existing.filter(({phone}) => !phone));
+
+  return foldRepeats(
+    rows.map(row => {
+      const card = {
+        ...omit(row, ['line', 'problem']),
+        phone: row.phone ?? null,
+      };
+      const standing = known.has(identityOf(card)) ? 'known' : 'new';
+      return {
+        line: row.line,
+        problem: row.problem,
+        card,
+        verdict: isUnreadable(row) ? 'unreadable' : standing,
+        mayBeKnown: (card.phone ? numberless : names).has(
+          nameKey(card.fullName),
+        ),
+      };
+    }),
+  );
+}
+
+/** The lists of the preview. The doubtful rows are among the new ones too. */
+export const listsOf = (rows: readonly ReviewedRow[]) => {
+  const judged = (...verdicts: Verdict[]) =>
+    rows.filter(({verdict}) => verdicts.includes(verdict));
+  return {
+    new: judged('new'),
+    doubtful: judged('new').filter(row => row.problem ?? row.mayBeKnown),
+    known: judged('known', 'repeated'),
+    unreadable: judged('unreadable'),
+  };
+};
+
+export type ReviewLists = ReturnType<typeof listsOf>;

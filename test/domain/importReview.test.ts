@@ -1,0 +1,54 @@
+import {BLANK_DETAILS} from '../../src/domain/clients/details';
+import {tableOf} from '../../src/domain/transfer/layout';
+import {review} from '../../src/domain/transfer/review';
+import {rowsOf} from '../../src/domain/transfer/rows';
+
+const rows = (...lines) =>
+  rowsOf(
+    tableOf(
+      ['Név;Telefon;Megjegyzés;Allergia', ...lines].map((line, index) => ({
+        number: index + 1,
+        cells: line.split(';'),
+      })),
+    ),
+  );
+
+test('a guest is known by her name and number together', () => {
+  const cards = [
+    {...BLANK_DETAILS, fullName: 'Török Éva', phone: '+36301234567'},
+    {...BLANK_DETAILS, fullName: 'Kiss Ági'},
+  ];
+  const file = rows(
+    'eva TOROK;06301234567',
+    'Török Panni;06301234567',
+    'Török Éva;06207654321',
+    'Török Éva',
+    'Kiss Ági;06701112222',
+    ';06701112222',
+  );
+  expect(review(file, cards)).toMatchObject([
+    {verdict: 'known'},
+    {verdict: 'new', mayBeKnown: false},
+    {verdict: 'new', mayBeKnown: false},
+    {verdict: 'new', mayBeKnown: true},
+    {verdict: 'new', mayBeKnown: true},
+    {verdict: 'unreadable'},
+  ]);
+});
+
+test('a repeated guest gets one card with all that her rows say', () => {
+  const file = rows(
+    'Török Éva;06301234567;Teát kér',
+    'Éva Török;+36301234567;Késni szokott;PPD',
+    `Török Éva;301234567;${'a'.repeat(9999)}`,
+    'Nagy Kata;;szőke',
+    'Nagy Kata;;barna',
+  );
+  expect(review(file, [])).toMatchObject([
+    {verdict: 'new', card: {notes: 'Teát kér\nKésni szokott', warning: 'PPD'}},
+    {verdict: 'repeated'},
+    {verdict: 'unreadable', problem: 'long_notes'},
+    {verdict: 'new'},
+    {verdict: 'new'},
+  ]);
+});
