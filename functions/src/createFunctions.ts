@@ -6,6 +6,7 @@ import type {Context} from './context';
 import {finishErasures} from './data/erasure';
 import {callable} from './gate/callable';
 import {routeGuestCall} from './gate/guestGate';
+import {isImport} from './gate/requestLimits';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
 import {requestCode, verifyCode} from './handlers/signIn';
 import {sendDueMessages} from './messaging/sendDueMessages';
@@ -25,9 +26,12 @@ function publicFunctions(context: Context) {
 /** The whole server. Production and development differ only in `context`. */
 export const createFunctions = (context: Context) => ({
   ...publicFunctions(context),
-  staffApi: callable(request => routeStaffCall(context, request)),
+  staffApi: callable(request => routeStaffCall(context, request), {
+    bringsFile: isImport,
+  }),
   // Apart from the rest, so that decoding images cannot starve the diary.
   uploadPhoto: callable(request => routePhotoUpload(context, request), {
+    bringsFile: () => true,
     memory: '512MiB',
     concurrency: 2,
   }),

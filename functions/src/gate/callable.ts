@@ -4,12 +4,15 @@ import {
   type CallableRequest,
   type FunctionsErrorCode,
   HttpsError,
+  type HttpsFunction,
   onCall,
+  type Request as RawRequest,
 } from 'firebase-functions/https';
 
 import {REGION} from '../../../src/domain/operations/region';
-import {Refusal, type RefusalCode} from '../../../src/domain/refusal';
+import {Refusal, type RefusalCode, refuse} from '../../../src/domain/refusal';
 import {errorText} from '../../../src/i18n/errorText';
+import {problemOf} from './requestLimits';
 
 export type Request = CallableRequest<unknown>;
 
@@ -17,6 +20,8 @@ const STATUS: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   unauthenticated: 'unauthenticated',
   forbidden: 'permission-denied',
   rate_limited: 'resource-exhausted',
+  request_too_large: 'invalid-argument',
+  unknown_field: 'invalid-argument',
   conflict: 'aborted',
   busy: 'aborted',
 };
@@ -34,17 +39,41 @@ const lostEveryAttempt = (error: unknown) =>
   'code' in error &&
   error.code === GrpcStatus.ABORTED;
 
+type Options = CallableOptions & {
+  /** Whether a request with this unchecked data may be as large as a file. */
+  bringsFile?: (data: unknown) => boolean;
+};
+
 /** A callable function whose refusals reach the caller by their code. */
-export const callable = (
+export function callable(
   handle: (request: Request) => Promise<unknown>,
-  options: CallableOptions = {},
-) =>
-  onCall<unknown>({region: REGION, ...options}, async request => {
-    try {
-      return await handle(request);
-    } catch (error) {
-      if (error instanceof Refusal) throw toHttpsError(error);
-      if (lostEveryAttempt(error)) throw toHttpsError(new Refusal('busy'));
-      throw error;
+  {bringsFile, ...options}: Options = {},
+): HttpsFunction {
+  const turnedAway = new WeakMap<RawRequest, RefusalCode>();
+
+  const answer = onCall<unknown>(
+    {region: REGION, ...options},
+    async request => {
+      try {
+        const problem = turnedAway.get(request.rawRequest);
+        return problem ? refuse(problem) : await handle(request);
+      } catch (error) {
+        if (error instanceof Refusal) throw toHttpsError(error);
+        if (lostEveryAttempt(error)) throw toHttpsError(new Refusal('busy'));
+        throw error;
+      }
+    },
+  );
+
+  // The SDK decodes a body before any handler runs, and a bad one crashes it.
+  // So it is handed an empty one, and the handler refuses in the usual form.
+  const screen = (...[request, response]: Parameters<HttpsFunction>) => {
+    const problem = problemOf(request, bringsFile);
+    if (problem) {
+      turnedAway.set(request, problem);
+      request.body = {data: null};
     }
-  });
+    return answer(request, response);
+  };
+  return Object.assign(screen, answer);
+}
