@@ -12,6 +12,7 @@ import {fromRoot} from '../../scripts/support/paths';
 import {movableClock} from '../fakes/clock';
 import {recordingSenders} from '../fakes/senders';
 import {apiClient} from './apiClient';
+import {auditDatabase} from './audit';
 
 /** Hands requests over as the Cloud Functions runtime does. */
 function mount(app, {site, sendMessages, ...callables}) {
@@ -74,6 +75,7 @@ export async function startServer({settings = {}, ...replaced} = {}) {
     async stop() {
       listener.close().closeAllConnections();
       await deleteApp(ownProject);
+      await auditDatabase(projectId);
     },
   };
 }

@@ -1,0 +1,31 @@
+import {holdersOf, NOBODY, TEAM} from './callers';
+
+/**
+ * Every collection, and who may read a document of it that is not her own. The
+ * rules' tests go through these, and any test that stores another one fails.
+ */
+export const READERS = {
+  accounts: NOBODY,
+  codes: NOBODY,
+  erasures: NOBODY,
+  invitations: NOBODY,
+  limits: NOBODY,
+  manageLinks: NOBODY,
+  slugs: NOBODY,
+  users: NOBODY,
+  salons: TEAM,
+  'salons/*/absences': TEAM,
+  'salons/*/exceptionDays': TEAM,
+  'salons/*/services': TEAM,
+  'salons/*/staff': TEAM,
+  'salons/*/bookings': holdersOf('seeAllBookings'),
+  'salons/*/clients': holdersOf('manageClients'),
+  'salons/*/clients/*/photos': holdersOf('manageClients'),
+  'salons/*/inbox': NOBODY,
+  'salons/*/monthSheets': NOBODY,
+  'salons/*/notifications': NOBODY,
+  'salons/*/photoFiles': NOBODY,
+  'salons/*/reminderSweeps': NOBODY,
+  'salons/*/series': NOBODY,
+  'salons/*/usage': NOBODY,
+};
