@@ -14,7 +14,6 @@ import {useColumns, useMe} from './useTeam';
 
 const calendarView = z.enum(['day', 'week']).catch('day');
 
-export type CalendarView = z.infer<typeof calendarView>;
 export type CalendarParams = NonNullable<TabRoutes['Calendar']>;
 export type CalendarPage = ReturnType<typeof useCalendar>;
 
