@@ -22,5 +22,11 @@ export function missingDates(
 }
 
 /** Equal for as long as the member is shown the same things. */
-export const viewOf = ({permissions, viewVersion}: Staff) =>
-  [permissions.seeAllBookings, permissions.manageClients, viewVersion].join();
+export const viewOf = ({status, permissions, viewVersion}: Staff) =>
+  [
+    status,
+    permissions.seeAllBookings,
+    permissions.manageClients,
+    permissions.viewRevenue,
+    viewVersion,
+  ].join();

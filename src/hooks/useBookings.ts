@@ -1,8 +1,8 @@
-import {sortBy} from 'es-toolkit';
+import {compact, sortBy} from 'es-toolkit';
 import {useShallow} from 'zustand/react/shallow';
 import {type DateRange, isWithin} from '../domain/time';
 import {bookingsApi} from '../services/api/bookingsApi';
-import {receive, useSalonStore} from '../store/salonStore';
+import {receiveFetched, useSalonStore} from '../store/salonStore';
 import {useServerData} from './useServerData';
 import {useMe} from './useTeam';
 
@@ -16,7 +16,7 @@ export function useBookings(range: DateRange) {
   const {isLoading, failure, reload} = useServerData(
     ['bookings', range],
     async () => {
-      receive('bookings', await bookingsApi.between(me, range));
+      await receiveFetched(bookingsApi.between(me, range));
       return null;
     },
     {enabled: !isHeld, staleTime: Infinity},
@@ -41,8 +41,10 @@ export function useBooking(id: string | undefined) {
   const {isLoading, failure, reload} = useServerData(
     ['booking', id],
     async () => {
-      const found = id ? await bookingsApi.byId(me, id) : null;
-      if (found) receive('bookings', [found]);
+      if (!id) return null;
+      await receiveFetched(
+        bookingsApi.byId(me, id).then(found => compact([found])),
+      );
       return null;
     },
     {enabled: !!id && !booking},

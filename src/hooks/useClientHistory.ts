@@ -8,7 +8,7 @@ import type {Booking, BookingStatus} from '../domain/model/booking';
 import type {Client} from '../domain/model/client';
 import {clientsApi} from '../services/api/clientsApi';
 import {receive, useSalonStore} from '../store/salonStore';
-import {useOnlineData} from './useOnlineData';
+import {useServerData} from './useServerData';
 import {useCan, useMe} from './useTeam';
 
 const PAGE_SIZE = 10;
@@ -44,7 +44,7 @@ async function keep(fetching: Promise<Booking[]>) {
 export function useOpenBookings(client: Client) {
   const me = useMe();
   const bookings = useHeld(client, isOpen, 'asc');
-  useOnlineData(
+  useServerData(
     ['openBookings', client.id],
     () => keep(clientsApi.openBookings(me, client.id)),
     {enabled: bookings.length < client.bookedDates.length},
@@ -60,7 +60,7 @@ export function useClientHistory(client: Client) {
     count: PAGE_SIZE,
   });
   const isWhole = held.length >= client.visitDates.length + client.noShows;
-  const {data: fetched, ...loading} = useOnlineData(
+  const {data: fetched, ...loading} = useServerData(
     ['history', client.id, after?.id],
     () => keep(clientsApi.history(me, client.id, PAGE_SIZE, after)),
     {enabled: !isWhole},
@@ -82,7 +82,7 @@ export function useSpend(client: Client) {
   const {id, visitDates} = client;
   const held = useHeld(client, isOnRecord, 'desc');
   const lastChange = Math.max(0, ...held.map(({updatedAt}) => updatedAt));
-  const {data, failure} = useOnlineData(
+  const {data, failure} = useServerData(
     ['spend', id, visitDates.length, lastChange],
     () => clientsApi.spend({id}),
     {

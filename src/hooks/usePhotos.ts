@@ -7,7 +7,7 @@ import type {PhotoSource} from '../services/device/types';
 import {galleryKey, photoActions, useUploadStore} from '../store/photoStore';
 import {newId} from '../utils/newId';
 import {useAction} from './useAction';
-import {useOnlineData} from './useOnlineData';
+import {useServerData} from './useServerData';
 
 /** A card's photos, newest first, and those still on their way to it. */
 export function useGallery(client: Client) {
@@ -17,7 +17,7 @@ export function useGallery(client: Client) {
       Object.values(all).filter(({input}) => input.clientId === id),
     ),
   );
-  const {data, ...loading} = useOnlineData(
+  const {data, ...loading} = useServerData(
     galleryKey(id),
     () => photosApi.onCard(client),
     {
@@ -37,7 +37,7 @@ export function useGallery(client: Client) {
 export type Gallery = ReturnType<typeof useGallery>;
 
 export const useLargePhoto = ({id, clientId}: ClientPhoto, enabled: boolean) =>
-  useOnlineData(['largePhoto', id], () => photosApi.get({id, clientId}), {
+  useServerData(['largePhoto', id], () => photosApi.get({id, clientId}), {
     enabled,
     staleTime: Infinity,
   });

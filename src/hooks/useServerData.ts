@@ -3,34 +3,49 @@ import {
   useQuery,
   type UseQueryOptions,
 } from '@tanstack/react-query';
-import {isRefusal} from '../domain/refusal';
 import {errorText} from '../i18n/errorText';
+import {isConnectionFailure} from '../services/api/reach';
+import {useConnectionStore} from '../store/connectionStore';
 import {useSalonStore} from '../store/salonStore';
 
-type Options<Data> = Pick<
+type Options<Data> = {enabled?: boolean} & Pick<
   UseQueryOptions<Data>,
-  'enabled' | 'staleTime' | 'placeholderData' | 'refetchInterval'
+  'staleTime' | 'placeholderData' | 'refetchInterval'
 >;
 
-/** What the device's copy does not hold, asked of the server. */
+const failureText = (error: Error | 'needs_connection') =>
+  errorText(isConnectionFailure(error) ? 'needs_connection' : error);
+
+/**
+ * What the device's copy does not hold, asked of the server. Offline it says
+ * so without trying, and it loads when the signal returns.
+ */
 export function useServerData<Data>(
   key: QueryKey,
   load: () => Promise<Data>,
-  options: Options<Data> = {},
+  {enabled = true, placeholderData, ...options}: Options<Data> = {},
 ) {
   const view = useSalonStore(state => state.view);
+  const isOffline = useConnectionStore(({status}) => status === 'offline');
+  const isAsking = enabled && !isOffline;
   const {data, error, isLoading, refetch} = useQuery({
     queryKey: [...key, view],
     queryFn: load,
+    enabled: isAsking,
+    // With no answer on its way, a stand-in would pass for the answer.
+    placeholderData: isOffline ? undefined : placeholderData,
     ...options,
   });
+  const whileOffline = data === undefined ? 'needs_connection' : null;
+  const problem = isOffline ? whileOffline : error;
+  const reload = () => void refetch();
   return {
     data,
-    isLoading,
+    isLoading: isLoading && isAsking,
     /** A sentence to show, if it could not be loaded. */
-    failure:
-      error &&
-      errorText(isRefusal(error, 'unreachable') ? 'needs_connection' : error),
-    reload: () => void refetch(),
+    failure: enabled && problem ? failureText(problem) : null,
+    reload,
+    /** `reload`, but absent while there is no point in offering it. */
+    retry: isOffline ? undefined : reload,
   };
 }

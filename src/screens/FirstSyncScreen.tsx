@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {Banner} from '../components/common/Banner';
 import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
@@ -23,7 +24,14 @@ export default function FirstSyncScreen() {
           }}
         />
       ) : (
-        <Skeleton rows={4} />
+        <>
+          <Banner
+            icon="cloud-download-outline"
+            title={t('firstSync.loading')}
+            text={t('firstSync.loadingHint')}
+          />
+          <Skeleton rows={4} />
+        </>
       )}
     </Screen>
   );

@@ -35,34 +35,70 @@ export const useSalonStore = create<SalonState>(() => ({
   isReady: false,
 }));
 
-export const forgetSalon = () =>
-  useSalonStore.setState(useSalonStore.getInitialState());
+/** The version at which each record was deleted, so a late answer cannot revive it. */
+const deletions = new Map<string, number>();
 
-function merged<T extends Versioned>(
-  held: ReadonlyMap<string, T>,
-  records: readonly (T | Tombstone)[],
-) {
-  const newer = records.filter(
-    ({id, updatedAt}) => updatedAt > (held.get(id)?.updatedAt ?? 0),
-  );
-  if (newer.length === 0) return held;
-  const next = new Map(held);
-  for (const record of newer) {
-    if (isLive<T>(record)) next.set(record.id, record);
-    else next.delete(record.id);
-  }
-  return next;
+/** For a booking that is shown ahead, what the server last said of it. */
+const confirmed = new WeakMap<Booking, Booking>();
+
+export function forgetSalon() {
+  deletions.clear();
+  useSalonStore.setState(useSalonStore.getInitialState());
 }
+
+const held = <Name extends SyncedName>(name: Name) => {
+  const collections: Collections = useSalonStore.getState();
+  return collections[name];
+};
 
 /** Takes records from the server in any order: the newest version wins. */
 export function receive<Name extends SyncedName>(
   name: Name,
   records: readonly (SyncedRecords[Name] | Tombstone)[],
 ) {
-  useSalonStore.setState((state: Collections) => ({
-    [name]: merged(state[name], records),
-  }));
+  const before = held(name);
+  const versionOf = (id: string) =>
+    before.get(id)?.updatedAt ?? deletions.get(`${name}/${id}`) ?? 0;
+  const newer = records.filter(({id, updatedAt}) => updatedAt > versionOf(id));
+  if (newer.length === 0) return;
+
+  const after = new Map(before);
+  for (const record of newer) {
+    if (isLive<SyncedRecords[Name]>(record)) {
+      after.set(record.id, record);
+    } else {
+      after.delete(record.id);
+      deletions.set(`${name}/${record.id}`, record.updatedAt);
+    }
+  }
+  useSalonStore.setState({[name]: after});
 }
+
+/** Takes fetched bookings, unless she has meanwhile lost the right to them. */
+export async function receiveFetched(fetching: Promise<Booking[]>) {
+  const {view} = useSalonStore.getState();
+  const bookings = await fetching;
+  if (useSalonStore.getState().view === view) receive('bookings', bookings);
+  return bookings;
+}
+
+export function keepOnly<Name extends SyncedName>(
+  name: Name,
+  isKept: (record: SyncedRecords[Name]) => boolean,
+) {
+  const before = held(name);
+  const after = new Map([...before].filter(([, record]) => isKept(record)));
+  if (after.size < before.size) useSalonStore.setState({[name]: after});
+}
+
+/** Drops what a whole answer of the server's does not name. */
+export function keepListed(name: SyncedName, answer: readonly Versioned[]) {
+  const ids = new Set(answer.map(({id}) => id));
+  keepOnly(name, ({id}) => ids.has(id));
+}
+
+export const asConfirmed = (booking: Booking) =>
+  confirmed.get(booking) ?? booking;
 
 /** Shows a change before the server has it. Returns the way to take it back. */
 export function showAhead(before: Booking, after: Booking) {
@@ -72,6 +108,7 @@ export function showAhead(before: Booking, after: Booking) {
         ? {bookings: new Map(bookings).set(to.id, to)}
         : {},
     );
+  confirmed.set(after, asConfirmed(before));
   swap(before, after);
   return () => swap(after, before);
 }

@@ -12,6 +12,7 @@ import type {Staff} from '../../domain/model/staff';
 import {type SyncedName, syncedSchemas} from '../../domain/model/synced';
 import {can} from '../../domain/permissions';
 import {refuse} from '../../domain/refusal';
+import {ifReachable} from './reach';
 
 export const salonRef = ({salonId}: Pick<Staff, 'salonId'>) =>
   doc(backend().db, 'salons', salonId);
@@ -45,8 +46,8 @@ export async function fetchVisible<Name extends SyncedName>(
   name: Name,
   ...constraints: QueryConstraint[]
 ) {
-  const {docs} = await getDocsFromServer(
-    visible(me, name, ...constraints),
-  ).catch(refuseRead);
+  const {docs} = await ifReachable('needs_connection', () =>
+    getDocsFromServer(visible(me, name, ...constraints)).catch(refuseRead),
+  );
   return docs.map(snapshot => syncedSchemas[name].parse(snapshot.data()));
 }

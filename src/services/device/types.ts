@@ -1,3 +1,5 @@
+import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+
 export type PhotoSource = 'camera' | 'library';
 
 export type PickedFile = {fileName: string; size: number; base64: string};
@@ -19,6 +21,8 @@ export interface DeviceServices {
      */
     onChange(listener: () => void): () => void;
   };
+  /** Has room for a whole salon, and is left out of backups. */
+  storage: AsyncStorage;
   photos: {
     /** A downscaled JPEG (a phone leaves a PNG a PNG), or null if cancelled. */
     pick(source: PhotoSource): Promise<{base64: string} | null>;

@@ -1,41 +1,31 @@
-import type {Staff} from '../../domain/model/staff';
-import type {SyncedName} from '../../domain/model/synced';
-import {canSeeClient} from '../../domain/permissions';
-import {type Instant, toLocal} from '../../domain/salonClock';
-import {missingDates, viewOf, windowAround} from '../../domain/syncWindow';
+import {toLocal} from '../../domain/salonClock';
+import {cursorAt, OVERLAP_MS} from '../../domain/syncCursor';
+import {missingDates, windowAround} from '../../domain/syncWindow';
 import {bookingsApi} from '../../services/api/bookingsApi';
-import {receive, useSalonStore} from '../salonStore';
+import {queryClient} from '../queryClient';
+import {keepListed, receive, useSalonStore} from '../salonStore';
+import {cursors} from './cursors';
+import type {Round} from './round';
+import {serverQueries} from './view';
 
-/** For each collection, the database's time up to which the copy is whole. */
-export type Cursors = Partial<Record<SyncedName, Instant>>;
-
-/** One unbroken stretch of being connected. */
-export type Round = {
-  me: Staff;
-  databaseTime: Instant;
-  cursors: Cursors;
-  signal: AbortSignal;
-};
-
-/** Fetches the dates that have entered the window, or all for a new view. */
-export async function fillWindow({me, databaseTime, cursors, signal}: Round) {
-  const held = useSalonStore.getState();
-  const view = viewOf(me);
-  const isNewView = view !== held.view;
+/** Fetches the dates that have entered the window, or all without a cursor. */
+export async function fillWindow({me, databaseTime, signal}: Round) {
+  const isAfresh = !cursors.getState().bookings;
   const window = windowAround(toLocal(Date.now()).date);
-  const missing = missingDates(window, isNewView ? null : held.window);
-  const fetched = missing ? await bookingsApi.between(me, missing) : [];
+  const held = isAfresh ? null : useSalonStore.getState().window;
+  const missing = missingDates(window, held);
+  if (!missing) return;
+  const fetched = await bookingsApi.between(me, missing);
   if (signal.aborted) return;
 
-  if (isNewView) {
-    Object.assign(cursors, {bookings: databaseTime, clients: undefined});
-    useSalonStore.setState({
-      bookings: new Map(),
-      clients: new Map(
-        [...held.clients].filter(([, card]) => canSeeClient(me, card)),
-      ),
-    });
-  }
   receive('bookings', fetched);
-  useSalonStore.setState({view, window});
+  useSalonStore.setState({window});
+  if (!isAfresh) return;
+
+  keepListed('bookings', fetched);
+  cursors.setState({
+    bookings: cursorAt(me, 'bookings', databaseTime - OVERLAP_MS),
+  });
+  // What screens had fetched from beyond the window has just gone too.
+  void queryClient.invalidateQueries(serverQueries());
 }

@@ -1,59 +1,75 @@
+import {isEqual} from 'es-toolkit';
 import {SYNCED_NAMES, type SyncedName} from '../../domain/model/synced';
-import {Refusal} from '../../domain/refusal';
-import {viewOf} from '../../domain/syncWindow';
-import {MINUTE_MS} from '../../domain/time';
+import {
+  advanced,
+  cursorAt,
+  isOutdated,
+  isUnsettled,
+  listensFrom,
+  OVERLAP_MS,
+} from '../../domain/syncCursor';
+import {inTime} from '../../services/api/reach';
 import {syncApi} from '../../services/api/syncApi';
-import {useConnectionStore} from '../connectionStore';
-import {receive, useSalonStore} from '../salonStore';
-import type {Round} from './fillWindow';
+import {keepListed, receive, useSalonStore} from '../salonStore';
+import {cursors, dropCursors} from './cursors';
+import {fillWindow} from './fillWindow';
+import {during, type Round} from './round';
 
-/** Stamps are not in commit order, so listening starts a little early. */
-const OVERLAP_MS = 2 * MINUTE_MS;
+/** A listener that reconnects is billed again for all that it matches. */
+const COSTLY_ANSWER = 100;
 
-/** Listens until the member's view changes; fails when the server is lost. */
-export function follow({me, databaseTime, cursors, signal}: Round) {
-  const stops: (() => void)[] = [];
-  const awaited = new Set<SyncedName | 'salon'>([...SYNCED_NAMES, 'salon']);
-
-  function caughtUp(name: SyncedName | 'salon') {
-    if (!awaited.delete(name) || awaited.size > 0) return;
-    useSalonStore.setState({isReady: true});
-    useConnectionStore.setState({status: 'online'});
-  }
-
-  return new Promise<unknown>((resolve, reject) => {
-    if (signal.aborted) {
-      resolve(null);
-      return;
-    }
-    const lost = () => reject(new Refusal('unreachable'));
-    signal.addEventListener('abort', resolve);
-    stops.push(
-      () => signal.removeEventListener('abort', resolve),
-      useSalonStore.subscribe(({staff}) => {
-        const now = staff.get(me.id);
-        if (now && now.updatedAt > me.updatedAt && viewOf(now) !== viewOf(me)) {
-          resolve(null);
-        }
-      }),
+/** This is also the listener that notices when the server is lost. */
+const followSalon = ({me, signal, fail}: Round) =>
+  new Promise<void>(caughtUp =>
+    during(signal, () =>
       syncApi.watchSalon(me, {
         next(salon) {
-          useSalonStore.setState({salon});
-          caughtUp('salon');
+          const isNews = !isEqual(salon, useSalonStore.getState().salon);
+          if (isNews) useSalonStore.setState({salon});
+          caughtUp();
         },
-        lost,
+        fail,
       }),
-      ...SYNCED_NAMES.map(name =>
-        syncApi.watchChanges(me, name, (cursors[name] ?? 0) - OVERLAP_MS, {
-          next({records, latest, isComplete}) {
-            receive(name, records);
-            if (!isComplete) return;
-            cursors[name] = Math.max(cursors[name] ?? 0, databaseTime, latest);
-            caughtUp(name);
-          },
-          lost,
-        }),
-      ),
-    );
-  }).finally(() => stops.forEach(stop => stop()));
+    ),
+  );
+
+/** Keeps a cursor's burst only if the server still has just the same. */
+async function startingPoint({me}: Round, name: SyncedName) {
+  const cursor = cursors.getState()[name] ?? cursorAt(me, name, 0);
+  const {since, burst} = cursor;
+  if (!burst) return cursor;
+  const checksum = await syncApi.checksum(me, name, since, burst.until);
+  return checksum === burst.checksum ? cursor : {...cursor, burst: null};
+}
+
+async function followCollection(round: Round, name: SyncedName) {
+  const {me, databaseTime, signal, renewWithin, fail} = round;
+  const start = await startingPoint(round, name);
+  await new Promise<void>(caughtUp =>
+    during(signal, () =>
+      syncApi.watchChanges(me, name, listensFrom(start), {
+        next({records, stamps}) {
+          receive(name, records);
+          if (!cursors.getState()[name]) keepListed(name, stamps);
+          cursors.setState({[name]: advanced(start, stamps, databaseTime)});
+          if (
+            stamps.length > COSTLY_ANSWER ||
+            isUnsettled(start, databaseTime)
+          ) {
+            renewWithin(OVERLAP_MS);
+          }
+          caughtUp();
+        },
+        fail,
+      }),
+    ),
+  );
+}
+
+/** Resolves once the copy is whole, and keeps it so until the round ends. */
+export async function follow(round: Round) {
+  await inTime(followSalon(round));
+  dropCursors(cursor => isOutdated(cursor, round.databaseTime));
+  await fillWindow(round);
+  await Promise.all(SYNCED_NAMES.map(name => followCollection(round, name)));
 }

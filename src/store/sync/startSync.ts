@@ -1,36 +1,150 @@
-import {delay, noop} from 'es-toolkit';
+import {noop} from 'es-toolkit';
+import type {Identity} from '../../domain/model/identity';
 import {isRefusal} from '../../domain/refusal';
+import type {Instant} from '../../domain/salonClock';
+import {MINUTE_MS} from '../../domain/time';
+import {device} from '../../services';
+import {isConnectionFailure, reach} from '../../services/api/reach';
 import {signInApi} from '../../services/api/signInApi';
 import {syncApi} from '../../services/api/syncApi';
-import {useConnectionStore} from '../connectionStore';
-import {useSalonStore} from '../salonStore';
-import {type Cursors, fillWindow} from './fillWindow';
-import {follow} from './follow';
+import {setConnection} from '../connectionStore';
+import {queryClient} from '../queryClient';
+import {discardCopy, keepMirrored} from './copy';
+import {during} from './round';
+import {runRound} from './runRound';
+import {serverQueries} from './view';
 
-const RETRY_MS = 3000;
+const FIRST_WAIT_MS = 1000;
+const LONGEST_WAIT_MS = 10_000;
+/** A try that reaches the server and still fails is billed. */
+const LONGEST_WAIT_AFTER_FAULT_MS = 5 * MINUTE_MS;
+/** Listeners younger than this are not worth starting again. */
+const FRESH_MS = MINUTE_MS;
 
-async function keepSynced(signal: AbortSignal) {
-  const cursors: Cursors = {};
-  while (!signal.aborted) {
-    try {
-      const {member, databaseTime, publicUrl} = await syncApi.start();
-      const round = {me: member, databaseTime, cursors, signal};
-      await fillWindow(round);
-      useSalonStore.setState({publicUrl});
-      await follow(round);
-    } catch (error) {
-      // A fresh token no longer names the salon, which ends this sync.
-      if (isRefusal(error, 'forbidden')) await signInApi.refresh().catch(noop);
-      else useConnectionStore.setState({status: 'offline'});
-      await delay(RETRY_MS, {signal}).catch(noop);
+const reloadWhatFailed = () =>
+  void queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({state}) => state.status === 'error',
+  });
+
+/** Runs one round after another, and decides from them what offline means. */
+class SyncLoop {
+  private round = new AbortController();
+  private caughtUpAt: Instant | null = null;
+  private failures = 0;
+
+  renew() {
+    const signal = this.endRound();
+    this.connect(signal).catch(this.failing(signal));
+  }
+
+  stop() {
+    this.round.abort();
+    reach.isCutOff = false;
+    setConnection('connecting');
+    syncApi.dial();
+  }
+
+  /** Finds out whether the server is there, at the price of one read. */
+  probe() {
+    const {signal} = this.round;
+    if (reach.isCutOff) {
+      this.renew();
+    } else if (this.caughtUpAt) {
+      syncApi.start().catch((error: unknown) => {
+        if (!signal.aborted) this.refused(error);
+      });
     }
+  }
+
+  /** After sleep or a change of network, the old line may be silently dead. */
+  wake() {
+    if (this.caughtUpAt && Date.now() - this.caughtUpAt > FRESH_MS) {
+      syncApi.hangUp();
+      syncApi.dial();
+      this.renew();
+    } else {
+      this.probe();
+    }
+  }
+
+  private async connect(signal: AbortSignal) {
+    const isOver = () => signal.aborted;
+    const greeting = await syncApi.start().catch((error: unknown) => {
+      if (!isOver()) this.refused(error);
+    });
+    if (!greeting || isOver()) return;
+
+    reach.isCutOff = false;
+    syncApi.dial();
+    const fail = this.failing(signal);
+    await runRound(greeting, {signal, fail, renew: () => this.renew()});
+    if (isOver()) return;
+
+    this.caughtUpAt = Date.now();
+    this.failures = 0;
+    setConnection('online');
+    reloadWhatFailed();
+  }
+
+  /** A listener that was working gets one more try before it means offline. */
+  private failing(signal: AbortSignal) {
+    return (error: unknown) => {
+      if (signal.aborted) return;
+      if (this.caughtUpAt) this.renew();
+      else this.goOffline(error);
+    };
+  }
+
+  private refused(error: unknown) {
+    if (!isRefusal(error, 'forbidden')) {
+      this.goOffline(error);
+      return;
+    }
+    // She has been removed. A fresh token will say so, and end this sync.
+    this.retryWithin(LONGEST_WAIT_MS);
+    void discardCopy();
+    signInApi.refresh().catch(noop);
+  }
+
+  private goOffline(error: unknown) {
+    this.retryWithin(
+      isConnectionFailure(error)
+        ? LONGEST_WAIT_MS
+        : LONGEST_WAIT_AFTER_FAULT_MS,
+    );
+    reach.isCutOff = true;
+    setConnection('offline');
+    void queryClient.cancelQueries(serverQueries());
+    syncApi.hangUp();
+  }
+
+  private retryWithin(longest: number) {
+    const wait = Math.min(FIRST_WAIT_MS * 2 ** this.failures++, longest);
+    during(this.endRound(), () => {
+      const timer = setTimeout(() => this.renew(), wait);
+      return () => clearTimeout(timer);
+    });
+  }
+
+  /** Returns the signal of whatever comes next. */
+  private endRound() {
+    this.round.abort();
+    this.round = new AbortController();
+    this.caughtUpAt = null;
+    return this.round.signal;
   }
 }
 
-/** Fills the salon store and keeps it current. Returns its stop. */
-export function startSync() {
-  const controller = new AbortController();
-  useConnectionStore.setState({status: 'connecting'});
-  void keepSynced(controller.signal);
-  return () => controller.abort();
+/** Fills the salon store, and keeps it current and mirrored. Returns its stop. */
+export function startSync(owner: Identity) {
+  const loop = new SyncLoop();
+  const stops = [
+    keepMirrored(owner),
+    reach.onDoubt(() => loop.probe()),
+    device().network.onChange(() => loop.wake()),
+    () => loop.stop(),
+  ];
+  loop.renew();
+  return () => stops.forEach(stop => stop());
 }

@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 
-function addressesOf(server) {
+export function addressesOf(server) {
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
   return {
     projectId: server.projectId,

@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {createContact} from '../../../src/services/device/createContact';
 import type {DeviceServices} from '../../../src/services/device/types';
 import {files} from './files';
@@ -21,6 +22,8 @@ function holdScrolling() {
 export function createBrowserDevice(): DeviceServices {
   return {
     network,
+    // A named storage is IndexedDB. The default is localStorage, with its 5 MB.
+    storage: createAsyncStorage('account'),
     photos,
     files,
     share,

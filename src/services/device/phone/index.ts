@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import {Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
@@ -21,6 +22,8 @@ async function openUrl(url: string) {
 export function createPhoneDevice(): DeviceServices {
   return {
     network: createNetwork(),
+    // iOS keeps only the default storage out of iCloud backups.
+    storage: AsyncStorage,
     photos,
     files,
     async share(text) {
