@@ -134,7 +134,8 @@ describe('contacts', () => {
       vcard('3.0', 'N:;;;;', 'ORG:Pizza Bt.;', photo),
       vcard(
         '2.1',
-        'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=53=7A=C5=',
+        'N;CHARSET=UTF-8;ENCODING=QUOTED-PRINTABLE:=53=',
+        '=7A=C5= ',
         '=91=6B=65;=C3=89=76=61;;;',
         'TEL;HOME:0612345678',
         'TEL;CELL:06-30-123-4567',

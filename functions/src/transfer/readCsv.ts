@@ -1,5 +1,5 @@
 import {maxBy} from 'es-toolkit';
-import Papa from 'papaparse';
+import type Papa from 'papaparse';
 import {refuse} from '../../../src/domain/refusal';
 import {recognisedCells} from '../../../src/domain/transfer/layout';
 import {IMPORT_LIMITS, type Line} from '../../../src/domain/transfer/table';
@@ -11,9 +11,9 @@ const SAMPLE_LENGTH = 20_000;
 const DELIMITER_HINT = /^"?sep=."?(?=[\r\n])/i;
 
 // Papa's own guess wants rows of even width, which a title row spoils.
-const delimiterOf = (text: string) =>
+const delimiterOf = (text: string, parse: typeof Papa.parse) =>
   maxBy(DELIMITERS, delimiter => {
-    const {data} = Papa.parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
+    const {data} = parse<string[]>(text.slice(0, SAMPLE_LENGTH), {
       delimiter,
       skipEmptyLines: 'greedy',
     });
@@ -22,15 +22,16 @@ const delimiterOf = (text: string) =>
     return recognisedCells(rows) + (splitsEveryRow ? 0.5 : 0);
   });
 
-export function readCsv(content: string): Line[] {
+export async function readCsv(content: string): Promise<Line[]> {
+  const {default: papa} = await import('papaparse');
   const text = content
     .replace(DELIMITER_HINT, '')
     .replace(/\r\n?/g, '\n')
     .trimEnd();
   const lines: Line[] = [];
   let line = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: delimiterOf(text),
+  papa.parse<string[]>(text, {
+    delimiter: delimiterOf(text, papa.parse),
     // The fast mode splits the whole file before it gives the first row.
     fastMode: false,
     step({data, errors}) {

@@ -1,12 +1,11 @@
 import {maxBy} from 'es-toolkit';
-import iconv from 'iconv-lite';
-import {chardet} from 'jschardet';
 import type {ImportPreview} from '../../../src/domain/operations/transfer';
 import {refuse} from '../../../src/domain/refusal';
 import {recognisedCells, tableOf} from '../../../src/domain/transfer/layout';
 import {MAX_FILE_BYTES} from '../../../src/domain/transfer/table';
 import {readCsv} from './readCsv';
 import {readVcards} from './readVcards';
+import {readWorkbook} from './readWorkbook';
 import type {Sheet} from './sheet';
 
 type Content = Omit<ImportPreview, 'rows'>;
@@ -15,7 +14,9 @@ type Content = Omit<ImportPreview, 'rows'>;
 const NOT_A_LIST =
   /(?![\s\x7f-\x9f])\p{Cc}(?!$)|^\s*(<[!?a-z]|\[?\s*\{\s*["\\])/iu;
 
-function textOf(bytes: Buffer) {
+async function textOf(bytes: Buffer) {
+  const {chardet} = await import('jschardet');
+  const {default: iconv} = await import('iconv-lite');
   const {encoding} = chardet.detect(bytes, {
     includeEncodings: ['UTF-8', 'windows-1250', 'UTF-16LE', 'UTF-16BE'],
     noMatchEncoding: 'UTF-8',
@@ -52,14 +53,18 @@ export async function readFile(
   if (start === '%PDF') refuse('import_pdf');
   if (start === '\xd0\xcf\x11\xe0') refuse('import_old_excel');
   if (start === 'PK\x03\x04') {
-    const {readWorkbook} = await import('./readWorkbook');
     return fromSheets(await readWorkbook(bytes), sheet);
   }
 
-  const text = textOf(bytes);
+  const text = await textOf(bytes);
   if (/^\s*BEGIN:VCARD/i.test(text)) {
-    return {kind: 'contacts', table: readVcards(text), sheets: [], sheet: 0};
+    return {
+      kind: 'contacts',
+      table: await readVcards(text),
+      sheets: [],
+      sheet: 0,
+    };
   }
   if (NOT_A_LIST.test(text.slice(0, 1000))) refuse('import_unknown_kind');
-  return fromSheets([{name: '', lines: readCsv(text)}]);
+  return fromSheets([{name: '', lines: await readCsv(text)}]);
 }

@@ -1,6 +1,4 @@
 import {compact, sortBy} from 'es-toolkit';
-import iconv from 'iconv-lite';
-import {decode as decodeQuotedPrintable} from 'libqp';
 import {refuse} from '../../../src/domain/refusal';
 import type {ColumnRole, Line, Table} from '../../../src/domain/transfer/table';
 import {translate} from '../messaging/translate';
@@ -8,26 +6,31 @@ import {addLine} from './sheet';
 
 type Property = {name: string; parameters: string; value: string};
 type Card = Property[];
+type Decoder = (value: string, parameters: string) => string;
 
 /** A property with the indented lines that continue it. */
 const FOLD = /\n[ \t]/g;
 /** In vCard 2.1 a quoted-printable value goes on after a line that ends in "=". */
 const SOFTLY_BROKEN =
-  /^[^:\n]{1,200}QUOTED-PRINTABLE(?:.*=\n(?!END:VCARD)){1,5000}/gim;
+  /^[^:\n]{1,200}QUOTED-PRINTABLE(?:.*= *\n(?!END:VCARD)){1,5000}/gim;
 const PROPERTY =
   /^(?:[\w-]+\.)?([\w-]+)((?:;(?:"[^"]*"|[^":]){0,500})?):(.*)$/s;
 
-function decoded(value: string, parameters: string) {
-  if (!/QUOTED-PRINTABLE/i.test(parameters)) return value;
-  const charset = /CHARSET=([\w-]+)/i.exec(parameters)?.[1] ?? 'utf-8';
-  if (!iconv.encodingExists(charset)) refuse('import_damaged');
-  return iconv.decode(decodeQuotedPrintable(value), charset);
+async function loadDecoder(): Promise<Decoder> {
+  const {default: iconv} = await import('iconv-lite');
+  const quotedPrintable = await import('libqp');
+  return (value, parameters) => {
+    if (!/QUOTED-PRINTABLE/i.test(parameters)) return value;
+    const charset = /CHARSET=([\w-]+)/i.exec(parameters)?.[1] ?? 'utf-8';
+    if (!iconv.encodingExists(charset)) refuse('import_damaged');
+    return iconv.decode(quotedPrintable.decode(value), charset);
+  };
 }
 
-const propertiesOf = (card: string): Card =>
+const propertiesOf = (card: string, decoded: Decoder): Card =>
   card
     .replace(/\r{1,2}\n|\r/g, '\n')
-    .replace(SOFTLY_BROKEN, lines => lines.replaceAll('=\n', ''))
+    .replace(SOFTLY_BROKEN, lines => lines.replace(/= *\n/g, ''))
     .replace(FOLD, '')
     .split('\n')
     .flatMap(line => {
@@ -111,7 +114,8 @@ const COLUMNS: [string, ColumnRole, (card: Card) => string[]][] = [
 ];
 
 /** A line for each card, under a header of our own. */
-export function readVcards(text: string): Table {
+export async function readVcards(text: string): Promise<Table> {
+  const decoder = await loadDecoder();
   const lines: Line[] = [{number: 0, cells: COLUMNS.map(([title]) => title)}];
   const cards = text
     .trimStart()
@@ -119,7 +123,7 @@ export function readVcards(text: string): Table {
     .slice(1);
   for (const [index, card] of cards.entries()) {
     if (!/^END:VCARD/im.test(card)) refuse('import_damaged');
-    const properties = propertiesOf(card);
+    const properties = propertiesOf(card, decoder);
     const cells = COLUMNS.map(([, , read]) => read(properties).join('\n'));
     addLine(lines, index + 1, cells);
   }

@@ -1,6 +1,5 @@
 import {Readable} from 'node:stream';
-import Excel from 'exceljs';
-import JSZip from 'jszip';
+import type {CellValue, Worksheet} from 'exceljs';
 import {Refusal, refuse} from '../../../src/domain/refusal';
 import {
   IMPORT_LIMITS,
@@ -8,6 +7,9 @@ import {
   MAX_FILE_BYTES,
 } from '../../../src/domain/transfer/table';
 import {addLine, type Sheet} from './sheet';
+
+/** With the rows, and the empty cells that are only formatted: all take memory. */
+const MAX_CELLS = 150_000;
 
 const INDEX = 'xl/workbook.xml';
 const PARTS_WITH_CELLS =
@@ -30,10 +32,11 @@ const IGNORED_NODES = [
 
 /** The workbook with nothing but its cells. An archive's stated sizes may lie. */
 async function cellsOnly(bytes: Buffer) {
+  const {default: JSZip} = await import('jszip');
   const archive = await JSZip.loadAsync(bytes);
   if (!archive.file(INDEX)) refuse('import_other_archive');
   const slim = new JSZip();
-  let size = 0;
+  let [size, cells] = [0, 0];
   for (const part of archive.file(PARTS_WITH_CELLS)) {
     const chunks: Buffer[] = [];
     const stream: AsyncIterable<Buffer> = new Readable().wrap(
@@ -45,6 +48,8 @@ async function cellsOnly(bytes: Buffer) {
       chunks.push(chunk);
     }
     const xml = Buffer.concat(chunks);
+    cells += xml.toString('latin1').match(/<(?=c\b|row\b)/g)?.length ?? 0;
+    if (cells > MAX_CELLS) refuse('import_workbook_too_large');
     slim.file(
       part.name,
       part.name === INDEX
@@ -55,7 +60,7 @@ async function cellsOnly(bytes: Buffer) {
   return slim.generateAsync({type: 'arraybuffer'});
 }
 
-function textOf(value: Excel.CellValue): string {
+function textOf(value: CellValue): string {
   if (value == null) return '';
   if (typeof value !== 'object') return String(value);
   if (value instanceof Date) return value.toISOString().replace(/T.*/, '');
@@ -65,7 +70,7 @@ function textOf(value: Excel.CellValue): string {
 }
 
 /** Empty columns are closed up, so a stray cell far away costs one column. */
-function linesOf(sheet: Excel.Worksheet) {
+function linesOf(sheet: Worksheet) {
   const rows = new Map<number, Map<number, string>>();
   const filled = new Set<number>();
   sheet.eachRow((row, number) => {
@@ -91,6 +96,7 @@ function linesOf(sheet: Excel.Worksheet) {
 }
 
 export async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+  const {default: Excel} = await import('exceljs');
   try {
     const {worksheets} = await new Excel.Workbook().xlsx.load(
       await cellsOnly(bytes),

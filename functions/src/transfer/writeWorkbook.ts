@@ -1,6 +1,5 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import Excel from 'exceljs';
 
 type Value = string | number | Date | null;
 
@@ -24,10 +23,11 @@ const cellOf = (value: Value) =>
     : value;
 
 /** A workbook of one sheet that packs each row as it is added. */
-export function startWorkbook<Item>(
+export async function startWorkbook<Item>(
   name: string,
   columns: ExportColumn<Item>[],
 ) {
+  const {default: Excel} = await import('exceljs');
   const stream = new PassThrough();
   const bytes = buffer(stream);
   const workbook = new Excel.stream.xlsx.WorkbookWriter({

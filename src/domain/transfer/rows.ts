@@ -32,6 +32,7 @@ type Cell = {role: ColumnRole; title: string; text: string};
 type Reading<Value> = {value: Value; used: Cell[]; problem?: Problem};
 
 const oneLine = line(MAX_FILE_BYTES);
+const TITLE_ENDING = /(:| - Value| - Formatted)$/;
 const PART_OF_A_NAME = /^((dr|prof|ifj|id|özv)\.? ?)+$/i;
 
 const having = (cells: Cell[], ...roles: ColumnRole[]) =>
@@ -120,7 +121,7 @@ function readNotes(unused: Cell[]): Omit<Reading<string>, 'used'> {
   const others = unused
     .filter(({role}) => role !== 'notes')
     .map(({title, text}) =>
-      compact([title.replace(/:$/, ''), text]).join(': '),
+      compact([title.replace(TITLE_ENDING, ''), text]).join(': '),
     );
   const typed = uniq([...own, ...others]).join('\n');
   const {success, data} = cardDetails.shape.notes.safeParse(typed);

@@ -15,7 +15,7 @@ import {
   bookingColumns,
   CLIENT_COLUMNS,
 } from '../../transfer/exportColumns';
-import type {ExportColumn} from '../../transfer/writeWorkbook';
+import {type ExportColumn, startWorkbook} from '../../transfer/writeWorkbook';
 
 const PAGE_SIZE = 500;
 
@@ -59,8 +59,7 @@ async function fillFile<Item>({
   weigh,
   capacity,
 }: Export<Item>): Promise<ExportedFile> {
-  const {startWorkbook} = await import('../../transfer/writeWorkbook');
-  const workbook = startWorkbook(name, columns);
+  const workbook = await startWorkbook(name, columns);
   let [count, weight] = [0, 0];
   let last: ExportCursor | null = null;
   const finish = async (next: ExportCursor | null) => ({

@@ -3,12 +3,12 @@ import {refuse} from '../../../../src/domain/refusal';
 import {rowsOf} from '../../../../src/domain/transfer/rows';
 import {IMPORT_LIMITS} from '../../../../src/domain/transfer/table';
 import type {Handlers} from '../../gate/calls';
+import {readFile} from '../../transfer/readFile';
 import {exportBookings, exportClients} from './export';
 import {importClients} from './import';
 
 export const transferHandlers: Handlers<typeof transferOperations> = {
   async 'client.previewImport'({base64, sheet}) {
-    const {readFile} = await import('../../transfer/readFile');
     const content = await readFile(Buffer.from(base64, 'base64'), sheet);
     const {lines, headLines} = content.table;
     const count = lines.length - headLines;
