@@ -1,5 +1,6 @@
 import type {Client} from './model/client';
 import type {Permissions, Role, Staff} from './model/staff';
+import type {SyncedName} from './model/synced';
 import {refuse} from './refusal';
 
 type Member = Pick<Staff, 'id' | 'role' | 'permissions'>;
@@ -28,6 +29,16 @@ export const canSeeClient = (
   member: Member,
   client: Pick<Client, 'staffIds'>,
 ) => can(member, 'manageClients') || client.staffIds.includes(member.id);
+
+const SEES_ALL_WITH: Partial<Record<SyncedName, Ability>> = {
+  absenceReasons: 'manageTeam',
+  bookings: 'seeAllBookings',
+  clients: 'manageClients',
+};
+
+/** Whether she lacks what it takes to read her colleagues' part of it. */
+export const seesOwnPartOf = (member: Member, name: SyncedName) =>
+  !can(member, SEES_ALL_WITH[name] ?? 'work');
 
 export function demand(allowed: boolean): asserts allowed {
   if (!allowed) refuse('forbidden');

@@ -5,7 +5,7 @@ import {instant} from './model/fields';
 import type {Versioned} from './model/record';
 import type {Staff} from './model/staff';
 import type {SyncedName} from './model/synced';
-import {can} from './permissions';
+import {seesOwnPartOf} from './permissions';
 import type {Instant} from './salonClock';
 import {MINUTE_MS} from './time';
 
@@ -31,12 +31,8 @@ export const syncCursor = z.object({
 export type SyncCursor = z.infer<typeof syncCursor>;
 export type Stamp = Versioned & {syncedAt: Instant};
 
-export function scopeOf(me: Staff, name: SyncedName) {
-  const isOwnPart =
-    (name === 'bookings' && !can(me, 'seeAllBookings')) ||
-    (name === 'clients' && !can(me, 'manageClients'));
-  return isOwnPart ? `own ${me.viewVersion}` : 'all';
-}
+export const scopeOf = (me: Staff, name: SyncedName) =>
+  seesOwnPartOf(me, name) ? `own ${me.viewVersion}` : 'all';
 
 export const cursorAt = (
   me: Staff,

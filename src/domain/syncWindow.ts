@@ -22,9 +22,10 @@ export function missingDates(
 }
 
 /** Equal for as long as the member is shown the same things. */
-export const viewOf = ({status, permissions, viewVersion}: Staff) =>
+export const viewOf = ({status, role, permissions, viewVersion}: Staff) =>
   [
     status,
+    role,
     permissions.seeAllBookings,
     permissions.manageClients,
     permissions.viewRevenue,

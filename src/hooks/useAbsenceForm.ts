@@ -1,7 +1,7 @@
 import {omit} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {Absence} from '../domain/model/schedule';
+import type {Absence, AbsenceReason} from '../domain/model/schedule';
 import {rotaOperations} from '../domain/operations/rota';
 import {
   type ClockTime,
@@ -15,9 +15,10 @@ import {newId} from '../utils/newId';
 import {showToast} from '../utils/toast';
 import {showFailure, useAction} from './useAction';
 import {useCheckedForm} from './useCheckedForm';
+import {useAbsenceReasons} from './useSalon';
 import {useScheduleChange} from './useScheduleChange';
 
-type Draft = Omit<Absence, 'updatedAt'>;
+type Draft = Omit<Absence & AbsenceReason, 'updatedAt'>;
 
 /** With `from` a new one starts as a blocked hour, without it as leave. */
 export type AbsenceSubject =
@@ -27,7 +28,7 @@ export type AbsenceSubject =
       date: LocalDate;
       from?: ClockTime;
       to?: ClockTime;
-      kind?: Absence['kind'];
+      kind?: AbsenceReason['kind'];
     };
 
 export const hourFrom = (from: ClockTime = '12:00') => ({
@@ -35,8 +36,14 @@ export const hourFrom = (from: ClockTime = '12:00') => ({
   to: toClockTime(Math.min(toMinute(from) + 60, MINUTES_IN_DAY)),
 });
 
-function draftOf(subject: AbsenceSubject): Draft {
-  if ('absence' in subject) return omit(subject.absence, ['updatedAt']);
+function draftOf(
+  subject: AbsenceSubject,
+  reasons: ReadonlyMap<string, AbsenceReason>,
+): Draft {
+  if ('absence' in subject) {
+    const {kind = 'leave', note = ''} = reasons.get(subject.absence.id) ?? {};
+    return {...omit(subject.absence, ['updatedAt']), kind, note};
+  }
   const {staffId, date, from, to, kind = from ? 'blocked' : 'leave'} = subject;
   const hour = kind === 'blocked' ? hourFrom(from) : null;
   return {
@@ -54,7 +61,8 @@ function draftOf(subject: AbsenceSubject): Draft {
 export function useAbsenceForm(subject: AbsenceSubject, onDone: () => void) {
   const {t} = useTranslation(['rota', 'common']);
   const changeSchedule = useScheduleChange();
-  const [draft] = useState(() => draftOf(subject));
+  const reasons = useAbsenceReasons();
+  const [draft] = useState(() => draftOf(subject, reasons));
 
   const save = (absence: Draft, onSaved?: () => void) =>
     changeSchedule(

@@ -21,3 +21,7 @@ export function useSchedule(): Schedule {
     [hours, exceptionDays, absences],
   );
 }
+
+/** By absence id. The device has only those of absences that the user manages. */
+export const useAbsenceReasons = () =>
+  useSalonStore(state => state.absenceReasons);

@@ -25,6 +25,7 @@ export const useSalonStore = create<SalonState>(() => ({
   services: new Map(),
   exceptionDays: new Map(),
   absences: new Map(),
+  absenceReasons: new Map(),
   clients: new Map(),
   bookings: new Map(),
   inbox: new Map(),

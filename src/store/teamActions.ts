@@ -1,5 +1,9 @@
 import type {Tombstone} from '../domain/model/record';
-import type {Absence, ExceptionDay} from '../domain/model/schedule';
+import type {
+  Absence,
+  AbsenceReason,
+  ExceptionDay,
+} from '../domain/model/schedule';
 import type {Staff} from '../domain/model/staff';
 import {rotaApi} from '../services/api/rotaApi';
 import {teamApi} from '../services/api/teamApi';
@@ -8,14 +12,16 @@ import {receive} from './salonStore';
 type Saved = {
   member?: Staff;
   absences?: (Absence | Tombstone)[];
+  absenceReasons?: (AbsenceReason | Tombstone)[];
   exceptionDays?: (ExceptionDay | Tombstone)[];
 };
 
 const kept =
   <Input>(send: (input: Input) => Promise<Saved>) =>
   async (input: Input) => {
-    const {member, absences, exceptionDays} = await send(input);
+    const {member, absences, absenceReasons, exceptionDays} = await send(input);
     if (member) receive('staff', [member]);
+    if (absenceReasons) receive('absenceReasons', absenceReasons);
     if (absences) receive('absences', absences);
     if (exceptionDays) receive('exceptionDays', exceptionDays);
   };

@@ -138,7 +138,14 @@ test('a member manages her own absences and no others', async () => {
   const anna = await salon.addMember();
   const manager = await salon.addMember({role: 'manager'});
   await absent({id: 'hers'}, anna);
-  await absent({staffId: owner.id, kind: 'sick'}, manager);
+  await absent({staffId: owner.id, kind: 'sick', note: 'Láz'}, manager);
+  expect(JSON.stringify(await salon.stored('absences'))).not.toMatch(
+    /sick|Láz/,
+  );
+  expect(await salon.stored('absenceReasons')).toMatchObject([
+    {id: 'away', kind: 'sick', note: 'Láz'},
+    {id: 'hers', kind: 'leave'},
+  ]);
 
   for (const refused of [
     () => absent({id: 'new', staffId: owner.id}, anna),
@@ -151,6 +158,7 @@ test('a member manages her own absences and no others', async () => {
   }
   expect(await anna.call('absence.delete', {id: 'hers'})).toMatchObject({
     absences: [{id: 'hers', deleted: true}],
+    absenceReasons: [{id: 'hers', deleted: true, staffId: anna.id}],
   });
 });
 

@@ -81,6 +81,7 @@ const DOCUMENTS = [
   ['salons/other/staff/owner', record('owner', {userId: 'namesake'})],
   ...STAFF_IDS.flatMap(id => [
     [`${SALON}/bookings/${id}`, {staffId: id}],
+    [`${SALON}/absenceReasons/${id}`, {staffId: id}],
     [`${SALON}/inbox/${id}`, {staffId: id}],
     [`${SALON}/inbox/${id}_deleted`, {staffId: id, deleted: true}],
     [`${SALON}/clients/${id}`, {staffIds: ['colleague', id]}],
@@ -166,6 +167,7 @@ test.each(Object.entries(READERS))(
 
 test.each([
   ['bookings', id => [where('staffId', '==', id)]],
+  ['absenceReasons', id => [where('staffId', '==', id)]],
   ['inbox', id => [where('staffId', '==', id)]],
   ['clients', id => [where('staffIds', 'array-contains', id)]],
   ['clients/*/photos', () => []],

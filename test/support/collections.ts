@@ -1,4 +1,4 @@
-import {holdersOf, NOBODY, TEAM} from './callers';
+import {holdersOf, LEADS, NOBODY, TEAM} from './callers';
 
 /**
  * Every collection, and who may read a document of it that is not her own. The
@@ -18,6 +18,7 @@ export const READERS = {
   'salons/*/exceptionDays': TEAM,
   'salons/*/services': TEAM,
   'salons/*/staff': TEAM,
+  'salons/*/absenceReasons': LEADS,
   'salons/*/bookings': holdersOf('seeAllBookings'),
   'salons/*/clients': holdersOf('manageClients'),
   'salons/*/clients/*/photos': holdersOf('manageClients'),

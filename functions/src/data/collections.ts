@@ -6,7 +6,11 @@ import type {InboxItem} from '../../../src/domain/model/inbox';
 import type {Notification} from '../../../src/domain/model/notification';
 import type {Tombstone} from '../../../src/domain/model/record';
 import type {Salon} from '../../../src/domain/model/salon';
-import type {Absence, ExceptionDay} from '../../../src/domain/model/schedule';
+import type {
+  Absence,
+  AbsenceReason,
+  ExceptionDay,
+} from '../../../src/domain/model/schedule';
 import type {Service} from '../../../src/domain/model/service';
 import type {Staff} from '../../../src/domain/model/staff';
 import {serverOnly, synced} from './converter';
@@ -45,6 +49,7 @@ export function salonData(db: Firestore, salonId: string) {
     services: shared<Service>('services'),
     exceptionDays: shared<ExceptionDay | Tombstone>('exceptionDays'),
     absences: shared<Absence | Tombstone>('absences'),
+    absenceReasons: shared<AbsenceReason | Tombstone>('absenceReasons'),
     bookings: shared<Booking>('bookings'),
     clients: shared<Client | Tombstone>('clients'),
     inbox: shared<InboxItem | Tombstone>('inbox'),

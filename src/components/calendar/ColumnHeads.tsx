@@ -141,7 +141,7 @@ function summaryOf({
   if (!takesBookings(member)) return t('column.former');
   if (guests > 0) return t('column.guests', {number: guests});
   if (working.length > 0) return t('column.free');
-  if (shift && away[0]) return t(`rota:kinds.${away[0].absence.kind}`);
+  if (shift && away.length > 0) return t('rota:away');
   return t(isSalonOpen ? 'column.dayOff' : 'column.closed');
 }
 

@@ -5,8 +5,7 @@ import {View} from 'react-native';
 import type {Shade} from '../../domain/calendar/layout';
 import {formatSpan} from '../../domain/format';
 import type {Absence} from '../../domain/model/schedule';
-import {canManageAbsences} from '../../domain/team/access';
-import {useMe} from '../../hooks/useTeam';
+import {useAbsenceReasons} from '../../hooks/useSalon';
 import {themedStyles} from '../../hooks/useTheme';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
@@ -50,12 +49,12 @@ type AbsenceProps = Box & {
 
 /** Why a colleague is away is for those who may change it. */
 export function AbsenceShade({absence, onOpen, ...box}: AbsenceProps) {
-  const {staffId, kind, note, from, to} = absence;
+  const {id, from, to} = absence;
   const {t} = useTranslation('rota');
   const styles = useStyles();
-  const mayOpen = canManageAbsences(useMe(), staffId);
+  const reason = useAbsenceReasons().get(id);
   const words = compact([
-    ...(mayOpen ? [t(`kinds.${kind}`), note] : [t('away')]),
+    ...(reason ? [t(`kinds.${reason.kind}`), reason.note] : [t('away')]),
     from && to && formatSpan({from, to}),
   ]);
   const style = [styles.shade, styles.absence, box];
@@ -70,7 +69,7 @@ export function AbsenceShade({absence, onOpen, ...box}: AbsenceProps) {
       {line}
     </Text>
   ));
-  return mayOpen ? (
+  return reason ? (
     <Touchable
       aria-label={words.join(', ')}
       onPress={() => onOpen(absence)}

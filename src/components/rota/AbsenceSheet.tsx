@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {absence} from '../../domain/model/schedule';
+import {absenceReason} from '../../domain/model/schedule';
 import {canManageAbsences} from '../../domain/team/access';
 import type {ClockTime} from '../../domain/time';
 import {
@@ -63,7 +63,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
       }>
       <SegmentedControl
         label={t('absence.kind')}
-        options={absence.shape.kind.options.map(value => ({
+        options={absenceReason.shape.kind.options.map(value => ({
           value,
           label: t(`kinds.${value}`),
         }))}

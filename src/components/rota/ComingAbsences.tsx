@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {Absence} from '../../domain/model/schedule';
 import type {Staff} from '../../domain/model/staff';
 import {useToday} from '../../hooks/useNow';
-import {useSchedule} from '../../hooks/useSalon';
+import {useAbsenceReasons, useSchedule} from '../../hooks/useSalon';
 import {type Action, Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';
@@ -19,6 +19,7 @@ type Props = {members: readonly Staff[]; action?: Action};
 export function ComingAbsences({members, action}: Props) {
   const {t} = useTranslation('rota');
   const today = useToday();
+  const reasons = useAbsenceReasons();
   const [shown, setShown] = useState(PAGE);
   const [edited, setEdited] = useState<Absence>();
   const names = new Map(members.map(({id, name}) => [id, name]));
@@ -30,12 +31,13 @@ export function ComingAbsences({members, action}: Props) {
   );
 
   function rowOf(absence: Absence) {
-    const look = absenceLook(absence.kind);
+    const reason = reasons.get(absence.id);
+    const look = absenceLook(reason?.kind);
     const whose = names.size > 1 && names.get(absence.staffId);
     const when = compact([
       describeDates({from: absence.fromDate, to: absence.toDate}, today),
       absence.from && describeAbsenceTimes(absence),
-      absence.note,
+      reason?.note,
     ]);
     return (
       <ListRow

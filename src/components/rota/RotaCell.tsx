@@ -4,14 +4,13 @@ import {memberTone, radii, spacing} from '../../config/tokens';
 import {formatDate, formatSpan, formatTime} from '../../domain/format';
 import type {Staff} from '../../domain/model/staff';
 import type {RotaDay} from '../../domain/schedule/rotaWeek';
-import {canManageAbsences} from '../../domain/team/access';
 import {useLayout} from '../../hooks/useLayout';
-import {useMe} from '../../hooks/useTeam';
+import {useAbsenceReasons} from '../../hooks/useSalon';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import {Icon} from '../common/Icon';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
-import {absenceLook, awayLook} from './describe';
+import {absenceLook} from './describe';
 
 type Props = {
   member: Staff;
@@ -21,15 +20,11 @@ type Props = {
 };
 
 /** Why she is not there at all that day. */
-function useOffLook({member, day}: Props) {
+function useOffLook(day: RotaDay) {
   const {t} = useTranslation('rota');
-  const me = useMe();
+  const reasons = useAbsenceReasons();
   const [away] = day.away;
-  if (day.shift && away) {
-    return canManageAbsences(me, member.id)
-      ? absenceLook(away.absence.kind)
-      : awayLook();
-  }
+  if (day.shift && away) return absenceLook(reasons.get(away.absence.id)?.kind);
   return day.exception?.closed
     ? ({
         icon: 'lock-outline',
@@ -39,12 +34,11 @@ function useOffLook({member, day}: Props) {
     : ({icon: 'minus', tone: undefined, title: t('dayOff')} as const);
 }
 
-export function RotaCell(props: Props) {
-  const {member, day, showsLoad, onPress} = props;
+export function RotaCell({member, day, showsLoad, onPress}: Props) {
   const styles = useStyles();
   const theme = useTheme();
   const {isDesk} = useLayout();
-  const off = useOffLook(props);
+  const off = useOffLook(day);
   const [first, last] = [day.working[0], day.working.at(-1)];
   const name = (state: string) =>
     `${member.name}, ${formatDate(day.date, 'day')}: ${state}`;

@@ -6,18 +6,14 @@ import type {Staff} from '../../domain/model/staff';
 import type {RotaDay} from '../../domain/schedule/rotaWeek';
 import {canEditMember, canManageAbsences} from '../../domain/team/access';
 import type {AbsenceSubject} from '../../hooks/useAbsenceForm';
+import {useAbsenceReasons} from '../../hooks/useSalon';
 import {useMe} from '../../hooks/useTeam';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
 import {AbsenceSheet} from './AbsenceSheet';
 import {DayChangeSheet} from './DayChangeSheet';
-import {
-  absenceLook,
-  awayLook,
-  describeAbsenceTimes,
-  describeBreaks,
-} from './describe';
+import {absenceLook, describeAbsenceTimes, describeBreaks} from './describe';
 
 const KINDS = ['sick', 'leave', 'blocked'] as const;
 
@@ -27,6 +23,7 @@ type Props = {member: Staff; day: RotaDay; onClose: () => void};
 export function RotaDaySheet({member, day, onClose}: Props) {
   const {t} = useTranslation('rota');
   const me = useMe();
+  const reasons = useAbsenceReasons();
   const [subject, setSubject] = useState<AbsenceSubject>();
   const [isChanging, setChanging] = useState(false);
   const {date, shift, exception} = day;
@@ -51,8 +48,8 @@ export function RotaDaySheet({member, day, onClose}: Props) {
         {day.away.map(({absence}) => (
           <ListRow
             key={absence.id}
-            {...(manages ? absenceLook(absence.kind) : awayLook())}
-            hint={manages ? absence.note : undefined}
+            {...absenceLook(reasons.get(absence.id)?.kind)}
+            hint={reasons.get(absence.id)?.note}
             value={describeAbsenceTimes(absence)}
             onPress={manages ? () => setSubject({absence}) : undefined}
           />

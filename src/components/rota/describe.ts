@@ -1,6 +1,6 @@
 import {compact} from 'es-toolkit';
 import {formatDate, formatSpan} from '../../domain/format';
-import type {Absence} from '../../domain/model/schedule';
+import type {Absence, AbsenceReason} from '../../domain/model/schedule';
 import type {WorkingHours} from '../../domain/model/staff';
 import type {ExceptionRun} from '../../domain/schedule/exceptionRuns';
 import type {Weeks} from '../../domain/schedule/planning';
@@ -21,14 +21,15 @@ const ABSENCE_LOOKS = {
   blocked: {icon: 'clock-remove-outline', tone: 'violet'},
 } as const;
 
-export const absenceLook = (kind: Absence['kind']) => ({
-  ...ABSENCE_LOOKS[kind],
-  title: t(`kinds.${kind}`),
-});
-
-/** For colleagues, who need to know only that she is not there. */
-export const awayLook = () =>
-  ({icon: 'account-off-outline', tone: 'neutral', title: t('away')}) as const;
+/** Without a kind it says only that she is away. */
+export const absenceLook = (kind: AbsenceReason['kind'] | undefined) =>
+  kind
+    ? {...ABSENCE_LOOKS[kind], title: t(`kinds.${kind}`)}
+    : ({
+        icon: 'account-off-outline',
+        tone: 'neutral',
+        title: t('away'),
+      } as const);
 
 /** márc. 1–7., with the year only if it is not this one. */
 export function describeDates({from, to}: DateRange, today: LocalDate) {

@@ -11,7 +11,7 @@ export const tombstone = record.extend({
   deleted: z.literal(true),
   /** On a client's: the members whose listeners have to match it. */
   staffIds: z.array(z.string()).optional(),
-  /** On an inbox item's: likewise. */
+  /** On an inbox item's or an absence reason's: likewise. */
   staffId: z.string().optional(),
   /** On a merged card's: the card that took it in. */
   mergedInto: z.string().optional(),

@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import {booking} from './booking';
 import {client} from './client';
 import {inboxItem} from './inbox';
-import {absence, exceptionDay} from './schedule';
+import {absence, absenceReason, exceptionDay} from './schedule';
 import {service} from './service';
 import {staff} from './staff';
 
@@ -11,6 +11,7 @@ const schemas = {
   services: service,
   exceptionDays: exceptionDay,
   absences: absence,
+  absenceReasons: absenceReason,
   clients: client,
   bookings: booking,
   inbox: inboxItem,

@@ -2,7 +2,12 @@ import {z} from 'zod';
 
 import {clockTime, id, line, localDate, newId} from '../model/fields';
 import type {Tombstone} from '../model/record';
-import {type Absence, absence, type ExceptionDay} from '../model/schedule';
+import {
+  type Absence,
+  type AbsenceReason,
+  absenceReason,
+  type ExceptionDay,
+} from '../model/schedule';
 import {because} from '../refusal';
 import {MAX_EXCEPTION_RUN} from '../schedule/exceptionRuns';
 import {type ClockTime, daysBetween} from '../time';
@@ -19,7 +24,7 @@ const absenceInput = z
   .strictObject({
     id: newId,
     staffId: id,
-    kind: absence.shape.kind,
+    kind: absenceReason.shape.kind,
     fromDate: localDate,
     toDate: localDate,
     from: optionalTime,
@@ -63,7 +68,10 @@ const exceptionInput = dates
     because('ends_before_start', 'to'),
   );
 
-const absences = returns<{absences: (Absence | Tombstone)[]}>();
+const absences = returns<{
+  absences: (Absence | Tombstone)[];
+  absenceReasons: (AbsenceReason | Tombstone)[];
+}>();
 const exceptionDays = returns<{exceptionDays: (ExceptionDay | Tombstone)[]}>();
 
 export const rotaOperations = {

@@ -10,7 +10,7 @@ import {
 import {backend} from '..';
 import type {Staff} from '../../domain/model/staff';
 import {type SyncedName, syncedSchemas} from '../../domain/model/synced';
-import {can} from '../../domain/permissions';
+import {seesOwnPartOf} from '../../domain/permissions';
 import {refuse} from '../../domain/refusal';
 import {ifReachable} from './reach';
 
@@ -19,12 +19,10 @@ export const salonRef = ({salonId}: Pick<Staff, 'salonId'>) =>
 
 /** The rules refuse a query that could match more than its asker may see. */
 function ownPart(me: Staff, name: SyncedName) {
-  if (name === 'inbox' || (name === 'bookings' && !can(me, 'seeAllBookings'))) {
-    return [where('staffId', '==', me.id)];
-  }
-  return name === 'clients' && !can(me, 'manageClients')
+  if (name !== 'inbox' && !seesOwnPartOf(me, name)) return [];
+  return name === 'clients'
     ? [where('staffIds', 'array-contains', me.id)]
-    : [];
+    : [where('staffId', '==', me.id)];
 }
 
 export const visible = (

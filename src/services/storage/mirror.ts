@@ -91,6 +91,7 @@ async function read(owner: Identity): Promise<SalonCopy> {
       services: await readCollection('services', fingerprints),
       exceptionDays: await readCollection('exceptionDays', fingerprints),
       absences: await readCollection('absences', fingerprints),
+      absenceReasons: await readCollection('absenceReasons', fingerprints),
       clients: await readCollection('clients', fingerprints),
       bookings: await readCollection('bookings', fingerprints),
       inbox: await readCollection('inbox', fingerprints),

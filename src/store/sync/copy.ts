@@ -29,6 +29,7 @@ function copyOf(owner: Identity): SalonCopy | null {
       services: [...state.services.values()],
       exceptionDays: [...state.exceptionDays.values()],
       absences: [...state.absences.values()],
+      absenceReasons: [...state.absenceReasons.values()],
       clients: [...state.clients.values()],
       bookings: [...state.bookings.values()]
         .map(asConfirmed)

@@ -3,6 +3,7 @@ import type {Staff} from '../../domain/model/staff';
 import {canSeeClient, canSeeColumn} from '../../domain/permissions';
 import {scopeOf} from '../../domain/syncCursor';
 import {viewOf} from '../../domain/syncWindow';
+import {canManageAbsences} from '../../domain/team/access';
 import {queryClient} from '../queryClient';
 import {keepOnly, useSalonStore} from '../salonStore';
 import {dropCursors} from './cursors';
@@ -21,5 +22,6 @@ export function adoptView(me: Staff) {
   dropCursors(({scope}, name) => scope !== scopeOf(me, name));
   useSalonStore.setState({view});
   keepOnly('bookings', ({staffId}) => canSeeColumn(me, staffId));
+  keepOnly('absenceReasons', ({staffId}) => canManageAbsences(me, staffId));
   keepOnly('clients', card => canSeeClient(me, card));
 }

@@ -30,10 +30,11 @@ async function demandRoom({data, now}: SalonTransaction, staffId: string) {
 export const setAbsence: Handler<'absence.set'> = (input, call) =>
   transact(call, async transaction => {
     const {tx, data, read, now} = transaction;
-    const {staffId, fromDate, toDate} = input;
+    const {kind, note, ...period} = input;
+    const {id, staffId, fromDate, toDate} = period;
     demand(canManageAbsences(call.member, staffId));
 
-    const ref = data.absences.doc(input.id);
+    const ref = data.absences.doc(id);
     const [stored, member] = await Promise.all([
       read.stored(ref),
       read.member(staffId),
@@ -48,18 +49,22 @@ export const setAbsence: Handler<'absence.set'> = (input, call) =>
       before?.fromDate === fromDate ? {toDate} : {fromDate, toDate},
     );
 
-    const absence = {...input, updatedAt: nextVersion(stored, now)};
+    const updatedAt = nextVersion(stored, now);
+    const absence = {...period, updatedAt};
+    const reason = {id, staffId, kind, note, updatedAt};
     tx.set(ref, absence);
-    return {absences: [absence]};
+    tx.set(data.absenceReasons.doc(id), reason);
+    return {absences: [absence], absenceReasons: [reason]};
   });
 
 export const deleteAbsence: Handler<'absence.delete'> = ({id}, call) =>
   transact(call, async ({tx, data, read, now}) => {
     const ref = data.absences.doc(id);
     const absence = await read.find(ref);
-    if (!absence) return {absences: []};
+    if (!absence) return {absences: [], absenceReasons: []};
     demand(canManageAbsences(call.member, absence.staffId));
-    const tombstone = tombstoneOf(absence, now);
+    const tombstone = {...tombstoneOf(absence, now), staffId: absence.staffId};
     tx.set(ref, tombstone);
-    return {absences: [tombstone]};
+    tx.set(data.absenceReasons.doc(id), tombstone);
+    return {absences: [tombstone], absenceReasons: [tombstone]};
   });
