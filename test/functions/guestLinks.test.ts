@@ -70,6 +70,16 @@ test('a move keeps the price and passes every public check', async () => {
   expect(await manage('cancel')).toMatchObject({status: 'cancelled'});
 });
 
+test('a guest moves a booking five times at most, and can still cancel it', async () => {
+  for (const time of ['11:00', '12:00', '13:00', '14:00']) {
+    expect((await move(time)).movable).toBe(true);
+  }
+  expect((await move('15:00')).movable).toBe(false);
+  expect(await outcome(move('15:00'))).toBe('ok');
+  expect(await outcome(move('16:00'))).toBe('not_movable');
+  expect(await outcome(manage('cancel'))).toBe('ok');
+});
+
 test('a move is pending again where confirmation is manual', async () => {
   await salon.owner.call('settings.update', {autoConfirm: false});
   const moved = await move('15:00', TODAY);

@@ -31,6 +31,9 @@ export type GuestBooking = Pick<
   movable: boolean;
 };
 
+/** Each move costs the salon a text, and tells its members. */
+const MAX_GUEST_MOVES = 5;
+
 export const guestAct = (at: Instant): Act => ({at, by: {kind: 'guest'}});
 
 export const onlineStatus = ({autoConfirm}: BookingSettings) =>
@@ -42,6 +45,12 @@ const deadlineOf = ({booking, salon}: Appointment) =>
 export const isChangeable = (appointment: Appointment, now: Instant) =>
   ['pending', 'confirmed'].includes(appointment.booking.status) &&
   now < deadlineOf(appointment);
+
+export const isMovable = ({booking, member, services}: Appointment) =>
+  offersOnline(member, services) &&
+  booking.history.filter(
+    ({event, by}) => event === 'moved' && by.kind === 'guest',
+  ).length < MAX_GUEST_MOVES;
 
 export function guestView(
   appointment: Appointment,
@@ -61,7 +70,7 @@ export function guestView(
     staffName: member.name,
     priceFrom: services.some(service => service.priceFrom),
     changeableUntil: changeable ? toLocal(deadlineOf(appointment)) : null,
-    movable: changeable && offersOnline(member, services),
+    movable: changeable && isMovable(appointment),
   };
 }
 

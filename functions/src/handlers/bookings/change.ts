@@ -7,7 +7,8 @@ import {canSeeColumn, demand} from '../../../../src/domain/permissions';
 import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
 import {placeBookings} from '../../data/placeBookings';
-import {type SalonTransaction, transact} from '../../data/salonScope';
+import type {SalonTransaction} from '../../data/salonScope';
+import {transactInTurn} from '../../data/turns';
 import {digest} from '../../digest';
 import type {MemberCall} from '../../gate/calls';
 
@@ -50,7 +51,7 @@ export const changeBookings = (
     within: SalonTransaction,
   ) => Change | Promise<Change>,
 ) =>
-  transact(call, async transaction => {
+  transactInTurn(call, async transaction => {
     const maySee = ({staffId}: Booking) => canSeeColumn(call.member, staffId);
     const first = await transaction.read.booking(input.id);
     demand(maySee(first));

@@ -7,7 +7,8 @@ import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
 import {sheetsAt} from '../../data/monthSheets';
 import {placeBookings} from '../../data/placeBookings';
-import {type SalonTransaction, transact} from '../../data/salonScope';
+import type {SalonTransaction} from '../../data/salonScope';
+import {transactInTurn} from '../../data/turns';
 import {digest} from '../../digest';
 import type {Handler} from '../../gate/calls';
 import {actOf, withoutAnswers} from './change';
@@ -43,7 +44,7 @@ async function alreadyStored(
 }
 
 export const createBooking: Handler<'booking.create'> = (input, call) =>
-  transact(call, async transaction => {
+  transactInTurn(call, async transaction => {
     const {salonId, tx, data} = transaction;
     const {id, clientId = null, recurrence, walkIn} = input;
     const {places, truncated} = planOccurrences(input);

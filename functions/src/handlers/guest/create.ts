@@ -17,7 +17,8 @@ import {refuse} from '../../../../src/domain/refusal';
 import {toLocal} from '../../../../src/domain/salonClock';
 import {commitBookings} from '../../data/commitBookings';
 import {attachManageLink, isStillHers} from '../../data/manageLinks';
-import {type SalonTransaction, transact} from '../../data/salonScope';
+import type {SalonTransaction} from '../../data/salonScope';
+import {transactInTurn} from '../../data/turns';
 import {scopeOfSlug} from '../../data/slugs';
 import {keyedDigest} from '../../digest';
 import type {GuestHandlers} from '../../gate/calls';
@@ -103,7 +104,7 @@ export const createBooking: GuestHandlers['booking.create'] = async (
   const asked = [phone, fullName, serviceIds, staffId, date, time];
   const request = {...input, phone, digest: keyedDigest(context, asked)};
 
-  return transact(scope, async transaction => {
+  return transactInTurn(scope, async transaction => {
     const appointment = await bookOnce(transaction, request);
     const {booking} = appointment;
     return {

@@ -5,9 +5,10 @@ import {
   guestAct,
   guestView,
   isChangeable,
+  isMovable,
   movedByGuest,
 } from '../../../../src/domain/guest/guestBooking';
-import {offerOf, offersOnline} from '../../../../src/domain/guest/menu';
+import {offerOf} from '../../../../src/domain/guest/menu';
 import {refuseIfBarred} from '../../../../src/domain/guest/numberRules';
 import type {Booking} from '../../../../src/domain/model/booking';
 import type {Client} from '../../../../src/domain/model/client';
@@ -20,8 +21,8 @@ import {
   type SalonScope,
   salonScope,
   type SalonTransaction,
-  transact,
 } from '../../data/salonScope';
+import {transactInTurn} from '../../data/turns';
 import type {GuestHandlers} from '../../gate/calls';
 import {readCardsOfNumber, readSearch} from './reads';
 
@@ -57,26 +58,30 @@ export async function openLink(context: Context, link: string) {
 
 async function changeLinked(context: Context, link: string, change: Change) {
   const stored = await findManageLink(context, link);
-  return transact(salonScope(context, stored.salonId), async transaction => {
-    const {now} = transaction;
-    const {booking: before, card} = await linkedBooking(transaction, stored);
-    const appointment = await readAppointment(transaction, before);
-    if (change.isMade(before)) return guestView(appointment, now);
-    if (!isChangeable(appointment, now)) refuse('past_deadline');
+  return transactInTurn(
+    salonScope(context, stored.salonId),
+    async transaction => {
+      const {now} = transaction;
+      const {booking: before, card} = await linkedBooking(transaction, stored);
+      const appointment = await readAppointment(transaction, before);
+      if (change.isMade(before)) return guestView(appointment, now);
+      if (!isChangeable(appointment, now)) refuse('past_deadline');
 
-    const after = await change.make(appointment, transaction, card);
-    await commitBookings(transaction, [{before, after}]);
-    return guestView({...appointment, booking: after}, now);
-  });
+      const after = await change.make(appointment, transaction, card);
+      await commitBookings(transaction, [{before, after}]);
+      return guestView({...appointment, booking: after}, now);
+    },
+  );
 }
 
 /** A move keeps the member, and the lengths and prices that were agreed. */
 function readMoveSearch(
   scope: SalonScope,
-  {booking, member, services}: Appointment,
+  appointment: Appointment,
   range: DateRange,
 ) {
-  if (!offersOnline(member, services)) refuse('not_movable');
+  if (!isMovable(appointment)) refuse('not_movable');
+  const {booking, member} = appointment;
   const offer = offerOf(member, booking.services);
   return readSearch(scope, [offer], range, booking.id);
 }
