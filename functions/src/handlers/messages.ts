@@ -21,6 +21,17 @@ async function visibleBooking({read, member}: MemberCall, id: string) {
   return booking;
 }
 
+/** The gateway knows only a member's id, which any salon could copy. */
+async function hadIdFirst({context, salonId, member}: MemberCall) {
+  const {docs} = await context.db
+    .collectionGroup('staff')
+    .where('id', '==', member.id)
+    .orderBy('createdAt')
+    .limit(1)
+    .get();
+  return docs[0]?.get('salonId') === salonId;
+}
+
 export const messageHandlers: Handlers<typeof messageOperations> = {
   'inbox.markRead': ({ids}, call) =>
     transact(call, async ({tx, data, read, now}) => {
@@ -66,10 +77,9 @@ export const messageHandlers: Handlers<typeof messageOperations> = {
 
   'message.usage': (_, call) => readUsage(call),
 
-  async 'push.register'({token}, {context, member}) {
-    await (context.push ?? refuse('push_unavailable')).register(
-      token,
-      member.id,
-    );
+  async 'push.register'({token}, call) {
+    const {push} = call.context;
+    if (!push || !(await hadIdFirst(call))) refuse('push_unavailable');
+    await push.register(token, call.member.id);
   },
 };
