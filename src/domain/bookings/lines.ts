@@ -1,6 +1,7 @@
 import {sumBy} from 'es-toolkit';
 
 import type {Booking, BookingLine} from '../model/booking';
+import {localDate} from '../model/fields';
 import type {Service} from '../model/service';
 import type {Staff} from '../model/staff';
 import {refuse} from '../refusal';
@@ -63,6 +64,9 @@ export function timed({
   time,
   services,
 }: Pick<Booking, 'date' | 'time' | 'services'>) {
+  // A series can reach dates that no request could name.
+  if (!localDate.safeParse(date).success)
+    refuse('invalid_date', {field: 'date'});
   const totals = totalsOf(services);
   const minute = toMinute(time);
   if (minute + totals.totalDurationMin > MINUTES_IN_DAY) {

@@ -4,7 +4,9 @@ import {because} from '../refusal';
 
 export const id = z
   .string()
-  .regex(/^[A-Za-z0-9][\w-]{0,79}$/, because('invalid_id'));
+  .regex(/^[A-Za-z0-9][\w-]{0,79}$/, because('invalid_id'))
+  // Devices keep records in objects by id, where "constructor" is taken.
+  .refine(text => !(text in Object.prototype), because('invalid_id'));
 
 /** Shorter than an id, to leave room for the number of an occurrence. */
 export const newId = id.max(64, because('invalid_id'));

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {cardDetails} from '../clients/details';
 import type {Client} from '../model/client';
-import {id} from '../model/fields';
+import {id, line} from '../model/fields';
 import {because} from '../refusal';
 import type {ImportRow} from '../transfer/rows';
 import {IMPORT_LIMITS, MAX_FILE_BYTES, type Table} from '../transfer/table';
@@ -18,7 +18,7 @@ export type ImportPreview = {
 };
 
 /** The last record of a file: what it was ordered by, and its id. */
-const cursor = z.tuple([z.string().max(400), id]);
+const cursor = z.tuple([line(400), id]);
 
 export type ExportCursor = z.infer<typeof cursor>;
 
