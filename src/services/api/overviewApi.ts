@@ -1,0 +1,3 @@
+import {operation} from './request';
+
+export const overviewApi = {get: operation('overview.get')};
