@@ -1,12 +1,13 @@
 import {compact, isEqual, uniq} from 'es-toolkit';
 
 import {withChangeCounted} from '../../../src/domain/bookings/clientFigures';
+import type {NewsOptions} from '../../../src/domain/messages/news';
 import type {Booking, BookingChange} from '../../../src/domain/model/booking';
 import type {Client} from '../../../src/domain/model/client';
 import {nextVersion, revised} from '../../../src/domain/model/record';
 import {can} from '../../../src/domain/permissions';
 import {prepareGuestActivity} from '../messaging/guestActivity';
-import {type NewsOptions, prepareGuestMessages} from '../messaging/guestQueue';
+import {prepareGuestMessages} from '../messaging/guestQueue';
 import {prepareSheets} from './monthSheets';
 import type {SalonTransaction} from './salonScope';
 

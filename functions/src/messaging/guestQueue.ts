@@ -1,23 +1,13 @@
 import {chunk} from 'es-toolkit';
 
-import {
-  newsFor,
-  outdatesMessages,
-  remindersOf,
-} from '../../../src/domain/messages/plan';
+import {type NewsOptions, planNews} from '../../../src/domain/messages/news';
+import {outdatesMessages, remindersOf} from '../../../src/domain/messages/plan';
 import type {BookingChange} from '../../../src/domain/model/booking';
 import type {SalonTransaction} from '../data/salonScope';
 import {enqueue, enqueueReminder} from './queue';
 
 /** The most values that Firestore takes in one `in` filter. */
 export const IN_LIMIT = 30;
-
-export type NewsOptions = {
-  /** One text speaks for all the changes. */
-  isSeries?: boolean;
-  /** The guest already knows. Her reminders still follow the change. */
-  quiet?: boolean | null;
-};
 
 export async function queuedTexts(
   {data, read}: SalonTransaction,
@@ -36,7 +26,7 @@ export async function queuedTexts(
 export async function prepareGuestMessages(
   transaction: SalonTransaction,
   allChanges: readonly BookingChange[],
-  {isSeries, quiet}: NewsOptions,
+  options: NewsOptions,
 ) {
   const {tx, data, read, now} = transaction;
   const changes = allChanges.filter(outdatesMessages);
@@ -48,23 +38,14 @@ export async function prepareGuestMessages(
     ),
   ]);
 
-  const news = (quiet ? [] : changes).flatMap(change => {
-    const bookingId = change.after.id;
-    const unsent = outdated.find(
-      text =>
-        text.bookingId === bookingId &&
-        text.kind !== 'reminder' &&
-        !text.leased,
-    );
-    const kind = newsFor(change, unsent?.kind, now);
-    return kind ? [{kind, bookingId}] : [];
-  });
+  const unsent = outdated.filter(
+    text => text.kind !== 'reminder' && !text.leased,
+  );
 
   return () => {
     for (const {id} of outdated) tx.delete(data.notifications.doc(id));
-    for (const item of isSeries ? news.slice(0, 1) : news) {
-      const occurrences = isSeries ? news.length : 1;
-      enqueue(transaction, now, {...item, channel: 'sms', occurrences});
+    for (const news of planNews(changes, unsent, options, now)) {
+      enqueue(transaction, now, {...news, channel: 'sms'});
     }
     for (const {after} of changes) {
       const reminders = remindersOf(after, settings.reminderOffsetsMin, now);

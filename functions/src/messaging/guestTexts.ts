@@ -53,7 +53,9 @@ export function guestTextWriter(scope: SalonScope) {
     if (await optOuts.load(card.phone)) return skipped('opted_out');
 
     const link = await issueManageLink(context, booking);
-    const text = guestText(t, message, {salon, booking, link});
+    const {kind, alsoFor = []} = message;
+    const topic = {kind, occurrences: 1 + alsoFor.length};
+    const text = guestText(t, topic, {salon, booking, link});
     return {via: 'sms', to: card.phone, text, purpose: 'booking', salonId};
   };
 }

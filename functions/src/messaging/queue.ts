@@ -34,6 +34,5 @@ export const enqueueReminder = (
     channel: 'sms',
     kind: 'reminder',
     bookingId,
-    occurrences: 1,
     offsetMin,
   });

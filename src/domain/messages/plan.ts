@@ -1,7 +1,5 @@
 import {isMoved} from '../bookings/edit';
-import {isCalledOff} from '../bookings/status';
 import type {Booking, BookingChange} from '../model/booking';
-import type {GuestMessageKind} from '../model/notification';
 import type {Instant} from '../salonClock';
 import {MINUTE_MS} from '../time';
 
@@ -13,7 +11,7 @@ export const outdatesMessages = ({before, after}: BookingChange) =>
   before.notify !== after.notify ||
   before.guestVersion !== after.guestVersion;
 
-const getsTexts = (booking: Booking, now: Instant) =>
+export const getsTexts = (booking: Booking, now: Instant) =>
   booking.notify &&
   booking.clientId !== null &&
   booking.source !== 'walkin' &&
@@ -32,34 +30,4 @@ export function remindersOf(
   return offsetsMin
     .map(offsetMin => ({offsetMin, dueAt: reminderTime(booking, offsetMin)}))
     .filter(({dueAt}) => dueAt > now);
-}
-
-function newsOfConfirmed(
-  {before, after}: BookingChange,
-  unsent: GuestMessageKind | undefined,
-): GuestMessageKind | undefined {
-  if (before?.guestVersion !== after.guestVersion) return 'confirm';
-  // A cancellation undone before its text went out never happened, for her.
-  if (unsent === 'cancel') return undefined;
-  const isNews = before.status === 'pending' || isCalledOff(before.status);
-  if (isNews || unsent === 'confirm') return 'confirm';
-  if (before.start !== after.start || unsent === 'move') return 'move';
-  return before.staffId === after.staffId ? unsent : 'reassign';
-}
-
-/**
- * What to tell the guest about a change. `unsent` is news that was still in
- * the queue, which this replaces.
- */
-export function newsFor(
-  change: BookingChange,
-  unsent: GuestMessageKind | undefined,
-  now: Instant,
-): GuestMessageKind | undefined {
-  const {before, after} = change;
-  if (!getsTexts(after, now)) return undefined;
-  if (after.status === 'confirmed') return newsOfConfirmed(change, unsent);
-  if (!isCalledOff(after.status)) return undefined;
-  if (before?.status === after.status) return unsent;
-  return after.status === 'cancelled' ? 'cancel' : 'decline';
 }

@@ -1,10 +1,10 @@
 import {formatStart} from '../diary/describe';
 import type {Booking} from '../model/booking';
-import type {GuestMessage} from '../model/notification';
+import type {GuestMessageKind} from '../model/notification';
 import type {BookingSettings} from '../model/salon';
 import {foldForSms} from './sms';
 
-type Topic = Pick<GuestMessage, 'kind' | 'occurrences'>;
+type Topic = {kind: GuestMessageKind; occurrences: number};
 
 const phraseKey = ({kind, occurrences}: Topic) =>
   occurrences === 1 || kind === 'reminder' || kind === 'decline'

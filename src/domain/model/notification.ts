@@ -42,8 +42,10 @@ export type GuestMessage = {
   channel: 'sms';
   kind: GuestMessageKind;
   bookingId: string;
-  /** How many bookings of a series it speaks for. */
-  occurrences: number;
+  /** The later bookings of a series that it also speaks for. */
+  alsoFor?: string[];
+  /** On a cancellation: the unsent news that undoing it brings back. */
+  replaced?: GuestMessageKind | null;
   /** On a reminder: how long before the start it is meant for. */
   offsetMin?: number;
 };
