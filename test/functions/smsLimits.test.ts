@@ -47,6 +47,9 @@ test("a flood of guests' codes starves no other text and no other salon", async 
     await askCode(newPhone(), other.slug),
     await askCode(newPhone(), other.slug),
   ]).toEqual(['ok', 'sms_capped', 'ok', 'sms_capped', 'ok', 'sms_capped']);
+  await askCode(newPhone(), salon.slug);
+  expect(await inboxKinds()).toEqual(['codes_capped']);
+  expect(await other.stored('inbox')).toMatchObject([{kind: 'codes_capped'}]);
 
   expect(await askCode(phone)).toBe('ok');
   expect(await confirmationOf({clientId})).toBe('confirm sent');

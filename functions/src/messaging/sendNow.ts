@@ -1,6 +1,9 @@
 import type {Failed} from '../../../src/domain/messages/delivery';
 import {type RefusalCode, refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
+import {salonScope} from '../data/salonScope';
+import {warnOfCodeCap} from './limitWarnings';
+import {logFault} from './logFault';
 import {
   type ContactMessage,
   type Outgoing,
@@ -27,7 +30,14 @@ export async function sendNow(context: Context, content: ContactMessage) {
   const message = toContact(content);
   const {refusals, giveBack} = await reserveSms(context, [message]);
   const refusal = refusals.get(message);
-  if (refusal) refuse(codeOf(refusal, message));
+  if (refusal) {
+    const {purpose, salonId} = content;
+    const stopsEveryone = refusal.limit && refusal.limit !== 'perNumber';
+    if (purpose === 'guestCode' && salonId && stopsEveryone) {
+      await warnOfCodeCap(salonScope(context, salonId)).catch(logFault);
+    }
+    refuse(codeOf(refusal, message));
+  }
 
   const attempt = await transmit(context, message);
   if (attempt.status === 'sent') return;

@@ -98,7 +98,7 @@ export async function reserveSms(
   context: Context,
   messages: readonly Outgoing[],
 ) {
-  const refusals = new Map<Outgoing, Failed>();
+  const refusals = new Map<Outgoing, Failed & {limit?: Charge['limit']}>();
   const [texts, abroad] = partition(
     messages.filter(message => message.via === 'sms'),
     ({to}) => isInCountries(to, context.settings().smsCountries),
@@ -134,5 +134,5 @@ export async function reserveSms(
 function overLimit({text, limit}: Charge) {
   const {purpose, salonId} = text;
   logger.warn('An SMS limit was hit', {purpose, limit, salonId});
-  return failedForGood(limit === 'allowance' ? limit : 'daily_cap');
+  return {...failedForGood(limit === 'allowance' ? limit : 'daily_cap'), limit};
 }

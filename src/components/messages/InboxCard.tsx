@@ -24,6 +24,7 @@ const LOOKS: Record<InboxItem['kind'], {icon: IconName; tone: ToneName}> = {
   message_failed: {icon: 'message-alert-outline', tone: 'danger'},
   allowance_low: {icon: 'gauge-low', tone: 'warning'},
   allowance_spent: {icon: 'gauge-empty', tone: 'danger'},
+  codes_capped: {icon: 'gauge-empty', tone: 'danger'},
 };
 
 type Props = {item: InboxItem};

@@ -15,6 +15,7 @@ export const inboxItem = record.extend({
     'message_failed',
     'allowance_low',
     'allowance_spent',
+    'codes_capped',
   ]),
   title: z.string(),
   body: z.string(),
