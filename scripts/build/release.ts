@@ -21,7 +21,7 @@ export async function buildRelease(dir: string): Promise<void> {
 
   // The maps serve only to prove what went in.
   const files = await readdir(lib, {recursive: true});
-  for (const map of files.filter(file => file.endsWith('.js.map'))) {
+  for (const map of files.filter(file => file.endsWith('.map'))) {
     await checkReleaseSources(path.join(lib, map));
     await rm(path.join(lib, map));
   }

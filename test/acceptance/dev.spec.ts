@@ -58,11 +58,7 @@ const test = base.extend({
       runs.push(npmRunDev(env));
       return runs.at(-1);
     }
-    // The API client signs in wherever this variable points.
-    const {FIREBASE_AUTH_EMULATOR_HOST} = process.env;
-    process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${ports.auth}`;
     await use({...addressesOf(ports), ports, start});
-    Object.assign(process.env, {FIREBASE_AUTH_EMULATOR_HOST});
     await Promise.all(runs.map(run => run.stop('SIGINT')));
   },
 });
@@ -74,7 +70,11 @@ test('npm run dev opens the demo salon, and keeps a booking over a restart', asy
   test.slow();
   const readOutbox = async () =>
     (await fetch(`${dev.functionsUrl}/dev/outbox.json`)).json();
-  const api = apiClient(dev.functionsUrl, readOutbox);
+  const api = apiClient(
+    dev.functionsUrl,
+    readOutbox,
+    new URL(dev.authUrl).host,
+  );
 
   const first = dev.start();
   expect(await first.output).toMatch(/Szalonka is ready$/);
