@@ -4,6 +4,7 @@ import express, {
   type RequestHandler,
 } from 'express';
 import * as logger from 'firebase-functions/logger';
+import {z} from 'zod';
 
 import {guestView} from '../../../src/domain/guest/guestBooking';
 import {linkInput} from '../../../src/domain/operations/guest';
@@ -121,12 +122,20 @@ export function guestPages(context: Context) {
     .use(() => refuse('salon_not_found'));
 }
 
+/** What Express raises for a condition or a range that a file does not meet. */
+const unmet = z.object({status: z.literal([412, 416])});
+
 /** Whatever goes wrong, a guest gets a page that says what to do. */
 export const kindErrors =
   (context: Context): ErrorRequestHandler =>
   async (error: unknown, _, response, next) => {
     if (response.headersSent) {
       next(error);
+      return;
+    }
+    const status = unmet.safeParse(error).data?.status;
+    if (status) {
+      response.set('Cache-Control', 'no-store').sendStatus(status);
       return;
     }
     const notice = noticeOf(error);
