@@ -12,8 +12,8 @@ import {
 } from '../domain/time';
 import {teamActions} from '../store/teamActions';
 import {newId} from '../utils/newId';
-import {showToast} from '../utils/toast';
-import {showFailure, useAction} from './useAction';
+import {showToast, undoAction} from '../utils/toast';
+import {useAction} from './useAction';
 import {useCheckedForm} from './useCheckedForm';
 import {useAbsenceReasons} from './useSalon';
 import {useScheduleChange} from './useScheduleChange';
@@ -59,7 +59,7 @@ function draftOf(
 }
 
 export function useAbsenceForm(subject: AbsenceSubject, onDone: () => void) {
-  const {t} = useTranslation(['rota', 'common']);
+  const {t} = useTranslation('rota');
   const changeSchedule = useScheduleChange();
   const reasons = useAbsenceReasons();
   const [draft] = useState(() => draftOf(subject, reasons));
@@ -85,10 +85,7 @@ export function useAbsenceForm(subject: AbsenceSubject, onDone: () => void) {
     onDone();
     showToast({
       text: t('absence.deleted'),
-      action: {
-        label: t('common:undo'),
-        onPress: () => void save(draft).catch(showFailure),
-      },
+      action: undoAction(() => save(draft)),
     });
   });
 

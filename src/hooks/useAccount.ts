@@ -3,13 +3,7 @@ import {accountApi} from '../services/api/accountApi';
 import {signInApi} from '../services/api/signInApi';
 import {signOut} from '../store/sessionStore';
 import {showToast} from '../utils/toast';
-import {useAction} from './useAction';
-import {type Question, useConfirm} from './useConfirm';
-
-function useConfirmedAction(question: Question, work: () => Promise<unknown>) {
-  const confirm = useConfirm();
-  return useAction(async () => (await confirm(question)) && work());
-}
+import {useConfirmedAction} from './useAction';
 
 export async function deleteAccount(confirmation: string | null) {
   await accountApi.delete({confirmation});

@@ -101,7 +101,7 @@ export function useBookingForm({
     isSaving: formState.isSubmitting,
     scopeQuestion: saving.scopeQuestion,
     obstacle: saving.obstacle,
-    reload: () => reload.run(),
+    reload: reload.run,
     allowLeaving,
   };
 }

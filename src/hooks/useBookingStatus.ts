@@ -4,10 +4,10 @@ import type {Booking, Payment} from '../domain/model/booking';
 import {refuse} from '../domain/refusal';
 import {bookingActions} from '../store/bookingActions';
 import {changeAhead} from '../store/changeAhead';
+import {withClashWarning} from '../store/clashWarning';
 import {useSalonStore} from '../store/salonStore';
 import {showToast} from '../utils/toast';
 import {useBookingFailure} from './useBookingFailure';
-import {useClashWarning} from './useClashWarning';
 import {selectShortName} from './useGuestName';
 
 const latest = (booking: Booking) =>
@@ -19,15 +19,14 @@ const latest = (booking: Booking) =>
  */
 export function useBookingStatus() {
   const {t} = useTranslation(['booking', 'common']);
-  const showFailure = useBookingFailure();
-  const withWarning = useClashWarning();
+  const showBookingFailure = useBookingFailure();
 
   async function undo(meant: Booking) {
     const booking = latest(meant);
     // The last step is now somebody else's, and not the one that she meant.
     if (booking.status !== meant.status) refuse('conflict');
     const status = booking.previousStatus ?? refuse('nothing_to_undo');
-    const saved = await withWarning(({override}) =>
+    const saved = await withClashWarning(({override}) =>
       changeAhead(booking, {status, previousStatus: null, reason: ''}, seen =>
         bookingActions.undo({...seen, override}),
       ),
@@ -64,7 +63,7 @@ export function useBookingStatus() {
   ) {
     return (booking: Booking, ...rest: Rest) => {
       change(booking, ...rest).catch((error: unknown) =>
-        showFailure(booking.id, error),
+        showBookingFailure(booking.id, error),
       );
     };
   }

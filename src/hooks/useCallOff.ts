@@ -20,7 +20,7 @@ export function useCallOff(
 ) {
   const {t} = useTranslation('booking');
   const {announce} = useBookingStatus();
-  const showFailure = useBookingFailure();
+  const showBookingFailure = useBookingFailure();
   const card = useClient(booking.clientId);
   const {instant} = useNow();
 
@@ -29,7 +29,7 @@ export function useCallOff(
       changeAhead(booking, {}, seen =>
         bookingActions.setStatus({...seen, status, ...choices}),
       ),
-    onError: error => showFailure(booking.id, error),
+    onError: error => showBookingFailure(booking.id, error),
     onSuccess({length}) {
       onDone();
       if (length === 1) announce({...booking, status});

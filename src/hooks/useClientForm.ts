@@ -3,8 +3,8 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
-  type CardDetails,
   cardDetails,
+  type CardDetails,
   editBetween,
 } from '../domain/clients/details';
 import {likelyDuplicates} from '../domain/clients/search';
@@ -14,10 +14,10 @@ import {formatPhone} from '../domain/phones';
 import {isRefusal} from '../domain/refusal';
 import {clientsApi} from '../services/api/clientsApi';
 import {receive} from '../store/salonStore';
+import {askToConfirm} from '../utils/confirm';
 import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
 import {useClientDirectory} from './useClientSearch';
-import {useConfirm} from './useConfirm';
 
 const collisionDetails = z.object({
   fields: z.array(cardDetails.keyof()),
@@ -32,7 +32,6 @@ export type Collision = z.output<typeof collisionDetails> & {
 /** Asks whether to go on, if a new card would probably repeat one. */
 function useDuplicateQuestion() {
   const {t} = useTranslation('clients');
-  const confirm = useConfirm();
   const directory = useClientDirectory();
   return async (id: string, typed: CardDetails) => {
     const twin = likelyDuplicates(directory, typed).find(
@@ -40,7 +39,7 @@ function useDuplicateQuestion() {
     );
     return (
       !twin ||
-      confirm({
+      askToConfirm({
         title: t('duplicate.title'),
         message: t('duplicate.message', {
           name: twin.fullName,

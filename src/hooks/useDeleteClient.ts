@@ -6,9 +6,8 @@ import type {Client} from '../domain/model/client';
 import {clientsApi} from '../services/api/clientsApi';
 import {receive} from '../store/salonStore';
 import {showToast} from '../utils/toast';
-import {useAction} from './useAction';
+import {useConfirmedAction} from './useAction';
 import {useOpenBookings} from './useClientHistory';
-import {useConfirm} from './useConfirm';
 import {useNow} from './useNow';
 
 const BOOKINGS_NAMED = 8;
@@ -35,17 +34,9 @@ function useFallingBookings(client: Client) {
 
 export function useDeleteClient(client: Client, onDeleted: () => void) {
   const {t} = useTranslation('clients');
-  const confirm = useConfirm();
   const bookings = useFallingBookings(client);
-  const {run, isBusy} = useAction(async () => {
-    const {removed} = await clientsApi.delete({id: client.id});
-    onDeleted();
-    receive('clients', [removed]);
-    showToast({text: t('delete.done')});
-  });
-
-  async function ask() {
-    const isSure = await confirm({
+  return useConfirmedAction(
+    {
       title: t('delete.title'),
       message: compact([
         t('delete.message', {name: client.fullName}),
@@ -54,9 +45,12 @@ export function useDeleteClient(client: Client, onDeleted: () => void) {
       confirmLabel: t('delete.confirm'),
       tone: 'danger',
       icon: 'account-remove-outline',
-    });
-    if (isSure) run();
-  }
-
-  return {ask, isBusy};
+    },
+    async () => {
+      const {removed} = await clientsApi.delete({id: client.id});
+      onDeleted();
+      receive('clients', [removed]);
+      showToast({text: t('delete.done')});
+    },
+  );
 }

@@ -5,8 +5,7 @@ import type {ExceptionRun} from '../domain/schedule/exceptionRuns';
 import type {Holiday} from '../domain/schedule/holidays';
 import type {LocalDate} from '../domain/time';
 import {teamActions} from '../store/teamActions';
-import {showToast} from '../utils/toast';
-import {showFailure} from './useAction';
+import {showSaved, showToast, undoAction} from '../utils/toast';
 import {useScheduleChange} from './useScheduleChange';
 
 type Run = InputOf<'exceptionDay.set'>;
@@ -17,7 +16,7 @@ function spanning(dates: readonly (LocalDate | null | undefined)[]) {
 }
 
 export function useExceptionDays() {
-  const {t} = useTranslation(['rota', 'common']);
+  const {t} = useTranslation('rota');
   const changeSchedule = useScheduleChange();
 
   function save(run: Run, onSaved?: () => void) {
@@ -25,7 +24,7 @@ export function useExceptionDays() {
     const dates = spanning([date, toDate, replaces?.date, replaces?.toDate]);
     return changeSchedule(dates, async () => {
       await teamActions.setExceptionDays(run);
-      showToast({text: t('common:saved')});
+      showSaved();
       onSaved?.();
     });
   }
@@ -37,10 +36,7 @@ export function useExceptionDays() {
       await teamActions.deleteExceptionDays({date, toDate});
       showToast({
         text: t('exceptions.deleted'),
-        action: {
-          label: t('common:undo'),
-          onPress: () => void save(run).catch(showFailure),
-        },
+        action: undoAction(() => save(run)),
       });
       onRemoved();
     });

@@ -41,7 +41,7 @@ async function withLargeCopies(photos: readonly ClientPhoto[]) {
 }
 
 /** Saves all that is kept about her, as a page that opens anywhere. */
-export function useExportClient(client: Client) {
+export function useExportClient(client: Client, onSaved: () => void) {
   const {t} = useTranslation('clients');
   return useAction(async () => {
     const [record, photos] = await Promise.all([
@@ -70,5 +70,6 @@ export function useExportClient(client: Client) {
         base64: await readBase64(new Blob([page])),
       });
     }
+    onSaved();
   });
 }

@@ -1,6 +1,6 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef} from 'react';
-import {useConfirmDiscard} from './useConfirm';
+import {askToDiscard} from '../utils/confirm';
 
 /**
  * Asks before a screen with unsaved changes is left. After a save, call the
@@ -8,7 +8,6 @@ import {useConfirmDiscard} from './useConfirm';
  */
 export function useLeaveGuard(isDirty: boolean) {
   const navigation = useNavigation();
-  const confirmDiscard = useConfirmDiscard();
   const isAllowed = useRef(false);
 
   usePreventRemove(isDirty, ({data}) => {
@@ -16,7 +15,7 @@ export function useLeaveGuard(isDirty: boolean) {
     if (isAllowed.current) {
       leave();
     } else {
-      void confirmDiscard().then(discard => discard && leave());
+      void askToDiscard().then(discard => discard && leave());
     }
   });
 

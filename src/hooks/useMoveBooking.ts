@@ -6,10 +6,10 @@ import {formatTime} from '../domain/format';
 import type {Booking} from '../domain/model/booking';
 import {bookingActions} from '../store/bookingActions';
 import {changeAhead} from '../store/changeAhead';
+import {withClashWarning} from '../store/clashWarning';
 import {useSalonStore} from '../store/salonStore';
-import {showToast} from '../utils/toast';
+import {showToast, undoAction} from '../utils/toast';
 import {useBookingFailure} from './useBookingFailure';
-import {useClashWarning} from './useClashWarning';
 import {useColumns} from './useTeam';
 
 type Place = Pick<Booking, 'date' | 'time' | 'staffId'>;
@@ -24,22 +24,21 @@ const describe = (before: Place, after: Place) =>
 
 /** Gives a function that moves one booking at once, and offers the way back. */
 export function useMoveBooking() {
-  const {t} = useTranslation(['calendar', 'common']);
+  const {t} = useTranslation('calendar');
   const team = useColumns();
-  const withWarning = useClashWarning();
-  const showFailure = useBookingFailure();
+  const showBookingFailure = useBookingFailure();
 
   async function send(booking: Booking, place: Place) {
     try {
       const shown = {...place, ...timed({...booking, ...place})};
-      const saved = await withWarning(choice =>
+      const saved = await withClashWarning(choice =>
         changeAhead(booking, shown, seen =>
           bookingActions.update({...seen, ...place, ...choice}),
         ),
       );
       return saved?.[0];
     } catch (error) {
-      showFailure(booking.id, error);
+      showBookingFailure(booking.id, error);
       return undefined;
     }
   }
@@ -53,18 +52,13 @@ export function useMoveBooking() {
   return async function move(booking: Booking, place: Place) {
     const moved = await send(booking, place);
     if (!moved) return;
-    // A former colleague takes nothing back.
+    // A member who has left cannot be given the booking back.
     const canUndo = team.some(({id}) => id === booking.staffId);
     showToast({
       text: t(moved.seriesId ? 'movedOccurrence' : 'moved', {
         where: describe(booking, moved),
       }),
-      action: canUndo
-        ? {
-            label: t('common:undo'),
-            onPress: () => void moveBack(moved, booking),
-          }
-        : undefined,
+      action: canUndo ? undoAction(() => moveBack(moved, booking)) : undefined,
     });
   };
 }

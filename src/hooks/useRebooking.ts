@@ -8,11 +8,11 @@ import {rebookingOptions, rebookingRange} from '../domain/diary/rebooking';
 import type {Booking} from '../domain/model/booking';
 import {holdOf, occupancyOf} from '../domain/schedule/occupancy';
 import {bookingActions} from '../store/bookingActions';
+import {withClashWarning} from '../store/clashWarning';
 import {newId} from '../utils/newId';
 import {showToast} from '../utils/toast';
 import {useAction} from './useAction';
 import {useBookings} from './useBookings';
-import {useClashWarning} from './useClashWarning';
 import {useToday} from './useNow';
 import {useSchedule} from './useSalon';
 import {useServices} from './useServices';
@@ -22,7 +22,6 @@ import {useColumns} from './useTeam';
 export function useRebooking(visit: Booking, onBooked: () => void) {
   const {t} = useTranslation('booking');
   const navigation = useNavigation();
-  const withWarning = useClashWarning();
   const [id] = useState(newId);
   const today = useToday();
   const schedule = useSchedule();
@@ -41,7 +40,7 @@ export function useRebooking(visit: Booking, onBooked: () => void) {
 
   const {run: book, isBusy} = useAction(
     async (start: Pick<Booking, 'date' | 'time'>) => {
-      const saved = await withWarning(choice =>
+      const saved = await withClashWarning(choice =>
         bookingActions.create({
           id,
           clientId,

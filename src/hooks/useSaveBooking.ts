@@ -7,8 +7,8 @@ import type {Booking} from '../domain/model/booking';
 import type {InputOf} from '../domain/operations';
 import {isRefusal, type RefusalCode} from '../domain/refusal';
 import {bookingActions} from '../store/bookingActions';
+import {type ClashChoice, withClashWarning} from '../store/clashWarning';
 import {showToast} from '../utils/toast';
-import {type ClashChoice, useClashWarning} from './useClashWarning';
 
 export type SeriesScope = 'one' | 'following';
 type ScopeQuestion = {answer: (scope: SeriesScope | null) => void};
@@ -16,7 +16,6 @@ type ScopeQuestion = {answer: (scope: SeriesScope | null) => void};
 /** Saves a form's booking with all it must ask on the way. True once saved. */
 export function useSaveBooking() {
   const {t} = useTranslation('bookingForm');
-  const withWarning = useClashWarning();
   const [scopeQuestion, setScopeQuestion] = useState<ScopeQuestion>();
   /** A refusal that saving again cannot get past. */
   const [obstacle, setObstacle] = useState<RefusalCode>();
@@ -40,7 +39,7 @@ export function useSaveBooking() {
     write: (choice: ClashChoice) => Promise<{bookings: Booking[]}>,
   ) {
     try {
-      const result = await withWarning(write);
+      const result = await withClashWarning(write);
       if (result) announce(result.bookings);
       return result !== null;
     } catch (error) {

@@ -3,7 +3,7 @@ import {useEffect} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
-import {showToast} from '../utils/toast';
+import {showSaved} from '../utils/toast';
 import {useCheckedForm} from './useCheckedForm';
 import {useLeaveGuard} from './useLeaveGuard';
 
@@ -24,7 +24,7 @@ export function useScreenForm<Values extends FieldValues, Checked>(
   const form = useCheckedForm(schema, defaultValues, values =>
     around(values, async () => {
       await save(values);
-      showToast({text: t('saved')});
+      showSaved();
       leave();
     }),
   );

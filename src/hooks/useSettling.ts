@@ -5,9 +5,8 @@ import {isRefusal} from '../domain/refusal';
 import {calledOffStatus, type Remedy} from '../domain/schedule/remedies';
 import {errorText} from '../i18n/errorText';
 import {bookingActions} from '../store/bookingActions';
-import {showToast} from '../utils/toast';
-import {showFailure} from './useAction';
-import {useConfirm} from './useConfirm';
+import {askToConfirm} from '../utils/confirm';
+import {showFailure, showToast, undoAction} from '../utils/toast';
 
 export type Way = 'handOver' | 'move' | 'cancel';
 /** One booking is cancelled in a sheet of its own, which asks why. */
@@ -26,8 +25,7 @@ const putBack = ({staffId, date, time}: Booking, {id, updatedAt}: Booking) =>
   bookingActions.update({id, updatedAt, staffId, date, time, override: true});
 
 export function useSettling() {
-  const {t, i18n} = useTranslation('rota', {keyPrefix: 'affected'});
-  const confirm = useConfirm();
+  const {t} = useTranslation('rota', {keyPrefix: 'affected'});
   const [progress, setProgress] = useState<{done: number; total: number}>();
 
   function send(way: Way, {booking, colleague, newTime}: Remedy) {
@@ -66,23 +64,25 @@ export function useSettling() {
   async function settleOne(...[way, remedy]: Parameters<Settle>) {
     const {saved, failure} = await sendInTurn(way, [remedy]);
     const [after] = saved;
-    if (!after) { showFailure(failure); return; }
-    const onPress = () =>
-      void putBack(remedy.booking, after).catch(showFailure);
+    if (!after) {
+      showFailure(failure);
+      return;
+    }
+
     showToast({
       text: t(`${way}.done`, {done: 1}),
-      // One who has left cannot be given it back.
+      // A member who has left cannot be given the booking back.
       action:
         remedy.cause === 'no_member'
           ? undefined
-          : {label: i18n.t('undo'), onPress},
+          : undoAction(() => putBack(remedy.booking, after)),
     });
   }
 
   async function settleAll(way: Way, all: readonly Remedy[]) {
     const remedies = all.filter(remedy => canGo(way, remedy));
     const total = remedies.length;
-    const agreed = await confirm({
+    const agreed = await askToConfirm({
       title: t(`${way}.question`, {total}),
       message: t(`${way}.explanation`),
       confirmLabel: t(`${way}.action`),

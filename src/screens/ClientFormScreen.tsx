@@ -12,7 +12,7 @@ import {useClientForm} from '../hooks/useClientForm';
 import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import type {ScreenProps} from '../navigation/routes';
 import {cardParams} from '../utils/cardParams';
-import {showToast} from '../utils/toast';
+import {showSaved} from '../utils/toast';
 
 export default function ClientFormScreen({
   navigation,
@@ -28,7 +28,7 @@ export default function ClientFormScreen({
     initial: client ? detailsOf(client) : detailsFromSearch(searched),
     onSaved(id) {
       allowLeaving();
-      showToast({text: t('common:saved')});
+      showSaved();
       if (client) navigation.goBack();
       else navigation.replace('ClientCard', {clientId: id});
     },

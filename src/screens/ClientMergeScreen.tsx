@@ -22,21 +22,22 @@ export default function ClientMergeScreen({
   const [chosenId, setChosenId] = useState<string>();
   const [keptId, setKeptId] = useState<string>();
   const chosen = useClient(chosenId);
-  const {ask, isBusy} = useMergeClients(clientId =>
-    navigation.popTo('ClientCard', {clientId}),
-  );
+  const merging = useMergeClients(clientId => {
+    if (navigation.isFocused()) navigation.popTo('ClientCard', {clientId});
+  });
   const header = {
     title: t('merge.title'),
     subtitle: client?.fullName,
     onBack: () => navigation.goBack(),
   };
 
-  if (isBusy)
+  if (merging.isBusy) {
     return (
       <Screen {...header}>
         <Skeleton />
       </Screen>
     );
+  }
   if (!client) return <MissingCard />;
   if (!chosen) {
     return (
@@ -70,7 +71,7 @@ export default function ClientMergeScreen({
         <Button
           icon="call-merge"
           label={t('merge.action')}
-          onPress={() => ask({kept, other})}
+          onPress={() => merging.run({kept, other})}
         />
       }>
       <MergePreview

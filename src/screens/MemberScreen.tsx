@@ -11,14 +11,14 @@ import {MemberProfile} from '../components/team/MemberProfile';
 import {MemberWork} from '../components/team/MemberWork';
 import type {Staff} from '../domain/model/staff';
 import {canEditMember} from '../domain/team/access';
-import {useParting} from '../hooks/useParting';
+import {useMemberRemoval} from '../hooks/useMemberRemoval';
 import {useMe} from '../hooks/useTeam';
 
 function MemberPage({member}: {member: Staff}) {
   const {t} = useTranslation('team');
   const navigation = useNavigation();
   const me = useMe();
-  const removal = useParting(member, 'remove');
+  const removal = useMemberRemoval(member, 'remove');
   const isEditable = canEditMember(me, member);
   // Leaving is on the account's page, and an invitation has its own card.
   const isRemovable =

@@ -1,16 +1,7 @@
-import type {Booking} from '../domain/model/booking';
 import {bookingsApi} from '../services/api/bookingsApi';
-import {receive} from './salonStore';
+import {keeping} from './keeping';
 
-const kept =
-  <Input, Result extends {bookings: Booking[]}>(
-    send: (input: Input) => Promise<Result>,
-  ) =>
-  async (input: Input) => {
-    const result = await send(input);
-    receive('bookings', result.bookings);
-    return result;
-  };
+const kept = keeping('bookings');
 
 /** Writes whose result is on screen at once, ahead of the listener. */
 export const bookingActions = {

@@ -6,12 +6,12 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
   within,
 } from '@testing-library/react-native';
 import {useForm} from 'react-hook-form';
 import {Modal} from 'react-native';
 import {z} from 'zod';
-
 import {AppErrorBoundary} from '../../src/components/common/AppErrorBoundary';
 import {Button} from '../../src/components/common/Button';
 import {CodeInput} from '../../src/components/common/CodeInput';
@@ -190,7 +190,7 @@ test('a sheet with typed text asks before closing, from inside its modal', async
 
   await act(async () => fireEvent(sheet, 'requestClose'));
   await press('Elvetés');
-  expect(onClose).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
 test('a toast outlives the sheet that raised it, and ends with its action', async () => {

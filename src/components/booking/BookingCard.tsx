@@ -8,10 +8,9 @@ import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatDate, formatHuf, formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {visitSpan} from '../../domain/schedule/footprint';
-import {showFailure} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
 import {useGuestName, useShortName} from '../../hooks/useGuestName';
-import {device} from '../../services';
+import {reachOut} from '../../store/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
@@ -54,7 +53,7 @@ export const BookingCard = memo(function BookingCard({
           icon="phone-outline"
           tone={tone}
           label={t('guest.callName', {name})}
-          onPress={() => void device().contact.call(phone).catch(showFailure)}
+          onPress={() => reachOut('call', phone)}
         />
       ) : null}
       {status === 'done' ? (

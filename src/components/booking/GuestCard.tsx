@@ -4,10 +4,9 @@ import {isOpen} from '../../domain/bookings/status';
 import type {Booking} from '../../domain/model/booking';
 import type {Client} from '../../domain/model/client';
 import {formatPhone} from '../../domain/phones';
-import {useAction} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
 import {useGuestName} from '../../hooks/useGuestName';
-import {device} from '../../services';
+import {reachOut} from '../../store/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
@@ -55,8 +54,7 @@ export function GuestCard({booking}: Props) {
 function CardFacts({card}: {card: Client}) {
   const {t} = useTranslation('booking');
   const navigation = useNavigation();
-  const call = useAction((to: string) => device().contact.call(to));
-  const text = useAction((to: string) => device().contact.text(to));
+
   const {id, phone, visitDates, noShows} = card;
   return (
     <>
@@ -82,13 +80,13 @@ function CardFacts({card}: {card: Client}) {
               {...look}
               icon="phone-outline"
               label={t('guest.call')}
-              onPress={() => call.run(phone)}
+              onPress={() => reachOut('call', phone)}
             />
             <Button
               {...look}
               icon="message-text-outline"
               label={t('guest.text')}
-              onPress={() => text.run(phone)}
+              onPress={() => reachOut('text', phone)}
             />
           </>
         ) : null}

@@ -10,7 +10,7 @@ import {errorText} from '../../i18n/errorText';
 import {bookingActions} from '../../store/bookingActions';
 import {changeAhead} from '../../store/changeAhead';
 import {useSalonStore} from '../../store/salonStore';
-import {showToast} from '../../utils/toast';
+import {showSaved} from '../../utils/toast';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Field} from '../common/Field';
@@ -25,7 +25,7 @@ type Props = {booking: Booking; onClose: () => void};
 export function WrapUpSheet({booking, onClose}: Props) {
   const {t} = useTranslation(['booking', 'common']);
   const name = useGuestName(booking);
-  const showFailure = useBookingFailure();
+  const showBookingFailure = useBookingFailure();
   const earlier = useSalonStore(({bookings}) =>
     lastWithFormula([...bookings.values()], booking),
   );
@@ -39,9 +39,9 @@ export function WrapUpSheet({booking, onClose}: Props) {
       ).then(
         () => {
           onClose();
-          showToast({text: t('common:saved')});
+          showSaved();
         },
-        (error: unknown) => showFailure(booking.id, error),
+        (error: unknown) => showBookingFailure(booking.id, error),
       ),
   );
   const {isDirty, isSubmitting, defaultValues} = formState;

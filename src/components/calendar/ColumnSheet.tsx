@@ -4,6 +4,7 @@ import {formatDate, formatSpan} from '../../domain/format';
 import {takesBookings} from '../../domain/team/members';
 import type {CalendarParams} from '../../hooks/useCalendar';
 import type {CalendarActions} from '../../hooks/useCalendarActions';
+import {afterModalCloses} from '../../utils/afterModalCloses';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
 import {Text} from '../common/Text';
@@ -22,7 +23,7 @@ export function ColumnSheet({column, actions, onShow, onClose}: Props) {
   const day = formatDate(date, 'day');
   const closeAnd = (act: () => void) => () => {
     onClose();
-    act();
+    afterModalCloses(act);
   };
   return (
     <Sheet

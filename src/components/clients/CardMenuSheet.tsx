@@ -14,7 +14,7 @@ export function CardMenuSheet({client, onClose}: Props) {
   const {t} = useTranslation('clients');
   const navigation = useNavigation();
   const seesWholeRecord = useCan('seeAllBookings');
-  const exporting = useExportClient(client);
+  const exporting = useExportClient(client, onClose);
   const deleting = useDeleteClient(client, () => {
     if (navigation.isFocused()) navigation.goBack();
   });
@@ -45,7 +45,7 @@ export function CardMenuSheet({client, onClose}: Props) {
               tone="info"
               title={t('export.action')}
               hint={t('export.hint')}
-              onPress={() => exporting.run(undefined, {onSuccess: onClose})}
+              onPress={exporting.run}
             />
           )}
           <ListRow
@@ -53,7 +53,7 @@ export function CardMenuSheet({client, onClose}: Props) {
             tone="danger"
             title={t('delete.action')}
             hint={t('delete.hint')}
-            onPress={deleting.ask}
+            onPress={deleting.run}
           />
         </>
       )}

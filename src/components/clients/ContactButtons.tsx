@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Client} from '../../domain/model/client';
-import {showFailure} from '../../hooks/useAction';
-import {device} from '../../services';
+import {reachOut} from '../../store/reachOut';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
 import {Row} from '../common/Row';
@@ -13,9 +12,6 @@ const WAYS = [
   {way: 'text', field: 'phone', icon: 'message-text-outline'},
   {way: 'mail', field: 'email', icon: 'email-outline'},
 ] as const;
-
-const reach = (way: (typeof WAYS)[number]['way'], address: string) =>
-  device().contact[way](address).catch(showFailure);
 
 export function ContactButtons({client}: Props) {
   const {t} = useTranslation('clients');
@@ -31,7 +27,7 @@ export function ContactButtons({client}: Props) {
             variant="secondary"
             icon={icon}
             label={t(`card.${way}`)}
-            onPress={() => reach(way, address)}
+            onPress={() => reachOut(way, address)}
             grow
           />
         ) : null;
@@ -47,7 +43,7 @@ export function CallButton({client: {fullName, phone}}: Props) {
       icon="phone"
       tone="accent"
       label={t('guest.callName', {name: fullName})}
-      onPress={() => reach('call', phone)}
+      onPress={() => reachOut('call', phone)}
     />
   ) : null;
 }

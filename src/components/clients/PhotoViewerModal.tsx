@@ -7,10 +7,10 @@ import {formatDate} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import type {ClientPhoto} from '../../domain/model/client';
 import {toLocal} from '../../domain/salonClock';
-import {useAction} from '../../hooks/useAction';
-import {useConfirm, useOpenQuestion} from '../../hooks/useConfirm';
+import {useConfirmedAction} from '../../hooks/useAction';
 import {useLayout} from '../../hooks/useLayout';
 import {photoActions} from '../../store/photoStore';
+import {useOpenQuestion} from '../../utils/confirm';
 import {showToast} from '../../utils/toast';
 import {Header} from '../common/Header';
 import {IconButton} from '../common/IconButton';
@@ -29,19 +29,19 @@ type Props = {
 
 function DeleteButton({photo}: Pick<Props, 'photo'>) {
   const {t} = useTranslation(['clients', 'common']);
-  const confirm = useConfirm();
-  const {run, isBusy} = useAction(async () => {
-    const isSure = await confirm({
+  const {run, isBusy} = useConfirmedAction(
+    {
       title: t('photos.deleteTitle'),
       message: t('photos.deleteMessage'),
       confirmLabel: t('common:delete'),
       tone: 'danger',
       icon: 'trash-can-outline',
-    });
-    if (!isSure) return;
-    await photoActions.delete(photo);
-    showToast({text: t('photos.deleted')});
-  });
+    },
+    async () => {
+      await photoActions.delete(photo);
+      showToast({text: t('photos.deleted')});
+    },
+  );
   return (
     <IconButton
       icon="trash-can-outline"

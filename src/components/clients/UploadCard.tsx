@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import {useConfirm} from '../../hooks/useConfirm';
 import {photoActions, type Upload} from '../../store/photoStore';
+import {askToConfirm} from '../../utils/confirm';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ProgressRing} from '../common/ProgressRing';
@@ -14,11 +14,10 @@ type Props = {upload: Upload};
 
 export function UploadCard({upload: {input, progress, failure}}: Props) {
   const {t} = useTranslation(['clients', 'common']);
-  const confirm = useConfirm();
   const percent = Math.round(progress * 100);
 
   async function discard() {
-    const isSure = await confirm({
+    const isSure = await askToConfirm({
       title: t('photos.discardTitle'),
       message: t('photos.discardMessage'),
       confirmLabel: t('photos.discard'),

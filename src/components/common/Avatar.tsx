@@ -1,6 +1,7 @@
 import {sumBy} from 'es-toolkit';
 import {StyleSheet, View} from 'react-native';
 import {memberTone, radii} from '../../config/tokens';
+import {initialsOf} from '../../domain/initials';
 import {useTheme} from '../../hooks/useTheme';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -37,14 +38,6 @@ export function Avatar({name, colorIndex, size = 40}: Props) {
       )}
     </View>
   );
-}
-
-function initialsOf(name: string) {
-  return name
-    .replace(/^(dr|ifj|id|özv)\.\s*/i, '')
-    .split(/\s+/)
-    .flatMap(word => word.match(/\p{L}/u)?.[0].toUpperCase() ?? [])
-    .slice(0, 2);
 }
 
 const styles = StyleSheet.create({

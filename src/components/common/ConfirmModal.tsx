@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import type {Question} from '../../hooks/useConfirm';
+import type {Question} from '../../utils/confirm';
 import {Button} from './Button';
 import {toneIcons} from './Icon';
 import {IconDisc} from './IconDisc';
@@ -16,7 +16,7 @@ export function ConfirmModal({question, onAnswer}: Props) {
     title,
     message,
     confirmLabel,
-    cancelLabel = t('cancel'),
+
     tone = 'accent',
     icon = toneIcons[tone],
   } = question;
@@ -44,7 +44,7 @@ export function ConfirmModal({question, onAnswer}: Props) {
             grow
             variant="secondary"
             tone="neutral"
-            label={cancelLabel}
+            label={t('cancel')}
             onPress={() => onAnswer(false)}
           />
           <Button

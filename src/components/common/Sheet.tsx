@@ -2,9 +2,9 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import {useConfirmDiscard} from '../../hooks/useConfirm';
 import {useLayout} from '../../hooks/useLayout';
 import {themedStyles} from '../../hooks/useTheme';
+import {askToDiscard} from '../../utils/confirm';
 import {IconButton} from './IconButton';
 import {ModalLayer} from './ModalLayer';
 import {OverlayHost} from './OverlayHost';
@@ -12,7 +12,6 @@ import {Row} from './Row';
 import {Text} from './Text';
 
 type Props = {
-  visible?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -23,7 +22,6 @@ type Props = {
 };
 
 export function Sheet({
-  visible = true,
   title,
   subtitle,
   onClose,
@@ -34,13 +32,9 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const {isDesk} = useLayout();
-  const confirmDiscard = useConfirmDiscard();
-  if (!visible) {
-    return null;
-  }
 
   async function close() {
-    if (!dirty || (await confirmDiscard())) {
+    if (!dirty || (await askToDiscard())) {
       onClose();
     }
   }

@@ -7,7 +7,7 @@ import {editableShift} from '../../domain/schedule/shifts';
 import {useAction} from '../../hooks/useAction';
 import {useScheduleChange} from '../../hooks/useScheduleChange';
 import {teamActions} from '../../store/teamActions';
-import {showToast} from '../../utils/toast';
+import {showSaved} from '../../utils/toast';
 import {Banner} from '../common/Banner';
 import {Sheet} from '../common/Sheet';
 import {SwitchRow} from '../common/SwitchRow';
@@ -18,7 +18,7 @@ import {ShiftFields} from './ShiftFields';
 type Props = {staffId: string; day: RotaDay; onClose: () => void};
 
 export function DayChangeSheet({staffId, day, onClose}: Props) {
-  const {t} = useTranslation(['rota', 'common']);
+  const {t} = useTranslation('rota');
   const changeSchedule = useScheduleChange();
   const [initial] = useState(() => editableShift(day));
   const [shift, setShift] = useState(initial);
@@ -27,7 +27,7 @@ export function DayChangeSheet({staffId, day, onClose}: Props) {
   const change = (write: () => Promise<void>) =>
     changeSchedule({staffId, from: date, to: date}, async () => {
       await write();
-      showToast({text: t('common:saved')});
+      showSaved();
       onClose();
     });
   const saving = useAction(() =>

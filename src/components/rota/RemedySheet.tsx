@@ -6,6 +6,7 @@ import {calledOffStatus, type Remedy} from '../../domain/schedule/remedies';
 import {useGuestName} from '../../hooks/useGuestName';
 import {type Settle, WAY_ICONS} from '../../hooks/useSettling';
 import {useColumns} from '../../hooks/useTeam';
+import {afterModalCloses} from '../../utils/afterModalCloses';
 import {CancelSheet} from '../booking/CancelSheet';
 import {IconLine} from '../booking/IconLine';
 import {Avatar} from '../common/Avatar';
@@ -23,7 +24,7 @@ export function RemedySheet({remedy, onSettle, onClose}: Props) {
   const hasColleagues = useColumns().some(({id}) => id !== booking.staffId);
   const [isCancelling, setCancelling] = useState(false);
 
-  const closing = (act: () => void) => () => {
+  const closeAnd = (act: () => void) => () => {
     onClose();
     act();
   };
@@ -42,7 +43,7 @@ export function RemedySheet({remedy, onSettle, onClose}: Props) {
           }
           title={t('handOver.to', {name: colleague.name})}
           hint={t('handOver.hint')}
-          onPress={closing(() => onSettle('handOver', {...remedy, colleague}))}
+          onPress={closeAnd(() => onSettle('handOver', {...remedy, colleague}))}
         />
       ))}
       {hasColleagues && freeColleagues.length === 0 && (
@@ -55,14 +56,14 @@ export function RemedySheet({remedy, onSettle, onClose}: Props) {
           tone="info"
           title={t('move.to', {time: formatStart(newTime)})}
           hint={t('move.hint')}
-          onPress={closing(() => onSettle('move', remedy))}
+          onPress={closeAnd(() => onSettle('move', remedy))}
         />
       )}
       <ListRow
         icon="calendar-search"
         tone="info"
         title={t('move.other')}
-        onPress={closing(() =>
+        onPress={closeAnd(() =>
           navigation.navigate('BookingForm', {
             bookingId: booking.id,
             mode: 'move',
@@ -79,7 +80,10 @@ export function RemedySheet({remedy, onSettle, onClose}: Props) {
         <CancelSheet
           booking={booking}
           status={calledOffStatus(booking)}
-          onClose={onClose}
+          onClose={() => {
+            setCancelling(false);
+            afterModalCloses(onClose);
+          }}
         />
       )}
     </Sheet>

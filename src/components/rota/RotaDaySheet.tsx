@@ -8,6 +8,7 @@ import {canEditMember, canManageAbsences} from '../../domain/team/access';
 import type {AbsenceSubject} from '../../hooks/useAbsenceForm';
 import {useAbsenceReasons} from '../../hooks/useSalon';
 import {useMe} from '../../hooks/useTeam';
+import {afterModalCloses} from '../../utils/afterModalCloses';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
@@ -35,6 +36,12 @@ export function RotaDaySheet({member, day, onClose}: Props) {
     describeBreaks(day.breaks),
     day.bookedMin && t('day.booked', {time: formatDuration(day.bookedMin)}),
   ]);
+
+  function closeBoth() {
+    setSubject(undefined);
+    setChanging(false);
+    afterModalCloses(onClose);
+  }
 
   return (
     <Sheet title={member.name} subtitle={formatDate(date)} onClose={onClose}>
@@ -71,9 +78,9 @@ export function RotaDaySheet({member, day, onClose}: Props) {
           onPress={() => setChanging(true)}
         />
       )}
-      {subject && <AbsenceSheet {...subject} onClose={onClose} />}
+      {subject && <AbsenceSheet {...subject} onClose={closeBoth} />}
       {isChanging && (
-        <DayChangeSheet staffId={member.id} day={day} onClose={onClose} />
+        <DayChangeSheet staffId={member.id} day={day} onClose={closeBoth} />
       )}
     </Sheet>
   );

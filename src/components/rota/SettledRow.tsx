@@ -2,9 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {wouldText} from '../../domain/messages/wouldText';
 import type {BookingChange} from '../../domain/model/booking';
-import {useAction} from '../../hooks/useAction';
 import {useClient} from '../../hooks/useClient';
-import {device} from '../../services';
+import {reachOut} from '../../store/reachOut';
 import {BookingRow} from '../booking/BookingRow';
 import {IconLine} from '../booking/IconLine';
 import {Button} from '../common/Button';
@@ -17,7 +16,6 @@ export function SettledRow({change}: Props) {
   const {after} = change;
   const card = useClient(after.clientId);
   const phone = card?.phone;
-  const call = useAction((number: string) => device().contact.call(number));
   const isTold = wouldText(change, card, after.updatedAt);
 
   return (
@@ -40,7 +38,7 @@ export function SettledRow({change}: Props) {
                 variant="secondary"
                 icon="phone-outline"
                 label={t('booking:guest.call')}
-                onPress={() => call.run(phone)}
+                onPress={() => reachOut('call', phone)}
               />
             ) : null}
           </>

@@ -3,7 +3,7 @@ import {salonOperations} from '../../domain/operations/salon';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useSalon} from '../../hooks/useSalon';
 import {salonApi} from '../../services/api/salonApi';
-import {showToast} from '../../utils/toast';
+import {showSaved} from '../../utils/toast';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
 import {SlugField} from './SlugField';
@@ -19,7 +19,7 @@ export function SlugSheet({onClose}: Props) {
     async input => {
       await salonApi.setSlug(input);
       onClose();
-      showToast({text: t('common:saved')});
+      showSaved();
     },
   );
   return (

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Service} from '../../domain/model/service';
+import {useAction} from '../../hooks/useAction';
 import {useServiceArchive} from '../../hooks/useServiceArchive';
 import {Button} from '../common/Button';
 
@@ -8,14 +9,15 @@ type Props = {service: Service; onArchived: () => void};
 export function ArchiveButton({service, onArchived}: Props) {
   const {t} = useTranslation('services');
   const {archive} = useServiceArchive(service);
+  const archiving = useAction(() => archive().then(onArchived));
   return (
     <Button
       variant="secondary"
       tone="neutral"
       icon="archive-outline"
       label={t('archive.action')}
-      loading={archive.isBusy}
-      onPress={() => archive.run(undefined, {onSuccess: onArchived})}
+      loading={archiving.isBusy}
+      onPress={archiving.run}
     />
   );
 }

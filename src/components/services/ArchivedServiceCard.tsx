@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatDuration} from '../../domain/format';
 import type {Service} from '../../domain/model/service';
+import {useAction} from '../../hooks/useAction';
 import {useServiceArchive} from '../../hooks/useServiceArchive';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
@@ -10,7 +11,7 @@ type Props = {service: Service};
 
 export function ArchivedServiceCard({service}: Props) {
   const {t} = useTranslation('services');
-  const {restore} = useServiceArchive(service);
+  const restore = useAction(useServiceArchive(service).restore);
   return (
     <Card compact tone="neutral">
       <ListRow

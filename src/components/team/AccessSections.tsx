@@ -7,11 +7,11 @@ import {
   type Flag,
   FLAGS,
 } from '../../domain/team/access';
-import {useAction} from '../../hooks/useAction';
-import {useConfirm} from '../../hooks/useConfirm';
+import {useAction, useConfirmedAction} from '../../hooks/useAction';
 import {useMe} from '../../hooks/useTeam';
 import {teamActions} from '../../store/teamActions';
-import {showToast} from '../../utils/toast';
+import {askToConfirm} from '../../utils/confirm';
+import {showSaved} from '../../utils/toast';
 import {Card} from '../common/Card';
 import {Section} from '../common/Section';
 import {SwitchRow} from '../common/SwitchRow';
@@ -20,25 +20,24 @@ import {RoleChoice} from './RoleChoice';
 type Props = {member: Staff};
 
 function FlagSwitch({member, flag}: Props & {flag: Flag}) {
-  const {t} = useTranslation(['team', 'common']);
+  const {t} = useTranslation('team');
   const me = useMe();
-  const confirm = useConfirm();
   const isOn = member.permissions[flag];
   const [wanted, setWanted] = useState(isOn);
   const isOutOfReach = !isOn && !canGrant(me, flag);
-  const isForGood = member.id === me.id && me.role !== 'owner';
+  const cannotRegain = member.id === me.id && me.role !== 'owner';
 
   const askFirst = () =>
-    confirm({
+    askToConfirm({
       title: t('permissions.giveUp.question'),
       message: t('permissions.giveUp.message'),
       confirmLabel: t('permissions.giveUp.confirm'),
       tone: 'danger',
     });
   const {run, isBusy} = useAction(async (value: boolean) => {
-    if (isForGood && !(await askFirst())) return;
+    if (cannotRegain && !(await askFirst())) return;
     await teamActions.setAccess({id: member.id, permissions: {[flag]: value}});
-    showToast({text: t('common:saved')});
+    showSaved();
   });
 
   return (
@@ -60,19 +59,19 @@ function FlagSwitch({member, flag}: Props & {flag: Flag}) {
 
 /** Her role and her four permissions, each saved as it is changed. */
 export function AccessSections({member}: Props) {
-  const {t} = useTranslation(['team', 'common']);
-  const confirm = useConfirm();
-  const roleChange = useAction(async (role: Exclude<Role, 'owner'>) => {
-    const agreed = await confirm({
+  const {t} = useTranslation('team');
+  const roleChange = useConfirmedAction<Exclude<Role, 'owner'>>(
+    role => ({
       title: t(`role.${role}.question`, {name: member.name}),
       message: t(`role.${role}.message`),
       confirmLabel: t('role.confirm'),
       icon: 'shield-account-outline',
-    });
-    if (!agreed) return;
-    await teamActions.setAccess({id: member.id, role});
-    showToast({text: t('common:saved')});
-  });
+    }),
+    async role => {
+      await teamActions.setAccess({id: member.id, role});
+      showSaved();
+    },
+  );
 
   return (
     <>

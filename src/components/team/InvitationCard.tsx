@@ -5,8 +5,8 @@ import type {Staff} from '../../domain/model/staff';
 import {toLocal} from '../../domain/salonClock';
 import {logInState} from '../../domain/team/invitations';
 import {useAction} from '../../hooks/useAction';
+import {useMemberRemoval} from '../../hooks/useMemberRemoval';
 import {useNow} from '../../hooks/useNow';
-import {useParting} from '../../hooks/useParting';
 import {teamActions} from '../../store/teamActions';
 import {showToast} from '../../utils/toast';
 import {Button} from '../common/Button';
@@ -23,7 +23,7 @@ export function InvitationCard({member}: Props) {
   const navigation = useNavigation();
   const {instant} = useNow();
   const state = logInState(member, instant);
-  const withdrawal = useParting(member, 'withdrawInvitation');
+  const withdrawal = useMemberRemoval(member, 'withdrawInvitation');
   const resending = useAction(async () => {
     await teamActions.resendInvitation({id: member.id});
     showToast({text: t('invite.sent')});

@@ -6,7 +6,7 @@ import {invitedContact} from '../../domain/team/invitations';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useScheduleChange} from '../../hooks/useScheduleChange';
 import {teamActions} from '../../store/teamActions';
-import {showToast} from '../../utils/toast';
+import {showSaved} from '../../utils/toast';
 import {FormSwitch} from '../common/FormSwitch';
 import {FormTextField} from '../common/FormTextField';
 import {Sheet} from '../common/Sheet';
@@ -17,7 +17,7 @@ import {ColorChoice} from './ColorChoice';
 type Props = {member: Staff; onClose: () => void};
 
 export function MemberDetailsSheet({member, onClose}: Props) {
-  const {t} = useTranslation(['team', 'common']);
+  const {t} = useTranslation('team');
   const changeSchedule = useScheduleChange();
   const {id, name, color, hasColumn} = member;
   const {control, formState, submit} = useCheckedForm(
@@ -33,7 +33,7 @@ export function MemberDetailsSheet({member, onClose}: Props) {
     details => {
       async function save() {
         await teamActions.update(details);
-        showToast({text: t('common:saved')});
+        showSaved();
         onClose();
       }
       const losesColumn = hasColumn && !details.hasColumn;

@@ -4,8 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Staff} from '../../domain/model/staff';
 import {formatPhone} from '../../domain/phones';
-import {showFailure} from '../../hooks/useAction';
-import {device} from '../../services';
+import {reachOut} from '../../store/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
@@ -42,14 +41,14 @@ export function MemberProfile({member, isEditable}: Props) {
         <ListRow
           icon="phone-outline"
           title={formatPhone(phone)}
-          onPress={() => void device().contact.call(phone).catch(showFailure)}
+          onPress={() => reachOut('call', phone)}
         />
       ) : null}
       {email ? (
         <ListRow
           icon="email-outline"
           title={email}
-          onPress={() => void device().contact.mail(email).catch(showFailure)}
+          onPress={() => reachOut('mail', email)}
         />
       ) : null}
       {isEditing && (

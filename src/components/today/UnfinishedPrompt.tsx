@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {priceOf} from '../../domain/diary/describe';
 import {formatHuf} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
-import {useAction} from '../../hooks/useAction';
+import {useConfirmedAction} from '../../hooks/useAction';
 import {useBookingStatus} from '../../hooks/useBookingStatus';
-import {useConfirm} from '../../hooks/useConfirm';
 import {bookingActions} from '../../store/bookingActions';
 import {showToast} from '../../utils/toast';
 import {BookingRow} from '../booking/BookingRow';
@@ -22,14 +21,13 @@ type Props = {bookings: readonly Booking[]};
 export function UnfinishedPrompt({bookings}: Props) {
   const {t} = useTranslation(['today', 'booking']);
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const {setStatus} = useBookingStatus();
   const [isOpen, setOpen] = useState(false);
   const shown = bookings.slice(-SHOWN_AT_ONCE).reverse();
   const number = shown.length;
 
-  const finishAll = useAction(async () => {
-    const isSure = await confirm({
+  const finishAll = useConfirmedAction(
+    {
       icon: 'check-all',
       title: t('unfinished.question'),
       message: t('unfinished.consequence', {
@@ -37,13 +35,14 @@ export function UnfinishedPrompt({bookings}: Props) {
         amount: formatHuf(priceOf(shown)),
       }),
       confirmLabel: t('booking:step.done'),
-    });
-    if (!isSure) return;
-    for (const {id, updatedAt} of shown) {
-      await bookingActions.setStatus({id, updatedAt, status: 'done'});
-    }
-    showToast({text: t('unfinished.finished', {number})});
-  });
+    },
+    async () => {
+      for (const {id, updatedAt} of shown) {
+        await bookingActions.setStatus({id, updatedAt, status: 'done'});
+      }
+      showToast({text: t('unfinished.finished', {number})});
+    },
+  );
 
   const actionsFor = (booking: Booking) =>
     (['no_show', 'done'] as const).map(step => (
@@ -67,32 +66,33 @@ export function UnfinishedPrompt({bookings}: Props) {
         title={t('unfinished.prompt', {number: bookings.length})}
         action={{label: t('unfinished.open'), onPress: () => setOpen(true)}}
       />
-      <Sheet
-        visible={isOpen}
-        title={t('unfinished.title')}
-        subtitle={t('unfinished.hint')}
-        onClose={() => setOpen(false)}
-        footer={
-          <Button
-            icon="check-all"
-            label={t('unfinished.finishAll', {number})}
-            loading={finishAll.isBusy}
-            onPress={finishAll.run}
-          />
-        }>
-        {shown.map(booking => (
-          <BookingRow
-            key={booking.id}
-            showDate
-            booking={booking}
-            actions={actionsFor(booking)}
-            onPress={({id}) => {
-              setOpen(false);
-              navigation.navigate('BookingDetail', {bookingId: id});
-            }}
-          />
-        ))}
-      </Sheet>
+      {isOpen && (
+        <Sheet
+          title={t('unfinished.title')}
+          subtitle={t('unfinished.hint')}
+          onClose={() => setOpen(false)}
+          footer={
+            <Button
+              icon="check-all"
+              label={t('unfinished.finishAll', {number})}
+              loading={finishAll.isBusy}
+              onPress={finishAll.run}
+            />
+          }>
+          {shown.map(booking => (
+            <BookingRow
+              key={booking.id}
+              showDate
+              booking={booking}
+              actions={actionsFor(booking)}
+              onPress={({id}) => {
+                setOpen(false);
+                navigation.navigate('BookingDetail', {bookingId: id});
+              }}
+            />
+          ))}
+        </Sheet>
+      )}
     </>
   );
 }

@@ -3,29 +3,27 @@ import {useTranslation} from 'react-i18next';
 import type {Staff} from '../domain/model/staff';
 import {teamActions} from '../store/teamActions';
 import {showToast} from '../utils/toast';
-import {useAction} from './useAction';
-import {useConfirm} from './useConfirm';
+import {useConfirmedAction} from './useAction';
 import {useScheduleChange} from './useScheduleChange';
 
 /** Removes a member or withdraws her invitation, after asking. */
-export function useParting(
+export function useMemberRemoval(
   {id, name, status}: Staff,
   way: 'remove' | 'withdrawInvitation',
 ) {
   const {t} = useTranslation('team');
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const changeSchedule = useScheduleChange();
   const leavesTeam = way === 'remove' || status === 'invited';
 
-  async function part() {
+  async function remove() {
     await teamActions[way]({id});
     showToast({text: t(`${way}.done`)});
     if (leavesTeam && navigation.isFocused()) navigation.goBack();
   }
 
-  return useAction(async () => {
-    const agreed = await confirm({
+  return useConfirmedAction(
+    {
       title: t(`${way}.question`),
       message: t(leavesTeam ? 'remove.message' : 'withdrawInvitation.message', {
         name,
@@ -33,8 +31,7 @@ export function useParting(
       confirmLabel: t(`${way}.confirm`),
       tone: 'danger',
       icon: 'account-remove-outline',
-    });
-    if (!agreed) return;
-    await (leavesTeam ? changeSchedule({staffId: id}, part) : part());
-  });
+    },
+    () => (leavesTeam ? changeSchedule({staffId: id}, remove) : remove()),
+  );
 }

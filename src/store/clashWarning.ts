@@ -2,13 +2,13 @@ import {groupBy, uniq} from 'es-toolkit';
 import type {ClashPolicy} from '../domain/bookings/placement';
 import {formatDate, formatSpan} from '../domain/format';
 import {isRefusal, type Refusal} from '../domain/refusal';
-import {clash, type Clash} from '../domain/schedule/clashes';
+import {type Clash, clash} from '../domain/schedule/clashes';
 import {visitSpan} from '../domain/schedule/footprint';
 import {WHOLE_DAY} from '../domain/schedule/hours';
 import {contains} from '../domain/schedule/spans';
 import {i18n} from '../i18n';
-import {useSalonStore} from '../store/salonStore';
-import {type Question, useConfirm} from './useConfirm';
+import {askToConfirm, type Question} from '../utils/confirm';
+import {useSalonStore} from './salonStore';
 
 export type ClashChoice = Pick<ClashPolicy, 'override' | 'skipClashes'>;
 
@@ -62,29 +62,25 @@ function warningOf(
 }
 
 /**
- * Gives a function that runs a booking write. If something is in the way, it
- * names it, asks, and writes again with the answer. Null means she backed out.
+ * Runs a booking write. If something is in the way, it names it, asks, and
+ * writes again with the answer. Null means she backed out.
  */
-export function useClashWarning() {
-  const confirm = useConfirm();
-
-  return async function withWarning<Result>(
-    write: (choice: ClashChoice) => Promise<Result>,
-    tried: ClashChoice = {},
-  ): Promise<Result | null> {
-    try {
-      return await write(tried);
-    } catch (error) {
-      if (!isRefusal(error, 'slot_taken', 'outside_hours', 'series_clash')) {
-        throw error;
-      }
-      const {choice, ...question} = warningOf(error, tried);
-      const goesOn = await confirm({
-        ...question,
-        tone: 'warning',
-        icon: 'calendar-alert',
-      });
-      return goesOn ? withWarning(write, choice) : null;
+export async function withClashWarning<Result>(
+  write: (choice: ClashChoice) => Promise<Result>,
+  tried: ClashChoice = {},
+): Promise<Result | null> {
+  try {
+    return await write(tried);
+  } catch (error) {
+    if (!isRefusal(error, 'slot_taken', 'outside_hours', 'series_clash')) {
+      throw error;
     }
-  };
+    const {choice, ...question} = warningOf(error, tried);
+    const goesOn = await askToConfirm({
+      ...question,
+      tone: 'warning',
+      icon: 'calendar-alert',
+    });
+    return goesOn ? withClashWarning(write, choice) : null;
+  }
 }
