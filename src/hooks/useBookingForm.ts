@@ -25,7 +25,6 @@ export type BookingFormOptions = {
   booking?: Booking;
   /** Goes to whoever is free, until a member is picked. */
   isForAnyone?: boolean;
-  onClose: () => void;
 };
 
 export type BookingFormState = ReturnType<typeof useBookingForm>;
@@ -34,7 +33,6 @@ export function useBookingForm({
   start,
   booking,
   isForAnyone,
-  onClose,
 }: BookingFormOptions) {
   const me = useMe();
   const saving = useSaveBooking();
@@ -45,9 +43,7 @@ export function useBookingForm({
       ? !isChanged ||
         (await saving.update(opened, draft, isMoved && !tellsOfMove))
       : await saving.create(input);
-    if (!isSaved) return;
-    allowLeaving();
-    onClose();
+    if (isSaved) leave();
   });
   const {control, formState, setValue} = form;
   const draft: BookingDraft = useWatch({control, compute: values => values});
@@ -63,7 +59,7 @@ export function useBookingForm({
   const isMoved = Boolean(changed.date ?? changed.time ?? changed.staffId);
   const claimsTime =
     !opened || isMoved || Boolean(changed.serviceIds ?? changed.adjustments);
-  const allowLeaving = useLeaveGuard(isChanged);
+  const leave = useLeaveGuard(isChanged);
 
   const isUndecided =
     isForAnyone && !formState.touchedFields.staffId && !formState.isSubmitting;
@@ -102,6 +98,6 @@ export function useBookingForm({
     scopeQuestion: saving.scopeQuestion,
     obstacle: saving.obstacle,
     reload: reload.run,
-    allowLeaving,
+    leave,
   };
 }

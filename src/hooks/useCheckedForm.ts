@@ -8,7 +8,8 @@ import {
 } from 'react-hook-form';
 import type {z} from 'zod';
 import {Refusal} from '../domain/refusal';
-import {showFailure} from './useAction';
+import {showFailure} from '../utils/toast';
+import {useSingleFlight} from './useSingleFlight';
 
 /**
  * A form checked by its operation's schema. A refusal that names one of its
@@ -17,17 +18,22 @@ import {showFailure} from './useAction';
 export function useCheckedForm<Values extends FieldValues, Checked>(
   schema: z.ZodType<Checked, Values>,
   defaultValues: NoInfer<DefaultValues<Values>>,
-  save: (values: Checked) => Promise<unknown>,
+  save: (values: Checked) => unknown,
 ) {
   const form = useForm<Values, unknown, Checked>({
     resolver: zodResolver(schema),
     defaultValues,
   });
+  // A form holds its record's id, but has no place for an error about it.
   const isField = (name: unknown): name is Path<Values> =>
-    typeof name === 'string' && get(form.getValues(), name) !== undefined;
+    typeof name === 'string' &&
+    name !== 'id' &&
+    get(form.getValues(), name) !== undefined;
 
-  const submit = form.handleSubmit(values =>
-    save(values).catch((error: unknown) => {
+  const checkAndSave = form.handleSubmit(async values => {
+    try {
+      await save(values);
+    } catch (error) {
       if (error instanceof Refusal && isField(error.details.field)) {
         form.setError(
           error.details.field,
@@ -37,7 +43,10 @@ export function useCheckedForm<Values extends FieldValues, Checked>(
       } else {
         showFailure(error);
       }
-    }),
-  );
-  return {...form, submit: () => void submit()};
+    }
+  });
+  // Enter in a field still submits while the button is disabled.
+  const submit = useSingleFlight(() => checkAndSave());
+
+  return {...form, submit};
 }

@@ -1,7 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {DefaultValues, FieldValues} from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import type {z} from 'zod';
 import {showSaved} from '../utils/toast';
 import {useCheckedForm} from './useCheckedForm';
@@ -19,8 +17,6 @@ export function useScreenForm<Values extends FieldValues, Checked>(
   save: (values: NoInfer<Checked>) => Promise<unknown>,
   around: Around<NoInfer<Checked>> = (_, saveAndLeave) => saveAndLeave(),
 ) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
   const form = useCheckedForm(schema, defaultValues, values =>
     around(values, async () => {
       await save(values);
@@ -30,19 +26,13 @@ export function useScreenForm<Values extends FieldValues, Checked>(
   );
   const {watch, trigger} = form;
   const {isDirty, isSubmitted} = form.formState;
-  const allowLeaving = useLeaveGuard(isDirty);
+  const leave: () => void = useLeaveGuard(isDirty);
 
   // An error under one field can be mended in another.
   useEffect(
     () => (isSubmitted ? watch(() => void trigger()).unsubscribe : undefined),
     [isSubmitted, watch, trigger],
   );
-
-  function leave(): void {
-    allowLeaving();
-    // She may have gone back herself while a slow save was on its way.
-    if (navigation.isFocused()) navigation.goBack();
-  }
 
   return {...form, leave};
 }

@@ -7,7 +7,7 @@ import {firstProblem} from '../domain/schedule/shifts';
 import {rotaFollowing} from '../domain/setup/openingWeek';
 import {addDays, mondayOf} from '../domain/time';
 import {teamActions} from '../store/teamActions';
-import {showFailure} from './useAction';
+import {showFailure} from '../utils/toast';
 import {useToday} from './useNow';
 import {useSalon} from './useSalon';
 import {useScheduleChange} from './useScheduleChange';
@@ -78,7 +78,7 @@ export function useWeeksDraft(member: Staff) {
     shown,
     show,
     swap,
-    save,
-    isSaving: formState.isSubmitting,
+    submit: save,
+    formState,
   };
 }

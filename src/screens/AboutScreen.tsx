@@ -13,7 +13,7 @@ export default function AboutScreen() {
   const {t} = useTranslation('help');
   const navigation = useNavigation();
   return (
-    <Screen title={t('about.title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('about.title')} onBack={navigation.goBack}>
       <Card contentStyle={styles.nameplate}>
         <Mark size={96} />
         <Text variant="display" level={2}>

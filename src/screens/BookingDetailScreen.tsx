@@ -31,7 +31,7 @@ export default function BookingDetailScreen({
   const {bookingId} = parameters.parse(route.params);
   const {booking, isLoading, failure, reload} = useBooking(bookingId);
   const card = useClient(booking?.clientId);
-  const header = {title: t('detail.title'), onBack: () => navigation.goBack()};
+  const header = {title: t('detail.title'), onBack: navigation.goBack};
 
   if (!booking) {
     return (

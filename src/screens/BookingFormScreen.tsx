@@ -29,7 +29,7 @@ const routeParams = z.object({
   serviceIds: z.string().catch(''),
 });
 
-type Props = {params: z.infer<typeof routeParams>; onClose: () => void};
+type Props = {params: z.infer<typeof routeParams>; onBack: () => void};
 
 export default function BookingFormScreen({
   navigation,
@@ -41,12 +41,12 @@ export default function BookingFormScreen({
     <Form
       key={JSON.stringify(params)}
       params={params}
-      onClose={() => navigation.goBack()}
+      onBack={navigation.goBack}
     />
   );
 }
 
-function NewBooking({params, onClose}: Props) {
+function NewBooking({params, onBack}: Props) {
   const {t} = useTranslation('bookingForm');
   const [bookingId] = useState(newId);
   const now = useNow();
@@ -61,7 +61,7 @@ function NewBooking({params, onClose}: Props) {
 
   if (!member) {
     return (
-      <Screen title={t(`title.${mode}`)} onBack={onClose}>
+      <Screen title={t(`title.${mode}`)} onBack={onBack}>
         <EmptyState
           icon="calendar-remove-outline"
           title={t('noColumn.title')}
@@ -87,12 +87,11 @@ function NewBooking({params, onClose}: Props) {
       mode={mode}
       start={start}
       isForAnyone={walkIn && !params.staffId}
-      onClose={onClose}
     />
   );
 }
 
-function ExistingBooking({params, onClose}: Props) {
+function ExistingBooking({params, onBack}: Props) {
   const {t} = useTranslation('bookingForm');
   const {
     booking: live,
@@ -107,16 +106,11 @@ function ExistingBooking({params, onClose}: Props) {
 
   if (booking) {
     return (
-      <BookingForm
-        mode={mode}
-        start={draftOf(booking)}
-        booking={booking}
-        onClose={onClose}
-      />
+      <BookingForm mode={mode} start={draftOf(booking)} booking={booking} />
     );
   }
   return (
-    <Screen title={t(`title.${mode}`)} onBack={onClose}>
+    <Screen title={t(`title.${mode}`)} onBack={onBack}>
       {isLoading ? (
         <Skeleton />
       ) : (

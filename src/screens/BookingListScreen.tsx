@@ -70,7 +70,7 @@ export default function BookingListScreen({
       title={t('title')}
       subtitle={list.cursor ? undefined : total}
       scroll={false}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       toolbar={
         <>
           <SearchField

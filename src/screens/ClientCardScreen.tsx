@@ -37,7 +37,7 @@ function OpenCard({
     <Screen
       width="wide"
       title={t('card.title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       actions={
         <>
           <IconButton

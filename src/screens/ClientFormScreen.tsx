@@ -1,11 +1,11 @@
+import {StackActions} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardFields} from '../components/clients/CardFields';
 import {CollisionSheet} from '../components/clients/CollisionSheet';
 import {DuplicateNotice} from '../components/clients/DuplicateNotice';
 import {MissingCard} from '../components/clients/MissingCard';
-import {Button} from '../components/common/Button';
-import {Screen} from '../components/common/Screen';
+import {FormScreen} from '../components/common/FormScreen';
 import {detailsFromSearch, detailsOf} from '../domain/clients/details';
 import {useClient} from '../hooks/useClient';
 import {useClientForm} from '../hooks/useClientForm';
@@ -18,7 +18,7 @@ export default function ClientFormScreen({
   navigation,
   route,
 }: ScreenProps<'ClientForm'>) {
-  const {t} = useTranslation(['clients', 'common']);
+  const {t} = useTranslation('clients');
   const {clientId, searched = ''} = cardParams.parse(route.params);
   // As it was when the form opened: later changes must not touch what she types.
   const [client] = useState(useClient(clientId));
@@ -27,28 +27,19 @@ export default function ClientFormScreen({
     clientId,
     initial: client ? detailsOf(client) : detailsFromSearch(searched),
     onSaved(id) {
-      allowLeaving();
       showSaved();
-      if (client) navigation.goBack();
-      else navigation.replace('ClientCard', {clientId: id});
+      leave(
+        client ? undefined : StackActions.replace('ClientCard', {clientId: id}),
+      );
     },
   });
   const {id, control, formState, collision, submit} = form;
-  const allowLeaving = useLeaveGuard(formState.isDirty);
+  const leave = useLeaveGuard(formState.isDirty);
   const [fullName, phone] = form.watch(['fullName', 'phone']);
 
   if (clientId !== undefined && !client) return <MissingCard />;
   return (
-    <Screen
-      title={t(client ? 'form.edit' : 'list.add')}
-      onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          label={t('common:save')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }>
+    <FormScreen title={t(client ? 'form.edit' : 'list.add')} form={form}>
       <CardFields
         control={control}
         isNew={!client}
@@ -71,6 +62,6 @@ export default function ClientFormScreen({
           onClose={form.dismissCollision}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -28,7 +28,7 @@ export default function ClientMergeScreen({
   const header = {
     title: t('merge.title'),
     subtitle: client?.fullName,
-    onBack: () => navigation.goBack(),
+    onBack: navigation.goBack,
   };
 
   if (merging.isBusy) {

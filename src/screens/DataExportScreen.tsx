@@ -28,7 +28,7 @@ export default function DataExportScreen({
   const years = rangeRight(yearOf(opened), yearOf(today) + 1);
 
   return (
-    <Screen title={t('title')} width="wide" onBack={() => navigation.goBack()}>
+    <Screen title={t('title')} width="wide" onBack={navigation.goBack}>
       <Banner
         icon="shield-lock-outline"
         title={t('intro')}

@@ -29,7 +29,7 @@ export default function ExceptionDaysScreen({
   return (
     <Screen
       title={t('title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       footer={
         <Button icon="plus" label={t('add')} onPress={() => setSheet({})} />
       }>

@@ -15,7 +15,7 @@ export default function HelpScreen() {
   return (
     <Screen
       title={t('title')}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       toolbar={
         <SearchField
           label={t('search')}

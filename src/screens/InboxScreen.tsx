@@ -19,7 +19,7 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
     <Screen
       title={t('title')}
       subtitle={hasUnread ? t('unread', {unread: unread.length}) : undefined}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       scroll={false}
       actions={
         hasUnread && (

@@ -1,11 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../components/common/Banner';
-import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
+import {FormScreen} from '../components/common/FormScreen';
 import {FormSwitch} from '../components/common/FormSwitch';
 import {FormTextField} from '../components/common/FormTextField';
-import {Screen} from '../components/common/Screen';
 import {Section} from '../components/common/Section';
 import {SegmentedControl} from '../components/common/SegmentedControl';
 import {useFormField} from '../components/common/useFormField';
@@ -17,22 +15,19 @@ import type {ScreenProps} from '../navigation/routes';
 
 function InviteForm({member}: {member?: Staff}) {
   const {t} = useTranslation('team');
-  const navigation = useNavigation();
-  const {control, formState, setFocus, submit} = useInviteForm(member);
+  const form = useInviteForm(member);
+  const {control, formState, setFocus, submit} = form;
   const logsIn = useFormField(control, 'logsIn');
   const role = useFormField(control, 'role');
 
   return (
-    <Screen
+    <FormScreen
       title={t(member ? 'invite.action' : 'invite.title')}
-      onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          icon={logsIn.value ? 'send-outline' : 'account-plus-outline'}
-          label={t(logsIn.value ? 'invite.send' : 'invite.add')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
+      form={form}
+      button={
+        logsIn.value
+          ? {icon: 'send-outline', label: t('invite.send')}
+          : {icon: 'account-plus-outline', label: t('invite.add')}
       }>
       {!member && (
         <SegmentedControl
@@ -93,7 +88,7 @@ function InviteForm({member}: {member?: Staff}) {
           text={t('invite.startsAsHint')}
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
-import {Screen} from '../components/common/Screen';
+import {FormScreen} from '../components/common/FormScreen';
 import {SegmentedControl} from '../components/common/SegmentedControl';
 import {SwitchRow} from '../components/common/SwitchRow';
 import {MemberGate} from '../components/team/MemberGate';
@@ -11,23 +10,12 @@ import type {Staff} from '../domain/model/staff';
 import {useWeeksDraft, WEEK_LETTERS} from '../hooks/useWeeksDraft';
 
 function HoursForm({member}: {member: Staff}) {
-  const {t} = useTranslation(['rota', 'common']);
-  const navigation = useNavigation();
+  const {t} = useTranslation('rota');
   const draft = useWeeksDraft(member);
   const {week, setWeek} = draft;
 
   return (
-    <Screen
-      title={t('hours.title')}
-      subtitle={member.name}
-      onBack={() => navigation.goBack()}
-      footer={
-        <Button
-          label={t('common:save')}
-          loading={draft.isSaving}
-          onPress={draft.save}
-        />
-      }>
+    <FormScreen title={t('hours.title')} subtitle={member.name} form={draft}>
       <Card>
         <SwitchRow
           label={t('hours.alternates')}
@@ -71,7 +59,7 @@ function HoursForm({member}: {member: Staff}) {
           }
         />
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

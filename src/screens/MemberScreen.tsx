@@ -27,7 +27,7 @@ function MemberPage({member}: {member: Staff}) {
     member.status === 'active';
 
   return (
-    <Screen title={member.name} width="wide" onBack={() => navigation.goBack()}>
+    <Screen title={member.name} width="wide" onBack={navigation.goBack}>
       {!isEditable && (
         <Banner icon="lock-outline" title={t('ownersOwn.hint')} />
       )}

@@ -1,12 +1,10 @@
-import {useNavigation} from '@react-navigation/native';
 import {isEqual, unionBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {Button} from '../components/common/Button';
 import {Card} from '../components/common/Card';
-import {EmptyState} from '../components/common/EmptyState';
-import {Screen} from '../components/common/Screen';
+import {FormScreen} from '../components/common/FormScreen';
 import {Section} from '../components/common/Section';
 import {useFormField} from '../components/common/useFormField';
+import {NoServices} from '../components/services/NoServices';
 import {MemberGate} from '../components/team/MemberGate';
 import {OfferRow} from '../components/team/OfferRow';
 import type {Service} from '../domain/model/service';
@@ -15,36 +13,17 @@ import {teamOperations} from '../domain/operations/team';
 import {type Offer, offerOf} from '../domain/team/changes';
 import {useScreenForm} from '../hooks/useScreenForm';
 import {useServices} from '../hooks/useServices';
-import {useCan} from '../hooks/useTeam';
 import {teamActions} from '../store/teamActions';
-
-function NoServices() {
-  const {t} = useTranslation('team', {keyPrefix: 'services.empty'});
-  const navigation = useNavigation();
-  const add = {
-    label: t('action'),
-    onPress: () => navigation.navigate('Services'),
-  };
-  return (
-    <EmptyState
-      icon="content-cut"
-      title={t('title')}
-      hint={t('hint')}
-      action={useCan('manageSettings') ? add : undefined}
-    />
-  );
-}
 
 function OffersForm({member}: {member: Staff}) {
   const {t} = useTranslation(['team', 'common']);
-  const navigation = useNavigation();
   const services = useServices();
-  const {control, formState, submit} = useScreenForm(
+  const form = useScreenForm(
     teamOperations['staff.setServices'].input,
     {id: member.id, offers: []},
     teamActions.setServices,
   );
-  const {value: offers, onChange} = useFormField(control, 'offers');
+  const {value: offers, onChange} = useFormField(form.control, 'offers');
 
   const offerFor = ({id}: Service): Offer => ({
     ...offerOf(member, id),
@@ -61,19 +40,11 @@ function OffersForm({member}: {member: Staff}) {
     change(...services.map(each => ({...offerFor(each), offered: !offersAll})));
 
   return (
-    <Screen
+    <FormScreen
       title={t('services.title')}
       subtitle={member.name}
-      onBack={() => navigation.goBack()}
-      footer={
-        services.length > 0 && (
-          <Button
-            label={t('common:save')}
-            loading={formState.isSubmitting}
-            onPress={submit}
-          />
-        )
-      }>
+      form={form}
+      button={{disabled: services.length === 0}}>
       {services.length === 0 ? (
         <NoServices />
       ) : (
@@ -96,7 +67,7 @@ function OffersForm({member}: {member: Staff}) {
           </Card>
         </Section>
       )}
-    </Screen>
+    </FormScreen>
   );
 }
 

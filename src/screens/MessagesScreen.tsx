@@ -19,7 +19,7 @@ export default function MessagesScreen({navigation}: ScreenProps<'Messages'>) {
   const {data: usage, failure, reload} = useSmsUsage();
   const update = useAction(settingsApi.update);
   return (
-    <Screen title={t('title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('title')} onBack={navigation.goBack}>
       <Section title={t('usage.title')}>
         {usage ? (
           <UsageCard usage={usage} />

@@ -7,7 +7,7 @@ export default function PrivacyScreen() {
   const {t} = useTranslation('help');
   const navigation = useNavigation();
   return (
-    <Screen title={t('privacy.title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('privacy.title')} onBack={navigation.goBack}>
       <ProseCard
         tone="accent"
         title={t('privacy.summaryTitle')}

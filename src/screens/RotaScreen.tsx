@@ -42,7 +42,7 @@ export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {
     <Screen
       title={t('title')}
       width="wide"
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       actions={
         !isThisWeek && (
           <Button

@@ -16,7 +16,7 @@ export default function TeamScreen({navigation}: ScreenProps<'Team'>) {
     <Screen
       title={t('title')}
       subtitle={isAlone ? undefined : t('headcount', {total: team.length})}
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       actions={
         <Button
           variant="quiet"

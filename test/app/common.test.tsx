@@ -22,7 +22,6 @@ import {Sheet} from '../../src/components/common/Sheet';
 import {Stepper} from '../../src/components/common/Stepper';
 import {Text} from '../../src/components/common/Text';
 import {TimeField} from '../../src/components/common/TimeField';
-import {parseHuf} from '../../src/domain/format';
 import {errorText} from '../../src/i18n/errorText';
 import {showToast} from '../../src/utils/toast';
 
@@ -152,12 +151,7 @@ test('a number field keeps what was typed, and follows a reset', async () => {
     });
     return (
       <>
-        <FormNumberField
-          control={control}
-          name="price"
-          label="Ár"
-          parse={parseHuf}
-        />
+        <FormNumberField control={control} name="price" label="Ár" unit="huf" />
         <Button label="Mentés" onPress={handleSubmit(form => onSave(form))} />
         <Button label="Mégse" onPress={() => reset()} />
       </>

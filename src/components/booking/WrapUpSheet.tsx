@@ -1,7 +1,7 @@
 import {isEqual, sumBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {lastWithFormula, wrapUp, wrapUpOf} from '../../domain/diary/wrapUp';
-import {formatDate, formatHuf, parseHuf} from '../../domain/format';
+import {formatDate, formatHuf} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingFailure} from '../../hooks/useBookingFailure';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
@@ -81,8 +81,7 @@ export function WrapUpSheet({booking, onClose}: Props) {
           label={t('wrapUp.price', {
             service: booking.services[index]?.nameSnapshot ?? '',
           })}
-          suffix={t('wrapUp.currency')}
-          parse={parseHuf}
+          unit="huf"
           onSubmit={isOvertaken ? undefined : submit}
         />
       ))}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   type BookingFormOptions,
@@ -18,6 +19,7 @@ type Props = BookingFormOptions & {mode: 'create' | 'walkIn' | 'edit' | 'move'};
 
 export function BookingForm({mode, ...options}: Props) {
   const {t} = useTranslation('bookingForm');
+  const navigation = useNavigation();
   const form = useBookingForm(options);
   const moved = mode === 'move' ? form.opened : undefined;
   const whoAndWhen = (
@@ -29,7 +31,7 @@ export function BookingForm({mode, ...options}: Props) {
   return (
     <Screen
       title={t(`title.${mode}`)}
-      onBack={options.onClose}
+      onBack={navigation.goBack}
       width={moved ? 'readable' : 'wide'}
       footer={<FormFooter form={form} />}>
       {moved ? (

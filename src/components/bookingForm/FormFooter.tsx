@@ -1,4 +1,4 @@
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -13,8 +13,8 @@ import {
 import {visitSpan} from '../../domain/schedule/footprint';
 import {MINUTES_IN_DAY} from '../../domain/time';
 import type {BookingFormState} from '../../hooks/useBookingForm';
-import {clashText} from '../../hooks/useClashWarning';
 import {errorText} from '../../i18n/errorText';
+import {clashText} from '../../store/clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
@@ -106,19 +106,16 @@ function Notice({tone, text}: {tone: 'warning' | 'danger'; text: string}) {
   );
 }
 
-function ObstacleBanner({
-  form: {obstacle, draft, reload, allowLeaving},
-}: Props) {
+function ObstacleBanner({form: {obstacle, draft, reload, leave}}: Props) {
   const {t} = useTranslation('bookingForm');
-  const navigation = useNavigation();
+
   if (!obstacle) return null;
 
   function openSaved() {
     const occurrence = [...useSalonStore.getState().bookings.values()].find(
       ({seriesId}) => seriesId === draft.id,
     );
-    allowLeaving();
-    navigation.dispatch(
+    leave(
       StackActions.replace('BookingDetail', {
         bookingId: occurrence?.id ?? draft.id,
       }),

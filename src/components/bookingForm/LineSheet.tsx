@@ -3,14 +3,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {z} from 'zod';
 import type {LineAdjustment} from '../../domain/bookings/lines';
-import {parseHuf} from '../../domain/format';
 import type {BookingLine} from '../../domain/model/booking';
 import {durationMin, priceHuf} from '../../domain/model/fields';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
-import {Button} from '../common/Button';
 import {FormNumberField} from '../common/FormNumberField';
+import {FormSheet} from '../common/FormSheet';
 import {Row} from '../common/Row';
-import {Sheet} from '../common/Sheet';
 
 const lineTerms = z.object({priceHuf, durationMin});
 
@@ -22,31 +20,27 @@ type Props = {
 
 export function LineSheet({line, onChange, onClose}: Props) {
   const {t} = useTranslation(['bookingForm', 'common']);
-  const {control, formState, submit} = useCheckedForm(
-    lineTerms,
-    line,
-    terms => {
-      const changed = pickBy(terms, (value, term) => value !== line[term]);
-      if (Object.keys(changed).length > 0)
-        onChange({serviceId: line.serviceId, ...changed});
-      onClose();
-      return Promise.resolve();
-    },
-  );
+  const form = useCheckedForm(lineTerms, line, terms => {
+    const changed = pickBy(terms, (value, term) => value !== line[term]);
+    if (Object.keys(changed).length > 0)
+      onChange({serviceId: line.serviceId, ...changed});
+    onClose();
+  });
+  const {control, submit} = form;
+
   return (
-    <Sheet
+    <FormSheet
       title={line.nameSnapshot}
       subtitle={t('services.adjustHint')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={<Button label={t('common:done')} onPress={submit} />}>
+      form={form}
+      button={{label: t('common:done')}}
+      onClose={onClose}>
       <Row gap="md" align="flex-start">
         <FormNumberField
           control={control}
           name="priceHuf"
           label={t('services.price')}
-          suffix={t('services.huf')}
-          parse={parseHuf}
+          unit="huf"
           onSubmit={submit}
           style={styles.field}
         />
@@ -54,12 +48,12 @@ export function LineSheet({line, onChange, onClose}: Props) {
           control={control}
           name="durationMin"
           label={t('services.duration')}
-          suffix={t('services.minutes')}
+          unit="minutes"
           onSubmit={submit}
           style={styles.field}
         />
       </Row>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useQuickClient} from '../../hooks/useQuickClient';
-import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
 import {Text} from '../common/Text';
 import {ClientRow} from './ClientRow';
 
@@ -16,27 +15,20 @@ type Props = {
 
 export function QuickClientSheet({typed, onChoose, onClose}: Props) {
   const {t} = useTranslation('bookingForm');
-  const {control, formState, submit, duplicates} = useQuickClient(
-    typed,
-    onChoose,
-  );
+  const form = useQuickClient(typed, onChoose);
+  const {control, formState, submit, duplicates} = form;
   const hasName = Boolean(formState.defaultValues?.fullName);
   const isLikelyKnown = duplicates.length > 0;
   return (
-    <Sheet
+    <FormSheet
       title={t('client.new')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t(
-            isLikelyKnown ? 'quickCreate.saveAnyway' : 'quickCreate.save',
-          )}
-          variant={isLikelyKnown ? 'secondary' : 'primary'}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }>
+      form={form}
+      button={
+        duplicates.length > 0
+          ? {label: t('quickCreate.saveAnyway'), variant: 'secondary'}
+          : {label: t('quickCreate.save')}
+      }
+      onClose={onClose}>
       <FormTextField
         control={control}
         name="fullName"
@@ -70,6 +62,6 @@ export function QuickClientSheet({typed, onChoose, onClose}: Props) {
           ))}
         </Card>
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

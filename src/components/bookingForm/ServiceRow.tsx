@@ -18,14 +18,14 @@ type Props = {
 };
 
 export function ServiceRow({service, member, line, onToggle, onAdjust}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'services']);
   const [listed = service] = member ? linesFor([service], member) : [];
   const {durationMin, priceHuf} = line ?? listed;
   const price = formatHuf(priceHuf);
   const hint = compact([
     formatDuration(durationMin),
     service.priceFrom && priceHuf === listed.priceHuf
-      ? t('services.fromPrice', {price})
+      ? t('services:priceFrom', {price})
       : price,
     member &&
       !member.serviceIds.includes(service.id) &&

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {xor} from 'es-toolkit';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,14 +9,13 @@ import type {BookingFormState} from '../../hooks/useBookingForm';
 import {useClient} from '../../hooks/useClient';
 import {useLastServices} from '../../hooks/useLastServices';
 import {useServices} from '../../hooks/useServices';
-import {useCan} from '../../hooks/useTeam';
 import {Card} from '../common/Card';
 import {CheckRow} from '../common/CheckRow';
-import {EmptyState} from '../common/EmptyState';
 import {Field} from '../common/Field';
 import {Section} from '../common/Section';
 import {Text} from '../common/Text';
 import {useFormField} from '../common/useFormField';
+import {NoServices} from '../services/NoServices';
 import {LineSheet} from './LineSheet';
 import {ServiceRow} from './ServiceRow';
 
@@ -81,23 +79,6 @@ export function ServicesSection({form}: Props) {
         />
       )}
     </Section>
-  );
-}
-
-function NoServices() {
-  const {t} = useTranslation('bookingForm');
-  const navigation = useNavigation();
-  const add = {
-    label: t('services.add'),
-    onPress: () => navigation.navigate('Services'),
-  };
-  return (
-    <EmptyState
-      icon="content-cut"
-      title={t('services.none')}
-      hint={t('services.noneHint')}
-      action={useCan('manageSettings') ? add : undefined}
-    />
   );
 }
 

@@ -7,7 +7,7 @@ export function MissingCard() {
   const {t} = useTranslation('clients');
   const navigation = useNavigation();
   return (
-    <Screen title={t('card.title')} onBack={() => navigation.goBack()}>
+    <Screen title={t('card.title')} onBack={navigation.goBack}>
       <EmptyState
         icon="account-off-outline"
         tone="neutral"

@@ -6,9 +6,8 @@ import {photoDetails} from '../../domain/operations/photos';
 import {isRefusal} from '../../domain/refusal';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {photoActions} from '../../store/photoStore';
-import {Button} from '../common/Button';
+import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
 import {useFormField} from '../common/useFormField';
 import {TreatmentField} from './TreatmentField';
 
@@ -19,39 +18,26 @@ type Props = {
 };
 
 export function PhotoDetailsSheet({photo, treatments, onClose}: Props) {
-  const {t} = useTranslation(['clients', 'common']);
+  const {t} = useTranslation('clients');
   const {id, clientId, caption, bookingId} = photo;
   const [opened] = useState({caption, bookingId});
   const isWarned = useRef(false);
 
-  const {control, formState, submit} = useCheckedForm(
-    photoDetails,
-    opened,
-    async details => {
-      const seen = isWarned.current ? {caption, bookingId} : opened;
-      await photoActions
-        .update({id, clientId, ...details, seen})
-        .catch((error: unknown) => {
-          isWarned.current = isRefusal(error, 'photo_changed');
-          throw error;
-        });
-      onClose();
-    },
-  );
+  const form = useCheckedForm(photoDetails, opened, async details => {
+    const seen = isWarned.current ? {caption, bookingId} : opened;
+    await photoActions
+      .update({id, clientId, ...details, seen})
+      .catch((error: unknown) => {
+        isWarned.current = isRefusal(error, 'photo_changed');
+        throw error;
+      });
+    onClose();
+  });
+  const {control, submit} = form;
   const {value, onChange} = useFormField(control, 'bookingId');
 
   return (
-    <Sheet
-      title={t('photos.details')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:save')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }>
+    <FormSheet title={t('photos.details')} form={form} onClose={onClose}>
       <FormTextField
         autoFocus
         control={control}
@@ -72,6 +58,6 @@ export function PhotoDetailsSheet({photo, treatments, onClose}: Props) {
           onChange={onChange}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,14 +8,13 @@ import {
   useAbsenceForm,
 } from '../../hooks/useAbsenceForm';
 import {useMe, useMember, useTeam} from '../../hooks/useTeam';
+import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {SelectField} from '../common/SelectField';
-import {Sheet} from '../common/Sheet';
 import {SwitchRow} from '../common/SwitchRow';
 import {useFormField} from '../common/useFormField';
 import {DateRangeFields} from './DateRangeFields';
-import {SheetButtons} from './SheetButtons';
 import {TimeRangeFields} from './TimeRangeFields';
 
 const ALL_DAY = {from: null, to: null};
@@ -23,13 +22,11 @@ const ALL_DAY = {from: null, to: null};
 type Props = AbsenceSubject & {onClose: () => void};
 
 export function AbsenceSheet({onClose, ...subject}: Props) {
-  const {t} = useTranslation(['rota', 'common']);
+  const {t} = useTranslation('rota');
   const me = useMe();
   const team = useTeam();
-  const {control, formState, submit, deletion} = useAbsenceForm(
-    subject,
-    onClose,
-  );
+  const form = useAbsenceForm(subject, onClose);
+  const {control, formState, submit, deletion} = form;
   const staffId = useFormField(control, 'staffId');
   const kind = useFormField(control, 'kind');
   const fromDate = useFormField(control, 'fromDate');
@@ -49,18 +46,12 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={t('absence.title')}
       subtitle={isTeam && choices.length < 2 ? member?.name : undefined}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SheetButtons
-          isSaving={formState.isSubmitting}
-          onSave={submit}
-          deletion={isNew ? undefined : deletion}
-        />
-      }>
+      form={form}
+      deletion={isNew ? undefined : deletion}
+      onClose={onClose}>
       <SegmentedControl
         label={t('absence.kind')}
         options={absenceReason.shape.kind.options.map(value => ({
@@ -111,6 +102,6 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
         hint={isTeam ? t('absence.noteHint') : undefined}
         onSubmit={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -9,10 +9,9 @@ import {useScheduleChange} from '../../hooks/useScheduleChange';
 import {teamActions} from '../../store/teamActions';
 import {showSaved} from '../../utils/toast';
 import {Banner} from '../common/Banner';
-import {Sheet} from '../common/Sheet';
+import {FormSheet} from '../common/FormSheet';
 import {SwitchRow} from '../common/SwitchRow';
 import {describeOpening} from './describe';
-import {SheetButtons} from './SheetButtons';
 import {ShiftFields} from './ShiftFields';
 
 type Props = {staffId: string; day: RotaDay; onClose: () => void};
@@ -38,20 +37,20 @@ export function DayChangeSheet({staffId, day, onClose}: Props) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('day.change')}
       subtitle={formatDate(date)}
-      dirty={!isEqual(shift, initial)}
-      onClose={onClose}
-      footer={
-        <SheetButtons
-          isSaving={saving.isBusy}
-          onSave={saving.run}
-          deletion={
-            day.isChanged ? {...restoring, label: t('day.restore')} : undefined
-          }
-        />
-      }>
+      form={{
+        submit: saving.run,
+        formState: {
+          isDirty: !isEqual(shift, initial),
+          isSubmitting: saving.isBusy,
+        },
+      }}
+      deletion={
+        day.isChanged ? {...restoring, label: t('day.restore')} : undefined
+      }
+      onClose={onClose}>
       {exception && (
         <Banner
           title={t('day.exception', {opening: describeOpening(exception)})}
@@ -68,6 +67,6 @@ export function DayChangeSheet({staffId, day, onClose}: Props) {
         onTimes={times => setShift({...shift, ...times})}
         onBreaks={breaks => setShift({...shift, breaks})}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,12 +8,11 @@ import {useExceptionDays} from '../../hooks/useExceptionDays';
 import {useToday} from '../../hooks/useNow';
 import {useSchedule} from '../../hooks/useSalon';
 import {Banner} from '../common/Banner';
+import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
 import {SegmentedControl} from '../common/SegmentedControl';
-import {Sheet} from '../common/Sheet';
 import {useFormField} from '../common/useFormField';
 import {DateRangeFields} from './DateRangeFields';
-import {SheetButtons} from './SheetButtons';
 import {TimeRangeFields} from './TimeRangeFields';
 
 const SHORT_DAY = {from: '09:00', to: '13:00'};
@@ -26,7 +25,7 @@ export function ExceptionSheet({run, onClose}: Props) {
   const {exceptionDays} = useSchedule();
   const {save, remove} = useExceptionDays();
   const deletion = useAction((saved: ExceptionRun) => remove(saved, onClose));
-  const {control, formState, submit} = useCheckedForm(
+  const form = useCheckedForm(
     rotaOperations['exceptionDay.set'].input,
     {
       date: tomorrow,
@@ -40,6 +39,7 @@ export function ExceptionSheet({run, onClose}: Props) {
     },
     input => save(input, onClose),
   );
+  const {control, formState, submit} = form;
   const date = useFormField(control, 'date');
   const toDate = useFormField(control, 'toDate');
   const closed = useFormField(control, 'closed');
@@ -54,17 +54,11 @@ export function ExceptionSheet({run, onClose}: Props) {
   );
 
   return (
-    <Sheet
+    <FormSheet
       title={t('one')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SheetButtons
-          isSaving={formState.isSubmitting}
-          onSave={submit}
-          deletion={run && {...deletion, run: () => deletion.run(run)}}
-        />
-      }>
+      form={form}
+      deletion={run && {...deletion, run: () => deletion.run(run)}}
+      onClose={onClose}>
       <SegmentedControl
         label={t('opening')}
         options={[
@@ -104,6 +98,6 @@ export function ExceptionSheet({run, onClose}: Props) {
         hint={t('reasonHint')}
         onSubmit={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

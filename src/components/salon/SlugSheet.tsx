@@ -4,16 +4,15 @@ import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useSalon} from '../../hooks/useSalon';
 import {salonApi} from '../../services/api/salonApi';
 import {showSaved} from '../../utils/toast';
-import {Button} from '../common/Button';
-import {Sheet} from '../common/Sheet';
+import {FormSheet} from '../common/FormSheet';
 import {SlugField} from './SlugField';
 
 type Props = {onClose: () => void};
 
 export function SlugSheet({onClose}: Props) {
-  const {t} = useTranslation(['salon', 'common']);
+  const {t} = useTranslation('salon');
   const {slug} = useSalon();
-  const {control, submit, formState} = useCheckedForm(
+  const form = useCheckedForm(
     salonOperations['salon.setSlug'].input,
     {slug},
     async input => {
@@ -23,24 +22,17 @@ export function SlugSheet({onClose}: Props) {
     },
   );
   return (
-    <Sheet
+    <FormSheet
       title={t('slug.change')}
       subtitle={t('slug.changeHint')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('common:save')}
-          loading={formState.isSubmitting}
-          onPress={submit}
-        />
-      }>
+      form={form}
+      onClose={onClose}>
       <SlugField
-        control={control}
+        control={form.control}
         name="slug"
         current={slug}
-        onSubmit={submit}
+        onSubmit={form.submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

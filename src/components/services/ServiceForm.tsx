@@ -1,16 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {parseHuf} from '../../domain/format';
 import type {Service} from '../../domain/model/service';
 import {useServiceForm} from '../../hooks/useServiceForm';
 import {Card} from '../common/Card';
 import {FormNumberField} from '../common/FormNumberField';
+import {FormScreen} from '../common/FormScreen';
 import {FormSwitch} from '../common/FormSwitch';
 import {FormTextField} from '../common/FormTextField';
 import {Row} from '../common/Row';
 import {Section} from '../common/Section';
 import {Text} from '../common/Text';
-import {FormScreen} from '../settings/FormScreen';
 import {ArchiveButton} from './ArchiveButton';
 import {CategoryField} from './CategoryField';
 import {ServiceTimingFields} from './ServiceTimingFields';
@@ -36,7 +35,7 @@ export function ServiceForm({service}: Props) {
             control={control}
             name="durationMin"
             label={t('form.duration')}
-            suffix={t('form.minutes')}
+            unit="minutes"
             onSubmit={submit}
             style={styles.half}
           />
@@ -44,8 +43,7 @@ export function ServiceForm({service}: Props) {
             control={control}
             name="priceHuf"
             label={t('form.price')}
-            suffix={t('form.currency')}
-            parse={parseHuf}
+            unit="huf"
             onSubmit={submit}
             style={styles.half}
           />

@@ -26,7 +26,7 @@ function stretchesOf(terms: Props): Stretch[] {
 
 /** How the service will lie in the diary, once that is more than one block. */
 export function ServiceTimeline(terms: Props) {
-  const {t} = useTranslation('services');
+  const {t} = useTranslation(['services', 'common']);
   const {tones} = useTheme();
   const stretches = stretchesOf(terms);
   if (!terms.durationMin || stretches.length === 1) return null;
@@ -46,7 +46,7 @@ export function ServiceTimeline(terms: Props) {
               {t(`form.timeline.${kind}`)}
             </Text>
             <Text variant="hint" numberOfLines={1}>
-              {minutes} {t('form.minutes')}
+              {minutes} {t('common:units.minutes')}
             </Text>
           </View>
         );

@@ -52,7 +52,7 @@ export function ServiceTimingFields({form: {control, setValue}}: Props) {
                 control={control}
                 name={name}
                 label={t(`form.${name}`)}
-                suffix={t('form.minutes')}
+                unit="minutes"
                 style={styles.half}
               />
             ))}

@@ -1,7 +1,7 @@
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {formatDuration, formatHuf, parseHuf} from '../../domain/format';
+import {formatDuration, formatHuf} from '../../domain/format';
 import {priceHuf} from '../../domain/model/fields';
 import type {StarterDraft} from '../../hooks/useStarterList';
 import {errorText} from '../../i18n/errorText';
@@ -34,8 +34,7 @@ export function StarterRow({draft, onChange}: Props) {
             <NumberField
               label={t('starter.price', {name})}
               hideLabel
-              suffix={t('form.currency')}
-              parse={parseHuf}
+              unit="huf"
               emptyAs={NaN}
               value={draft.priceHuf}
               onChange={price => onChange({...draft, priceHuf: price ?? NaN})}

@@ -7,6 +7,7 @@ import {useAction} from '../../hooks/useAction';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useStarterList} from '../../hooks/useStarterList';
 import {serviceActions} from '../../store/serviceActions';
+import {askToDiscard} from '../../utils/confirm';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Screen} from '../common/Screen';
@@ -21,13 +22,16 @@ export function StarterServices({onSkip}: Props) {
   const {t} = useTranslation('services');
   const navigation = useNavigation();
   const {drafts, picked, isDirty, change} = useStarterList();
-  const allowLeaving = useLeaveGuard(isDirty);
+  const leave = useLeaveGuard(isDirty);
   const save = useAction(async () => {
     await serviceActions.createMany({services: picked});
-    allowLeaving();
-    navigation.dispatch(StackActions.replace('PublicPage', {step: 'last'}));
+    leave(StackActions.replace('PublicPage', {step: 'last'}));
   });
   const groups = Object.entries(groupBy(drafts, ({category}) => category));
+
+  async function skip() {
+    if (!isDirty || (await askToDiscard())) onSkip();
+  }
 
   return (
     <Screen
@@ -59,7 +63,11 @@ export function StarterServices({onSkip}: Props) {
           </Card>
         </Section>
       ))}
-      <Button variant="secondary" label={t('starter.own')} onPress={onSkip} />
+      <Button
+        variant="secondary"
+        label={t('starter.own')}
+        onPress={() => void skip()}
+      />
     </Screen>
   );
 }

@@ -7,11 +7,10 @@ import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {useScheduleChange} from '../../hooks/useScheduleChange';
 import {teamActions} from '../../store/teamActions';
 import {showSaved} from '../../utils/toast';
+import {FormSheet} from '../common/FormSheet';
 import {FormSwitch} from '../common/FormSwitch';
 import {FormTextField} from '../common/FormTextField';
-import {Sheet} from '../common/Sheet';
 import {useFormField} from '../common/useFormField';
-import {SheetButtons} from '../rota/SheetButtons';
 import {ColorChoice} from './ColorChoice';
 
 type Props = {member: Staff; onClose: () => void};
@@ -20,7 +19,7 @@ export function MemberDetailsSheet({member, onClose}: Props) {
   const {t} = useTranslation('team');
   const changeSchedule = useScheduleChange();
   const {id, name, color, hasColumn} = member;
-  const {control, formState, submit} = useCheckedForm(
+  const form = useCheckedForm(
     teamOperations['staff.update'].input,
     {
       id,
@@ -40,17 +39,12 @@ export function MemberDetailsSheet({member, onClose}: Props) {
       return losesColumn ? changeSchedule({staffId: id}, save) : save();
     },
   );
+  const {control, submit} = form;
   const chosen = useFormField(control, 'color');
   const field = {control, onSubmit: submit};
 
   return (
-    <Sheet
-      title={t('details.title')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={
-        <SheetButtons isSaving={formState.isSubmitting} onSave={submit} />
-      }>
+    <FormSheet title={t('details.title')} form={form} onClose={onClose}>
       <FormTextField
         {...field}
         name="name"
@@ -82,6 +76,6 @@ export function MemberDetailsSheet({member, onClose}: Props) {
         label={t('details.hasColumn')}
         hint={t('details.hasColumnHint')}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

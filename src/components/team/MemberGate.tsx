@@ -19,7 +19,7 @@ type Props = {
 
 /** Shows a screen for the member that the route names, or why it cannot. */
 export function MemberGate({screen: Content, edits}: Props) {
-  const {t} = useTranslation(['team', 'common']);
+  const {t} = useTranslation('team');
   const navigation = useNavigation();
   const staffId = memberParams.safeParse(useRoute().params).data?.staffId;
   const me = useMe();
@@ -30,7 +30,7 @@ export function MemberGate({screen: Content, edits}: Props) {
 
   const reason = member ? 'ownersOwn' : 'gone';
   return (
-    <Screen title={t('roles.staff')} onBack={() => navigation.goBack()}>
+    <Screen title={t('roles.staff')} onBack={navigation.goBack}>
       <EmptyState
         icon={member ? 'lock-outline' : 'account-question-outline'}
         title={t(`${reason}.title`)}

@@ -1,13 +1,11 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {formatDuration, formatHuf, parseHuf} from '../../domain/format';
+import {formatDuration, formatHuf} from '../../domain/format';
 import type {Service} from '../../domain/model/service';
 import {offerInput} from '../../domain/operations/team';
 import type {Offer} from '../../domain/team/changes';
-import {Button} from '../common/Button';
+import {useCheckedForm} from '../../hooks/useCheckedForm';
 import {FormNumberField} from '../common/FormNumberField';
-import {Sheet} from '../common/Sheet';
+import {FormSheet} from '../common/FormSheet';
 
 type Props = {
   service: Service;
@@ -18,26 +16,22 @@ type Props = {
 
 export function OwnTermsSheet({service, offer, onDone, onClose}: Props) {
   const {t} = useTranslation(['team', 'common']);
-  const {control, formState, handleSubmit} = useForm({
-    resolver: zodResolver(offerInput),
-    defaultValues: offer,
-  });
-  const submit = () => void handleSubmit(onDone)();
+  const form = useCheckedForm(offerInput, offer, onDone);
+  const {control, submit} = form;
 
   return (
-    <Sheet
+    <FormSheet
       title={service.name}
       subtitle={t('services.ownHint')}
-      dirty={formState.isDirty}
-      onClose={onClose}
-      footer={<Button label={t('common:done')} onPress={submit} />}>
+      form={form}
+      button={{label: t('common:done')}}
+      onClose={onClose}>
       <FormNumberField
         control={control}
         name="priceHuf"
         label={t('services.ownPrice')}
         hint={t('services.usual', {value: formatHuf(service.priceHuf)})}
-        suffix={t('services.forints')}
-        parse={parseHuf}
+        unit="huf"
         autoFocus
         onSubmit={submit}
       />
@@ -46,9 +40,9 @@ export function OwnTermsSheet({service, offer, onDone, onClose}: Props) {
         name="durationMin"
         label={t('services.ownDuration')}
         hint={t('services.usual', {value: formatDuration(service.durationMin)})}
-        suffix={t('services.minutes')}
+        unit="minutes"
         onSubmit={submit}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
