@@ -3,8 +3,7 @@ import {isRefusal} from '../domain/refusal';
 import {errorText} from '../i18n/errorText';
 import {bookingsApi} from '../services/api/bookingsApi';
 import {receive} from '../store/salonStore';
-import {showToast} from '../utils/toast';
-import {showFailure} from './useAction';
+import {showFailure, showToast} from '../utils/toast';
 import {useMe} from './useTeam';
 
 /** Says why a change to a booking failed, with a reload after a conflict. */

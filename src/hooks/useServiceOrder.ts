@@ -1,7 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import type {Service} from '../domain/model/service';
 import {serviceActions} from '../store/serviceActions';
-import {showFailure} from './useAction';
+import {showFailure} from '../utils/toast';
 import {useServices} from './useServices';
 
 /** The services in order. A new order shows at once, and goes if refused. */

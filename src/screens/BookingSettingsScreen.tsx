@@ -5,9 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../components/common/Card';
 import {CheckRow} from '../components/common/CheckRow';
+import {FormScreen} from '../components/common/FormScreen';
 import {Section} from '../components/common/Section';
 import {useFormField} from '../components/common/useFormField';
-import {FormScreen} from '../components/settings/FormScreen';
 import {
   formatDays,
   formatLeadTime,

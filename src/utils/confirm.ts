@@ -1,7 +1,7 @@
 import {create} from 'zustand';
-import type {IconName} from '../components/common/Icon';
 import type {ToneName} from '../config/tokens';
 import {i18n} from '../i18n';
+import type {IconName} from '../types/icon';
 import {afterModalCloses} from './afterModalCloses';
 
 export type Question = {

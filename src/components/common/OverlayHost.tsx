@@ -1,4 +1,4 @@
-import {useOpenQuestion} from '../../hooks/useConfirm';
+import {useOpenQuestion} from '../../utils/confirm';
 import {ConfirmModal} from './ConfirmModal';
 import {createLayerStack} from './createLayerStack';
 import {ToastHost} from './ToastHost';

@@ -12,6 +12,7 @@ import {Row} from './Row';
 import {Text} from './Text';
 
 type Props = {
+  visible?: boolean;
   title: string;
   subtitle?: string;
   onClose: () => void;
@@ -22,6 +23,7 @@ type Props = {
 };
 
 export function Sheet({
+  visible = true,
   title,
   subtitle,
   onClose,
@@ -32,6 +34,8 @@ export function Sheet({
   const {t} = useTranslation();
   const styles = useStyles();
   const {isDesk} = useLayout();
+
+  if (!visible) return null;
 
   async function close() {
     if (!dirty || (await askToDiscard())) {

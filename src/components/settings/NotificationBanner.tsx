@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {showFailure} from '../../hooks/useAction';
 import {useNotificationPermission} from '../../hooks/useNotificationPermission';
 import {device} from '../../services';
+import {showFailure} from '../../utils/toast';
 import {Banner} from '../common/Banner';
 
 export function NotificationBanner() {

@@ -66,33 +66,32 @@ export function UnfinishedPrompt({bookings}: Props) {
         title={t('unfinished.prompt', {number: bookings.length})}
         action={{label: t('unfinished.open'), onPress: () => setOpen(true)}}
       />
-      {isOpen && (
-        <Sheet
-          title={t('unfinished.title')}
-          subtitle={t('unfinished.hint')}
-          onClose={() => setOpen(false)}
-          footer={
-            <Button
-              icon="check-all"
-              label={t('unfinished.finishAll', {number})}
-              loading={finishAll.isBusy}
-              onPress={finishAll.run}
-            />
-          }>
-          {shown.map(booking => (
-            <BookingRow
-              key={booking.id}
-              showDate
-              booking={booking}
-              actions={actionsFor(booking)}
-              onPress={({id}) => {
-                setOpen(false);
-                navigation.navigate('BookingDetail', {bookingId: id});
-              }}
-            />
-          ))}
-        </Sheet>
-      )}
+      <Sheet
+        visible={isOpen}
+        title={t('unfinished.title')}
+        subtitle={t('unfinished.hint')}
+        onClose={() => setOpen(false)}
+        footer={
+          <Button
+            icon="check-all"
+            label={t('unfinished.finishAll', {number})}
+            loading={finishAll.isBusy}
+            onPress={finishAll.run}
+          />
+        }>
+        {shown.map(booking => (
+          <BookingRow
+            key={booking.id}
+            showDate
+            booking={booking}
+            actions={actionsFor(booking)}
+            onPress={({id}) => {
+              setOpen(false);
+              navigation.navigate('BookingDetail', {bookingId: id});
+            }}
+          />
+        ))}
+      </Sheet>
     </>
   );
 }
