@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {chunk} from 'es-toolkit';
+import {chunk, sortBy} from 'es-toolkit';
 import {useState} from 'react';
 import type {CardDetails} from '../domain/clients/details';
 import {IMPORT_LIMITS} from '../domain/transfer/table';
@@ -29,7 +29,12 @@ export function useImportRun() {
     error,
     done,
     total: cards.length,
-    start: (chosen: CardDetails[]) => mutate({cards: chosen, from: 0}),
+    // In this order the server checks a whole chunk with one query.
+    start: (chosen: CardDetails[]) =>
+      mutate({
+        cards: sortBy(chosen, [card => card.phone ?? card.fullName]),
+        from: 0,
+      }),
     resume: () => mutate({cards, from: done}),
     reset,
   };

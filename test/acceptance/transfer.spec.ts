@@ -66,7 +66,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   await app.tap(page.getByRole('button', {name: 'Fontos:'}));
   await app.tap(radio('Figyelmeztetés'));
   await app.tap('Kész');
-  await app.tap(radio('Már megvan'));
+  await app.tap(radio('Meglévő'));
   await expect(page.getByTestId('import-row-5')).toContainText('Nagy Kata');
   await app.tap(radio('Hibás'));
   await expect(page.getByTestId('import-row-7')).toContainText(
@@ -98,7 +98,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
 
   await app.open('importalas');
   await chooseFile(app, 'Fájl kiválasztása', clients.name, clients.bytes);
-  await expect(radio('Már megvan')).toContainText('3');
+  await expect(radio('Meglévő')).toContainText('3');
   await expect(app.button('Nincs kit felvenni')).toBeDisabled();
 });
 

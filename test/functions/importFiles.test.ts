@@ -143,7 +143,7 @@ describe('contacts', () => {
       vcard(
         '3.0',
         'N:Fűzi;Ödön;;;',
-        'FN:Ödön Fűzi',
+        'FN:Ödön Fűzi (szakáll)',
         'item1.TEL;type=CELL;type=pref:+36 20 765 4321',
         'NOTE:Rövidre\\, de\\nnem na',
         ' gyon',
@@ -157,7 +157,10 @@ describe('contacts', () => {
     expect(await read(file.join(''))).toMatchObject([
       {fullName: 'Pizza Bt.'},
       {...EVA, notes: 'További szám: 0612345678'},
-      {...ODON, notes: 'Rövidre, de\nnem nagyon'},
+      {
+        ...ODON,
+        notes: 'Rövidre, de\nnem nagyon\nTeljes név: Ödön Fűzi (szakáll)',
+      },
       {fullName: 'Kati néni', phone: '+36701112222', line: 4},
     ]);
   });
@@ -257,6 +260,7 @@ test.each([
   ['import_open_quote', 'Név;Telefon\n"Szőke Éva;1\nFűzi Ödön;2'],
   ['import_too_many_rows', guestList(10_100)],
   ['import_too_many_columns', 'Név;'.repeat(201)],
+  ['import_too_many_cells', ';'.repeat(1_100_000)],
   ['import_cell_too_long', `Név\n${'a'.repeat(40_000)}`],
 ])('file %# is refused as %s', async (code, file) => {
   expect(await outcome(read(file))).toBe(code);

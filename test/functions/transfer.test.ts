@@ -88,6 +88,12 @@ test('nobody is added twice, even from two devices at once, and nobody is texted
   expect(await salon.stored('notifications')).toEqual([]);
 });
 
+test('a large chunk finds the cards that were made by hand', async () => {
+  const file = range(40).map(n => ({...MOTHER, phone: `+36302000${100 + n}`}));
+  for (const n of [0, 20, 39]) await salon.addClient(file[n]);
+  expect(await bringIn(file.reverse())).toHaveLength(37);
+});
+
 test('an edited or merged card is not imported again, but a deleted one is', async () => {
   const [mother, child] = await bringIn([MOTHER, CHILD]);
   await owner.call('client.update', {

@@ -7,6 +7,7 @@ import {addLine} from './sheet';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 20_000;
+const MAX_CELLS = 1_000_000;
 /** Excel's way of naming the delimiter in a first line. */
 const DELIMITER_HINT = /^"?sep=."?(?=[\r\n])/i;
 
@@ -22,7 +23,17 @@ const delimiterOf = (text: string, parse: typeof Papa.parse) =>
     return recognisedCells(rows) + (splitsEveryRow ? 0.5 : 0);
   });
 
+// Papa builds a whole row before it gives it, however many cells it has.
+function hasTooManyCells(text: string) {
+  const ends = /[;\t,|\n]/g;
+  for (let cells = 0; ends.test(text); cells += 1) {
+    if (cells > MAX_CELLS) return true;
+  }
+  return false;
+}
+
 export async function readCsv(content: string): Promise<Line[]> {
+  if (hasTooManyCells(content)) refuse('import_too_many_cells');
   const {default: papa} = await import('papaparse');
   const text = content
     .replace(DELIMITER_HINT, '')

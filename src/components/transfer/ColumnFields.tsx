@@ -39,7 +39,8 @@ export function ColumnFields({file: {table, kind}, onChange}: Props) {
     .slice(0, Math.max(HEADER_CHOICES, headLines))
     .map(({number, cells}, index) => ({
       value: index + 1,
-      label: t('columns.headerLine', {n: number, cells: glimpse(cells, ', ')}),
+      label: t('row.spreadsheet', {n: number}),
+      hint: glimpse(cells, ', '),
     }));
 
   return (

@@ -32,7 +32,7 @@ export function ReviewList({review, kind, top}: Props) {
 
   const guide = shown && (
     <>
-      <ChipRow label={t('filters')}>
+      <ChipRow scroll label={t('filters')}>
         {filled.map(name => (
           <Chip
             key={name}

@@ -64,10 +64,13 @@ function readName(cells: Cell[]): Reading<string> {
   );
   const prefix = textOf(prefixes);
   const value = isWithin(name, prefix) ? name : `${prefix} ${name}`;
+  const wholes = having(cells, 'fullName').filter(({text}) =>
+    isWithin(`${part('namePrefix')} ${name}`, oneLine.parse(text)),
+  );
   const fits = cardDetails.shape.fullName.safeParse(value).success;
   return {
     value,
-    used: [...prefixes, ...having(cells, 'fullName', 'surname', 'givenName')],
+    used: [...prefixes, ...wholes, ...having(cells, 'surname', 'givenName')],
     problem: fits ? undefined : 'long_name',
   };
 }

@@ -13,20 +13,46 @@ import {keyedDigest} from '../../digest';
 import type {Handler} from '../../gate/calls';
 
 const MAX_VALUES_IN_QUERY = 30;
+const MAX_CARDS_IN_RANGE = 1000;
+
+const inDatabaseOrder = (a: string, b: string) =>
+  Buffer.from(a).compare(Buffer.from(b));
+
+/** The app sends its chunks in order, so one short range usually covers one. */
+async function cardsWith(
+  {data, read}: SalonTransaction,
+  field: 'phone' | 'fullName',
+  wanted: string[],
+) {
+  const values = uniq(wanted).sort(inDatabaseOrder);
+  if (values.length > MAX_VALUES_IN_QUERY) {
+    const between = await read.list(
+      data.clients
+        .where(field, '>=', values[0])
+        .where(field, '<=', values.at(-1))
+        .limit(MAX_CARDS_IN_RANGE),
+    );
+    if (between.length < MAX_CARDS_IN_RANGE) {
+      return between.filter(card => values.includes(card[field] ?? ''));
+    }
+  }
+  const found = await Promise.all(
+    chunk(values, MAX_VALUES_IN_QUERY).map(some =>
+      read.list(data.clients.where(field, 'in', some)),
+    ),
+  );
+  return found.flat();
+}
 
 /** The cards with these numbers, and for those without one, with these names. */
 async function relatedCards(
-  {data, read}: SalonTransaction,
+  transaction: SalonTransaction,
   cards: CardDetails[],
 ) {
-  const matching = (field: keyof Client, values: string[]) =>
-    chunk(uniq(values), MAX_VALUES_IN_QUERY).map(some =>
-      read.list(data.clients.where(field, 'in', some)),
-    );
   const names = cards.filter(card => !card.phone).map(card => card.fullName);
   const found = await Promise.all([
-    ...matching('phone', compact(cards.map(({phone}) => phone))),
-    ...matching('fullName', names),
+    cardsWith(transaction, 'phone', compact(cards.map(({phone}) => phone))),
+    cardsWith(transaction, 'fullName', names),
   ]);
   return uniqBy(found.flat(), ({id}) => id);
 }
