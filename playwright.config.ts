@@ -17,6 +17,8 @@ export default defineConfig({
     // Far from Budapest, so that any use of the device's own zone shows.
     timezoneId: 'America/Los_Angeles',
     contextOptions: {reducedMotion: 'reduce'},
+    // Requests that pass through one are hidden from `page.route`.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

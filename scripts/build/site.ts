@@ -1,6 +1,7 @@
 import path from 'node:path';
 import * as esbuild from 'esbuild';
 import * as vite from 'vite';
+import {generateSW} from 'workbox-build';
 import {viteConfig} from '../../web/desk/viteConfig';
 import {fromRoot} from '../support/paths';
 
@@ -21,6 +22,21 @@ export function bookingPageBundle(siteDir: string): esbuild.BuildOptions {
     jsxImportSource: 'preact',
   };
 }
+
+/** Writes the service worker that keeps the desk's files for offline starts. */
+const buildWorker = (deskDir: string) =>
+  generateSW({
+    globDirectory: deskDir,
+    globPatterns: ['**/*.{html,js,css,svg,png,ttf,woff2}'],
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    swDest: path.join(deskDir, 'worker.js'),
+    navigateFallback: 'index.html',
+    // The server redirects these, or the page would not find its files.
+    navigateFallbackDenylist: [/\/app\/[^/?]+\//],
+    skipWaiting: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
 
 /** Builds the files that the `site` function serves. */
 export async function buildSite({
@@ -49,4 +65,5 @@ export async function buildSite({
       ),
     ),
   ]);
+  await buildWorker(path.join(siteDir, 'desk'));
 }

@@ -5,7 +5,7 @@ import type {DateRange} from '../domain/time';
 import {errorText} from '../i18n/errorText';
 import {diaryApi, type Narrowing} from '../services/api/diaryApi';
 import {useConnectionStore} from '../store/connectionStore';
-import {receive, useSalonStore} from '../store/salonStore';
+import {receiveFetched, useSalonStore} from '../store/salonStore';
 import {useMe} from './useTeam';
 
 /**
@@ -29,8 +29,7 @@ export function useBookingPages(
       initialPageParam: first,
       async queryFn({pageParam: cursor}) {
         if (!cursor) return null;
-        const page = await diaryApi.page(me, narrowing, cursor);
-        if (useSalonStore.getState().view === view) receive('bookings', page);
+        const page = await receiveFetched(diaryApi.page(me, narrowing, cursor));
         return nextCursor(cursor, page);
       },
       getNextPageParam: cursor => cursor,

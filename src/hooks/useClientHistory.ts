@@ -7,7 +7,7 @@ import {isOnRecord} from '../domain/clients/cards';
 import type {Booking, BookingStatus} from '../domain/model/booking';
 import type {Client} from '../domain/model/client';
 import {clientsApi} from '../services/api/clientsApi';
-import {receive, useSalonStore} from '../store/salonStore';
+import {receiveFetched, useSalonStore} from '../store/salonStore';
 import {useServerData} from './useServerData';
 import {useCan, useMe} from './useTeam';
 
@@ -32,13 +32,8 @@ const useHeld = (
   );
 
 /** Puts bookings into the store, where they stay live, and counts them. */
-async function keep(fetching: Promise<Booking[]>) {
-  const {view} = useSalonStore.getState();
-  const bookings = await fetching;
-  // Meanwhile she may have signed out, or lost the right to see them.
-  if (useSalonStore.getState().view === view) receive('bookings', bookings);
-  return bookings.length;
-}
+const keep = async (fetching: Promise<Booking[]>) =>
+  (await receiveFetched(fetching)).length;
 
 /** Soonest first. The server is asked only if the card counts more than are held. */
 export function useOpenBookings(client: Client) {

@@ -12,7 +12,7 @@ import {
 import {i18n} from '../i18n';
 import {bookingsApi} from '../services/api/bookingsApi';
 import {beyondWindow, staffingOf} from '../store/comingBookings';
-import {receive, useSalonStore} from '../store/salonStore';
+import {receiveFetched, useSalonStore} from '../store/salonStore';
 import {showToast} from '../utils/toast';
 import {useMe, useTeam} from './useTeam';
 
@@ -25,7 +25,7 @@ async function touchesBookings(me: Staff, change: Change, before: Staffing) {
   const now = Date.now();
   const later = beyondWindow(toLocal(now).date);
   if (!change.to || change.to >= later.from) {
-    receive('bookings', await bookingsApi.between(me, later));
+    await receiveFetched(bookingsApi.between(me, later));
   }
   const state = useSalonStore.getState();
   return affectedBookings(

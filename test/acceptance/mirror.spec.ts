@@ -1,7 +1,7 @@
 import {chunk, range} from 'es-toolkit';
 import {salonScope} from '../../functions/src/data/salonScope';
 import {newClient} from '../../src/domain/clients/cards';
-import {addDays} from '../../src/domain/time';
+import {addDays, DAY_MS} from '../../src/domain/time';
 import {TODAY} from '../fakes/clock';
 import {sampleBooking} from '../fakes/sampleBooking';
 import {driveApp} from './support/app';
@@ -17,7 +17,7 @@ function billedReads(traffic) {
   const all = pattern => traffic.match(pattern) ?? [];
   const documents = traffic.split('"documentChange"').slice(1);
   const answered = new Set(
-    documents.map(text => /"targetIds":\s*\[\s*(\d+)/.exec(text)[1]),
+    documents.flatMap(text => /"targetIds":\D*(\d+)/.exec(text)?.[1] ?? []),
   );
   const queries = all(/addTarget|POST \S+:runAggregationQuery/g).length;
   const lookUps = queries + all(/POST \/staffApi/g).length;
@@ -83,6 +83,33 @@ test('the mirror mends itself, and holds only what its owner may see', async ({
     line.mend();
     await expect(card(ritas)).toBeVisible();
     await stored().toContain('"fullName":"Nagy Kata"');
+  });
+
+  await test.step('after a long absence, what has left no trace goes too', async () => {
+    const gone = await salon.addClient({fullName: 'Tóth Lili'});
+    await stored().toContain('Tóth Lili');
+    await app.open('favicon.svg');
+    const [head] = /^{"summary".*/m.exec(await storedText(page));
+    await storedText(page, {
+      'mirror/head': head.replaceAll(/"since":\d+/g, '"since":1'),
+    });
+    await server.db.doc(`salons/${salon.id}/clients/${gone.id}`).delete();
+    await app.open();
+    await stored().not.toContain('Tóth Lili');
+  });
+
+  await test.step('the window moves on at midnight', async () => {
+    const oldest = await salon.book({date: addDays(TODAY, -42)});
+    const next = await salon.book({date: addDays(TODAY, 91)});
+    await stored().toContain(oldest.id);
+    await stored().not.toContain(next.id);
+    await page.evaluate(day => {
+      const {now} = Date;
+      Date.now = () => now() + day;
+    }, DAY_MS);
+    await stored().toContain(next.id);
+    await stored().not.toContain(oldest.id);
+    await page.reload();
   });
 
   await test.step('signing out offline empties both tabs', async () => {

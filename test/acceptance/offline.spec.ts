@@ -114,3 +114,25 @@ test('a connection that hangs holds up neither the start nor a save', async ({
   await expect(app.text(BANNER)).toBeHidden();
   expect(await stored(booking)).toMatchObject({status: 'confirmed'});
 });
+
+test.describe('at the desk', () => {
+  test.use({serviceWorkers: 'allow'});
+
+  test('the page itself loads with no network at all', async ({
+    app,
+    page,
+    salon,
+  }) => {
+    const booking = await salon.book();
+    await app.signIn(salon.owner);
+    await expect.poll(() => storedText(page)).toContain(booking.id);
+    await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+
+    await page.context().setOffline(true);
+    await app.open('naptar');
+    await expect(page.getByTestId(`block-${booking.id}`)).toBeVisible();
+    await expect(app.text(BANNER)).toBeVisible();
+    await page.context().setOffline(false);
+    await expect(app.text(BANNER)).toBeHidden();
+  });
+});

@@ -38,6 +38,8 @@ export const teamHandlers: Handlers<typeof teamOperations> = {
       ...member,
       // Read again, or she could hand back a flag while it is being taken.
       ...changedAccess(await read.member(call.member.id), member, change),
+      // A device that was away must notice a right that has come and gone.
+      viewVersion: member.viewVersion + 1,
     })),
 
   'staff.setServices': ({id, offers}, call) =>
