@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../components/common/Banner';
+import {Button} from '../components/common/Button';
 import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
+import {useSignOut} from '../hooks/useAccount';
 import {useConnectionStore} from '../store/connectionStore';
-import {signOut} from '../store/sessionStore';
 
 /** Shown until this device has its first copy of the salon. */
 export default function FirstSyncScreen() {
-  const {t} = useTranslation('shell');
+  const {t} = useTranslation(['shell', 'account']);
+  const signOut = useSignOut();
   const isOffline = useConnectionStore(({status}) => status === 'offline');
   return (
     <Screen title={t('appName')}>
@@ -17,12 +19,13 @@ export default function FirstSyncScreen() {
           icon="cloud-off-outline"
           tone="warning"
           title={t('firstSync.title')}
-          hint={t('firstSync.hint')}
-          action={{
-            label: t('firstSync.signOut'),
-            onPress: () => void signOut(),
-          }}
-        />
+          hint={t('firstSync.hint')}>
+          <Button
+            variant="quiet"
+            label={t('account:signOut.action')}
+            onPress={signOut.run}
+          />
+        </EmptyState>
       ) : (
         <>
           <Banner

@@ -44,6 +44,7 @@ const copyWith = (clients, bookings = []) => ({
     services: [],
     exceptionDays: [],
     absences: [],
+    absenceReasons: [],
     inbox: [],
     clients,
     bookings,
@@ -64,6 +65,11 @@ beforeEach(() => {
   };
   provideServices({device: {storage}});
 });
+
+async function storeOneCard() {
+  await mirror.write(copyWith([card(1)]));
+  expect(await mirror.read(RITA)).toEqual(copyWith([card(1)]));
+}
 
 test('a big salon lies in small rows, and a change writes only its own', async () => {
   const clients = range(3000).map(card);
@@ -95,21 +101,21 @@ test.each([
   ['is from another write', JSON.stringify([{...card(1), updatedAt: 2}])],
   ['is missing', null],
 ])('a copy is thrown away if a row %s', async (_, text) => {
-  await mirror.write(copyWith([card(1)]));
+  await storeOneCard();
   rows['mirror/clients/0'] = text;
   expect(await mirror.read(RITA)).toBeNull();
   expect(rows).toEqual({});
 });
 
 test('a full store is emptied, and not left with a deleted guest', async () => {
-  await mirror.write(copyWith([card(1)]));
+  await storeOneCard();
   storage.setMany.mockRejectedValueOnce(new Error('The disk is full.'));
   await mirror.write(copyWith([card(2)]));
   expect(rows).toEqual({});
 });
 
 test('nobody else is given her copy', async () => {
-  await mirror.write(copyWith([card(1)]));
+  await storeOneCard();
   expect(await mirror.read({...RITA, uid: 'anna'})).toBeNull();
   expect(rows).toEqual({});
 });
