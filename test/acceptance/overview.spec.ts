@@ -62,7 +62,7 @@ test('each figure opens the bookings behind it, in any period', async ({
 }) => {
   const {group, row} = diaryOf(app, salon);
   const anna = await salon.addMember();
-  const old = await finish(salon, {...priced(10000), date: '2027-02-23'});
+  await finish(salon, {...priced(10000), date: '2027-02-23'});
   const byCard = await salon.update(await finish(salon, {date: '2027-03-01'}), {
     payment: 'card',
   });
@@ -75,7 +75,18 @@ test('each figure opens the bookings behind it, in any period', async ({
   const online = {id: 'online'};
   await (await verifiedGuest(server, salon)).book({...online, date: FRIDAY});
   await app.signIn(salon.owner);
+  await page.route('**/staffApi', route =>
+    route.request().postData()?.includes('overview.get')
+      ? route.fulfill({
+          status: 409,
+          json: {error: {status: 'ABORTED', details: {code: 'busy'}}},
+        })
+      : route.continue(),
+  );
   await app.tab('Áttekintés');
+  await expect(app.text('A számokat nem sikerült betölteni')).toBeVisible();
+  await page.unrouteAll();
+  await app.tap(page.getByRole('alert').getByRole('button'));
 
   const revenue = page.getByTestId('revenue');
   await expect(revenue).toContainText('100%-kal több');

@@ -1,8 +1,8 @@
+import {USUAL_OPENING_HOURS as hours} from '../../src/domain/operations/openingHours';
 import {axisTicks} from '../../src/domain/overview/axis';
 import {periodAround, samePartBefore} from '../../src/domain/overview/periods';
 import {overviewOf} from '../../src/domain/overview/summary';
 import {bookingsVersion} from '../../src/domain/overview/version';
-import {USUAL_OPENING_HOURS as hours} from '../../src/domain/operations/openingHours';
 import {newMember} from '../../src/domain/team/members';
 import {TODAY} from '../fakes/clock';
 

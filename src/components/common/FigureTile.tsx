@@ -34,7 +34,7 @@ export function FigureTile({
       tone={tone}
       onPress={onPress}
       style={[styles.tile, isDesk && styles.deskTile]}>
-      <Row>
+      <Row wrap>
         <IconDisc icon={icon} tone={tone} size={28} />
         <Text variant="figure" style={styles.value}>
           {value}

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {periodAround} from '../../domain/overview/periods';
 import type {Overview} from '../../domain/overview/summary';
+import {useLayout} from '../../hooks/useLayout';
 import {useToday} from '../../hooks/useNow';
 import {Row} from '../common/Row';
 import {GlanceCard} from './GlanceCard';
@@ -10,10 +11,11 @@ type Props = {week: Overview};
 /** Today and this week, whichever period is open below. */
 export function Glance({week}: Props) {
   const {t} = useTranslation('overview');
+  const {isDesk} = useLayout();
   const today = useToday();
   const day = week.days.find(({date}) => date === today);
   return (
-    <Row gap="md" align="stretch">
+    <Row gap={isDesk ? 'xl' : 'md'} align="stretch">
       {day && (
         <GlanceCard
           title={t('period.day.current')}

@@ -7,8 +7,7 @@ import type {DateRange} from '../../domain/time';
 import {useBookingsBehind} from '../../hooks/useBookingsBehind';
 import {useLayout} from '../../hooks/useLayout';
 import {Card} from '../common/Card';
-import type {IconName} from '../common/Icon';
-import {IconDisc} from '../common/IconDisc';
+import {Icon, type IconName} from '../common/Icon';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
@@ -40,8 +39,8 @@ export function GlanceCard({title, icon, tone, range, totals}: Props) {
     <View role="group" aria-label={title} style={styles.half}>
       <Card compact tone={tone} style={styles.card}>
         <Row>
-          <IconDisc icon={icon} tone={tone} size={28} />
-          <Text variant="item" level={2} style={styles.title}>
+          <Icon name={icon} tone={tone} size={18} />
+          <Text variant="item" tone={tone} level={2} style={styles.title}>
             {title}
           </Text>
         </Row>

@@ -15,7 +15,9 @@ type Props = {overview: Overview};
 
 export function PeriodReport({overview}: Props) {
   const {isDesk} = useLayout();
-  if (overview.bookingCount + overview.noShows === 0) {
+  const {bookingCount, noShows, load} = overview;
+  // A request is in no count yet, but already takes up time.
+  if (bookingCount === 0 && noShows === 0 && load.bookedMin === 0) {
     return <NoBookings overview={overview} />;
   }
   const services = <TopServices overview={overview} />;

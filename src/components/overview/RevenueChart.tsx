@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {spacing} from '../../config/tokens';
+import {radii, spacing} from '../../config/tokens';
 import {formatDate} from '../../domain/format';
 import {axisTicks} from '../../domain/overview/axis';
 import type {OverviewDay} from '../../domain/overview/summary';
 import {
   calendarDay,
+  daysBetween,
   type LocalDate,
   mondayOf,
   WEEKDAYS,
@@ -16,12 +17,17 @@ import {Touchable} from '../common/Touchable';
 import {ChartBars, levelOf, PLOT_HEIGHT} from './ChartBars';
 
 const HUF_PER_UNIT = 1000;
-const LABEL_HEIGHT = 24;
+const LABEL_HEIGHT = 22;
 const DIGIT_WIDTH = 8;
 
 const weekLabel = (date: LocalDate) => formatDate(date, 'weekdayShort');
-const monthLabel = (date: LocalDate) =>
-  mondayOf(date) === date ? `${calendarDay(date).date()}.` : '';
+
+/** The picked day, and the Mondays that its label leaves room for. */
+function monthLabel(date: LocalDate, picked: LocalDate) {
+  const distance = Math.abs(daysBetween(date, picked));
+  const isNamed = distance === 0 || (distance > 2 && mondayOf(date) === date);
+  return isNamed ? calendarDay(date).date() : '';
+}
 
 type Props = {
   days: readonly OverviewDay[];
@@ -65,14 +71,19 @@ export function RevenueChart({days, picked, describe, onPick}: Props) {
             aria-checked={day.date === picked}
             aria-label={describe(day)}
             onPress={() => onPick(day.date)}
-            style={[styles.column, day.date === picked && styles.picked]}>
+            style={styles.column}>
+            {day.date === picked && <View style={styles.pointer} />}
             <Text
               variant="caption"
-              tone={day.date === picked ? 'default' : 'muted'}
+              tone={day.date === picked ? 'onFill' : 'muted'}
               align="center"
               allowFontScaling={false}
-              style={styles.day}>
-              {isWeek ? weekLabel(day.date) : monthLabel(day.date)}
+              style={[
+                styles.day,
+                !isWeek && styles.narrow,
+                day.date === picked && styles.picked,
+              ]}>
+              {isWeek ? weekLabel(day.date) : monthLabel(day.date, picked)}
             </Text>
           </Touchable>
         ))}
@@ -82,16 +93,30 @@ export function RevenueChart({days, picked, describe, onPick}: Props) {
   );
 }
 
-const useStyles = themedStyles(({tones}) => ({
+const useStyles = themedStyles(({colors}) => ({
   chart: {flexDirection: 'row', gap: spacing.sm},
   tick: {position: 'absolute', right: 0, lineHeight: LABEL_HEIGHT},
   plot: {flex: 1, flexDirection: 'row'},
   column: {
     flex: 1,
     alignItems: 'center',
-    paddingTop: PLOT_HEIGHT,
+    paddingTop: PLOT_HEIGHT + spacing.xs,
     borderRadius: spacing.sm,
   },
-  picked: {backgroundColor: tones.accent.line},
-  day: {width: 28, lineHeight: LABEL_HEIGHT, pointerEvents: 'none'},
+  pointer: {
+    position: 'absolute',
+    top: 0,
+    bottom: LABEL_HEIGHT,
+    width: 1,
+    backgroundColor: colors.controlBorder,
+  },
+  day: {
+    width: 32,
+    lineHeight: LABEL_HEIGHT,
+    borderRadius: radii.pill,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+  narrow: {width: LABEL_HEIGHT},
+  picked: {backgroundColor: colors.text},
 }));

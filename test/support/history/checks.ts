@@ -73,7 +73,7 @@ function checkCards({model, clientIds}, cards) {
   );
 }
 
-function checkQueue({model, now}, messages) {
+function checkQueue({model, now, steps}, messages) {
   const queued = having(having(messages, 'status', 'queued'), 'channel', 'sms');
   for (const booking of model.all()) {
     const {id, status} = booking;
@@ -82,13 +82,16 @@ function checkQueue({model, now}, messages) {
     const reminders = having(own, 'kind', 'reminder').map(({dueAt}) => dueAt);
     const news = own.map(({kind}) => kind).filter(kind => kind !== 'reminder');
     const trueNews = (getsTexts && NEWS_WHILE[status]) || [];
+    const isExpected =
+      getsTexts &&
+      status === 'confirmed' &&
+      instantOf(booking) > instantOf(now);
+    if (isExpected && id === `b${steps}`) expect(news).toEqual(['confirm']);
     expect({id, reminders: reminders.sort(), news}).toEqual({
       id,
       reminders: REMINDERS_MIN.map(
         min => instantOf(booking) - min * 60_000,
-      ).filter(
-        dueAt => getsTexts && status === 'confirmed' && dueAt > instantOf(now),
-      ),
+      ).filter(dueAt => isExpected && dueAt > instantOf(now)),
       news: news.filter(kind => trueNews.includes(kind)).slice(0, 1),
     });
   }
