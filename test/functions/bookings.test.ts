@@ -1,5 +1,6 @@
 import {TODAY} from '../fakes/clock';
 import {outcome} from '../support/apiClient';
+import {FRIDAY, verifiedGuest} from '../support/guest';
 import {openSalon} from '../support/salon';
 import {withServer} from '../support/withServer';
 
@@ -106,6 +107,20 @@ test('a cancellation frees the time, so undoing it checks the time again', async
   await salon.book();
   expect(await outcome(undo(cancelled))).toBe('slot_taken');
   expect((await undo(cancelled, {override: true})).status).toBe('confirmed');
+});
+
+test("undo revives neither a deleted guest's booking nor a request past its start", async () => {
+  await salon.owner.call('settings.update', {autoConfirm: false});
+  await (await verifiedGuest(server, salon)).book({id: 'asked'});
+  const [request] = await salon.stored('bookings');
+  await salon.setStatus(request, 'confirmed');
+  const {clientId} = await salon.setStatus(await salon.book(), 'cancelled');
+  await salon.owner.call('client.delete', {id: clientId});
+
+  server.clock.set(FRIDAY, '10:00');
+  for (const booking of await salon.stored('bookings')) {
+    expect(await outcome(undo(booking))).toBe('nothing_to_undo');
+  }
 });
 
 test('a walk-in starts as arrived, gets no text, and can be given a card', async () => {

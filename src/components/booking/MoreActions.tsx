@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {canBecome, isOpen} from '../../domain/bookings/status';
+import {canBecome, isOpen, statusAfterUndo} from '../../domain/bookings/status';
 import {likelySteps} from '../../domain/diary/steps';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingStatus} from '../../hooks/useBookingStatus';
@@ -18,12 +18,14 @@ export function MoreActions({booking}: Props) {
   const {t} = useTranslation('booking');
   const {setStatus, undo} = useBookingStatus();
   const [isWrappingUp, setWrappingUp] = useState(false);
-  const {status, previousStatus} = booking;
-  const likely = likelySteps(booking, useNow().instant);
+  const {status} = booking;
+  const now = useNow().instant;
+  const canUndo = statusAfterUndo(booking, now) !== null;
+  const likely = likelySteps(booking, now);
   const unlikely = (['done', 'no_show'] as const).filter(
     step => canBecome(status, step) && !likely.includes(step),
   );
-  if (!isOpen(status) && !previousStatus) return null;
+  if (!isOpen(status) && !canUndo) return null;
 
   return (
     <Section title={t('detail.more')}>
@@ -35,7 +37,7 @@ export function MoreActions({booking}: Props) {
             onPress={() => setWrappingUp(true)}
           />
         )}
-        {previousStatus && (
+        {canUndo && (
           <ListRow
             icon="undo"
             tone="neutral"

@@ -1,5 +1,6 @@
 import type {Act, Booking, BookingStatus} from '../model/booking';
 import {refuse} from '../refusal';
+import type {Instant} from '../salonClock';
 import {noted} from './history';
 
 const NEXT: Record<BookingStatus, readonly BookingStatus[]> = {
@@ -49,8 +50,17 @@ export function withStatus(
   );
 }
 
+/** Where undoing leads, unless that is a request that would lapse at once. */
+export const statusAfterUndo = (
+  {previousStatus, start}: Booking,
+  now: Instant,
+) =>
+  previousStatus === 'pending' && Date.parse(start) <= now
+    ? null
+    : previousStatus;
+
 export function withLastStepUndone(booking: Booking, act: Act): Booking {
-  const status = booking.previousStatus ?? refuse('nothing_to_undo');
+  const status = statusAfterUndo(booking, act.at) ?? refuse('nothing_to_undo');
   return noted({...booking, status, previousStatus: null, reason: ''}, act, {
     event: 'undone',
   });
