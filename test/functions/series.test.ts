@@ -92,3 +92,26 @@ test('a series can move onto its own times, but not onto one that stays', async 
     '2027-04-07',
   ]);
 });
+
+test("each following booking gets its own member's price, and no step of a visit", async () => {
+  const {id} = await salon.addMember();
+  const offers = [{serviceId: 'blow', priceHuf: 1000}];
+  await salon.owner.call('staff.setServices', {id, offers});
+  const {bookings} = await create(await weekly({count: 2}));
+  await salon.update(bookings[1], {staffId: id});
+
+  const {updatedAt} = await salon.update(bookings[0], {
+    serviceIds: ['cut', 'blow'],
+    following: true,
+  });
+  await salon.owner.call('booking.setStatus', {
+    id: 's-1',
+    updatedAt,
+    status: 'done',
+    following: true,
+  });
+  expect(await series()).toMatchObject([
+    {totalPriceHuf: 11000, status: 'done'},
+    {totalPriceHuf: 7000, status: 'confirmed'},
+  ]);
+});

@@ -28,6 +28,10 @@ export const isOpen = (status: BookingStatus) => NEXT[status].length > 0;
 export const isCalledOff = (status: BookingStatus) =>
   status === 'cancelled' || status === 'declined';
 
+/** An answer or a cancellation can be given ahead. A visit's own steps cannot. */
+export const appliesToFollowing = (status: BookingStatus) =>
+  status === 'confirmed' || isCalledOff(status);
+
 export const holdsSlot = (status: BookingStatus) =>
   isOpen(status) || status === 'done';
 

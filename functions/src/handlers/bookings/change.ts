@@ -1,4 +1,4 @@
-import {omit} from 'es-toolkit';
+import {mapAsync, omit} from 'es-toolkit';
 
 import type {ClashPolicy} from '../../../../src/domain/bookings/placement';
 import {isOpen} from '../../../../src/domain/bookings/status';
@@ -18,7 +18,7 @@ type ChangeRequest = Pick<Booking, 'id' | 'updatedAt'> &
   Partial<Record<Flag, boolean | null>>;
 
 /** Gives a booking back untouched to leave it out. */
-type Change = (booking: Booking, act: Act) => Booking;
+type Change = (booking: Booking, act: Act) => Booking | Promise<Booking>;
 
 /** A retry starts over, without what was answered to a warning. */
 export const withoutAnswers = (input: ClashPolicy) =>
@@ -70,9 +70,11 @@ export const changeBookings = (
 
     const change = await prepare(first, transaction);
     const act = actOf(call, transaction);
-    const changes = [first, ...later.filter(({status}) => isOpen(status))]
-      .map(before => ({before, after: change(before, act)}))
-      .filter(({before, after}) => before !== after);
+    const proposed = await mapAsync(
+      [first, ...later.filter(({status}) => isOpen(status))],
+      async before => ({before, after: await change(before, act)}),
+    );
+    const changes = proposed.filter(({before, after}) => before !== after);
     if (changes.length === 0) return {bookings: [first]};
 
     const options = {...input, isSeries: changes.length > 1, request};

@@ -1,4 +1,5 @@
 import {
+  appliesToFollowing,
   canBecome,
   withLastStepUndone,
   withStatus,
@@ -11,7 +12,9 @@ export const setStatus: Handler<'booking.setStatus'> = (input, call) =>
     input,
     call,
     first => (booking, act) =>
-      booking === first || canBecome(booking.status, input.status)
+      booking === first ||
+      (appliesToFollowing(input.status) &&
+        canBecome(booking.status, input.status))
         ? withStatus(booking, input.status, act, input.reason)
         : booking,
   );

@@ -9,12 +9,10 @@ import {choicesOf} from './choices';
 
 export const updateBooking: Handler<'booking.update'> = (input, call) =>
   changeBookings(input, call, async (first, transaction) => {
-    const {staffId = first.staffId, clientId, serviceIds} = input;
+    const {staffId, clientId, serviceIds} = input;
     const choose = choicesOf(call.member, transaction);
     // A former colleague's bookings can be corrected, though she gets no more.
-    const member = await (staffId === first.staffId
-      ? transaction.read.member(staffId)
-      : choose.column(staffId));
+    if (staffId && staffId !== first.staffId) await choose.column(staffId);
     const services =
       serviceIds && (await choose.services(serviceIds, first.services));
     if (clientId) await choose.client(clientId);
@@ -32,7 +30,8 @@ export const updateBooking: Handler<'booking.update'> = (input, call) =>
     ]);
     const seriesFields = omit(fields, ['formula', 'payment']);
 
-    return (booking, act) => {
+    return async (booking, act) => {
+      const member = await transaction.read.member(staffId ?? booking.staffId);
       const lines = services
         ? linesFor(services, member, booking.services)
         : booking.services;
