@@ -158,3 +158,16 @@ test('a member keeps to her own column and her own clients', async () => {
   const record = (await salon.stored('staff')).find(({id}) => id === anna.id);
   expect(record.viewVersion).toBe(1);
 });
+
+test("a former member's booking answers a retry, and moves only after a warning", async () => {
+  const {id} = await salon.addMember();
+  const input = await salon.bookingInput({staffId: id});
+  const booking = await salon.book(input);
+  await salon.owner.call('staff.remove', {id});
+
+  expect(await salon.book(input)).toEqual(booking);
+  await expect(salon.update(booking, {time: '15:00'})).rejects.toMatchObject({
+    code: 'outside_hours',
+    clashes: [{reason: 'day_off'}],
+  });
+});

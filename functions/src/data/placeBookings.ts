@@ -6,6 +6,7 @@ import {
   place,
 } from '../../../src/domain/bookings/placement';
 import type {BookingChange} from '../../../src/domain/model/booking';
+import {bookableRota} from '../../../src/domain/team/members';
 import {sheetsAt} from './monthSheets';
 import type {SalonTransaction} from './salonScope';
 import {unpackHolds} from './sheetFormat';
@@ -29,5 +30,9 @@ export async function placeBookings(
     read.schedule({from, to}, staffIds.length === 1 ? staffIds[0] : undefined),
   ]);
   const holds = sheets.flatMap(unpackHolds);
-  return place(changes, {members, schedule, holds}, policy);
+  return place(
+    changes,
+    {members: members.map(bookableRota), schedule, holds},
+    policy,
+  );
 }

@@ -10,7 +10,7 @@ import {
   type Schedule,
 } from '../schedule/hours';
 import {type Span, toSpan} from '../schedule/spans';
-import {takesBookings} from '../team/members';
+import {bookableRota, takesBookings} from '../team/members';
 import {type DateRange, datesIn, type LocalDate, MINUTES_IN_DAY} from '../time';
 
 /** One member's one day. */
@@ -39,8 +39,7 @@ export function columnsOf(
     return members
       .filter(member => takesBookings(member) || booked[date + member.id])
       .map(member => ({
-        ...memberDay(member, day),
-        ...(!takesBookings(member) && {shift: null, breaks: [], working: []}),
+        ...memberDay(bookableRota(member), day),
         date,
         member,
         isSalonOpen: day.open !== null,

@@ -5,12 +5,19 @@ import type {OpeningHours, Salon} from '../model/salon';
 import type {Staff, WorkingHours} from '../model/staff';
 import {startingPermissions} from '../permissions';
 import type {Instant} from '../salonClock';
+import type {Rota} from '../schedule/hours';
 
 export const MEMBER_COLORS = range(8);
 
 /** Staff can fill a colleague's column before she has accepted. */
 export const takesBookings = (member: Staff) =>
   member.hasColumn && member.status !== 'removed';
+
+/** For one who takes no bookings, every day is a day off. */
+export const bookableRota = (member: Staff): Rota =>
+  takesBookings(member)
+    ? member
+    : {id: member.id, hours: [], weekB: null, dayChanges: []};
 
 export const hoursFollowing = (
   opening: readonly OpeningHours[],

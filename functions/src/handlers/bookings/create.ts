@@ -1,3 +1,5 @@
+import {noop} from 'es-toolkit';
+
 import {newBooking} from '../../../../src/domain/bookings/create';
 import {adjusted, linesFor} from '../../../../src/domain/bookings/lines';
 import {occurrencesOf} from '../../../../src/domain/bookings/recurrence';
@@ -52,17 +54,21 @@ export const createBooking: Handler<'booking.create'> = (input, call) =>
     const request = digest(withoutAnswers(input));
 
     // All that the steps below will need, asked for in one round trip.
-    const [stored, member, services] = await Promise.all([
-      alreadyStored(
-        transaction,
-        id,
-        places.map(place => place.id),
-      ),
+    const chosen = Promise.all([
       choose.column(input.staffId),
       choose.services(input.serviceIds),
       clientId ? choose.client(clientId) : Promise.resolve(),
       transaction.read.salon(),
       sheetsAt(transaction, places),
+    ]);
+    const [stored] = await Promise.all([
+      alreadyStored(
+        transaction,
+        id,
+        places.map(place => place.id),
+      ),
+      // A retry succeeds even if what it chose has gone since.
+      chosen.catch(noop),
     ]);
     if (stored[0]) {
       if (stored[0].createdByRequest !== request) refuse('already_saved');
@@ -72,6 +78,7 @@ export const createBooking: Handler<'booking.create'> = (input, call) =>
       return {bookings, truncated};
     }
 
+    const [member, services] = await chosen;
     const drafts = places.map(place => ({
       before: null,
       after: newBooking(
