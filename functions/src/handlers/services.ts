@@ -1,6 +1,6 @@
 import {differenceBy, sortBy, union} from 'es-toolkit';
 
-import {revised} from '../../../src/domain/model/record';
+import {asAlreadyCreated, revised} from '../../../src/domain/model/record';
 import type {Service} from '../../../src/domain/model/service';
 import type {CheckedInput} from '../../../src/domain/operations';
 import {
@@ -32,8 +32,12 @@ const addServices = (
       read.list(data.services),
       read.team(),
     ]);
-    const added = differenceBy(drafts, existing, ({id}) => id);
-    if (added.length === 0) return {services: []};
+    const retried = existing.flatMap(service => {
+      const draft = drafts.find(({id}) => id === service.id);
+      return draft ? asAlreadyCreated(service, draft) : [];
+    });
+    const added = differenceBy(drafts, retried, ({id}) => id);
+    if (added.length === 0) return {services: retried};
     if (existing.length + added.length > MAX_SERVICES) {
       refuse('too_many_services');
     }

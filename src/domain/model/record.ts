@@ -1,5 +1,7 @@
+import {isEqual} from 'es-toolkit';
 import {z} from 'zod';
 
+import {refuse} from '../refusal';
 import type {Instant} from '../salonClock';
 import {instant} from './fields';
 
@@ -39,3 +41,10 @@ export const tombstoneOf = (before: Versioned, now: Instant): Tombstone => ({
   deleted: true,
   updatedAt: nextVersion(before, now),
 });
+
+/** What a retry gets. A form edited since must not be told that it was saved. */
+export const asAlreadyCreated = <T extends Versioned>(
+  stored: T,
+  asked: NoInfer<Partial<T>>,
+): T =>
+  isEqual({...stored, ...asked}, stored) ? stored : refuse('already_saved');

@@ -1,5 +1,8 @@
+import {omit} from 'es-toolkit';
+
 import {newClient} from '../../../../src/domain/clients/cards';
 import {collisionsOf} from '../../../../src/domain/clients/details';
+import {asAlreadyCreated} from '../../../../src/domain/model/record';
 import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
 import {type SalonScope, transact} from '../../data/salonScope';
@@ -13,7 +16,10 @@ export const createClient: Handler<'client.create'> = (input, call) =>
     const {salonId, data, read, now} = transaction;
     const {member} = call;
     if (await read.stored(data.clients.doc(input.id))) {
-      return {client: await choicesOf(member, transaction).client(input.id)};
+      const stored = await choicesOf(member, transaction).client(input.id);
+      // Her number's rules may have overruled these two.
+      const asked = omit(input, ['smsOptIn', 'barredOnline']);
+      return {client: asAlreadyCreated(stored, asked)};
     }
     const after = newClient({...input, salonId, staffIds: [member.id]}, now);
     return {client: await saveCard(transaction, member, {before: null, after})};

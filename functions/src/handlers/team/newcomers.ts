@@ -1,4 +1,5 @@
 import type {Contact} from '../../../../src/domain/contacts';
+import {asAlreadyCreated} from '../../../../src/domain/model/record';
 import type {Staff} from '../../../../src/domain/model/staff';
 import type {CheckedInput} from '../../../../src/domain/operations';
 import {refuse} from '../../../../src/domain/refusal';
@@ -111,7 +112,7 @@ export const addWithoutLogIn: Handler<'staff.add'> = (input, call) =>
   transact(call, async transaction => {
     const {data, read} = transaction;
     const retried = await read.find(data.staff.doc(input.id));
-    if (retried) return {member: retried};
+    if (retried) return {member: asAlreadyCreated(retried, {name: input.name})};
     const member = await newcomer(transaction, input, 'active');
     return {member: saveMember(transaction, member, member)};
   });
