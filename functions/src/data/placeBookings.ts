@@ -27,7 +27,7 @@ export async function placeBookings(
   const [members, sheets, schedule] = await Promise.all([
     Promise.all(staffIds.map(read.member)),
     sheetsAt(transaction, claims),
-    read.schedule({from, to}, staffIds.length === 1 ? staffIds[0] : undefined),
+    read.schedule({from, to}, staffIds),
   ]);
   const holds = sheets.flatMap(unpackHolds);
   return place(

@@ -55,13 +55,15 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
 
   const salon = () => get(data.salon, 'salon_not_found');
 
+  /** With exactly one of `staffIds`, only her absences are read. */
   async function schedule(
     range: DateRange,
-    staffId?: string,
+    staffIds: readonly string[] = [],
   ): Promise<Schedule> {
-    const whose = staffId
-      ? data.absences.where('staffId', '==', staffId)
-      : data.absences;
+    const whose =
+      staffIds.length === 1
+        ? data.absences.where('staffId', '==', staffIds[0])
+        : data.absences;
     const [{hours}, exceptionDays, absences] = await Promise.all([
       salon(),
       list(
@@ -90,6 +92,8 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
     team: once(() => list(data.staff.where('status', '!=', 'removed'))),
     member: (id: string) => get(data.staff.doc(id), 'staff_not_found'),
     client: (id: string) => get(data.clients.doc(id), 'client_not_found'),
+    cardsOfNumber: (phone: string) =>
+      list(data.clients.where('phone', '==', phone)),
     booking: (id: string) => get(data.bookings.doc(id), 'booking_not_found'),
     services: (ids: readonly string[]) =>
       Promise.all(

@@ -1,5 +1,3 @@
-import type {z} from 'zod';
-
 import type {Staff} from '../../../src/domain/model/staff';
 import type {
   AccessOf,
@@ -7,7 +5,11 @@ import type {
   ResultOf,
   StaffOp,
 } from '../../../src/domain/operations';
-import type {guestOperations} from '../../../src/domain/operations/guest';
+import type {
+  GuestInput,
+  GuestOp,
+  GuestResult,
+} from '../../../src/domain/operations/guest';
 import type {Instant} from '../../../src/domain/salonClock';
 import type {Context} from '../context';
 import type {Account} from '../data/documents';
@@ -30,11 +32,9 @@ export type Handler<Op extends StaffOp> = (
 /** A handler for each operation of an area's table. */
 export type Handlers<Table> = {[Op in keyof Table & StaffOp]: Handler<Op>};
 
-type GuestTable = typeof guestOperations;
-
 export type GuestHandlers = {
-  [Op in keyof GuestTable]: (
-    input: z.output<GuestTable[Op]['input']>,
+  [Op in GuestOp]: (
+    input: GuestInput<Op>,
     context: Context,
-  ) => Promise<z.output<GuestTable[Op]['result']>>;
+  ) => Promise<GuestResult<Op>>;
 };

@@ -2,24 +2,15 @@ import {compact, pick, sortBy} from 'es-toolkit';
 
 import {revised} from '../../../src/domain/model/record';
 import type {messageOperations} from '../../../src/domain/operations/messages';
-import {
-  canSeeClient,
-  canSeeColumn,
-  demand,
-} from '../../../src/domain/permissions';
+import {demand} from '../../../src/domain/permissions';
 import {refuse} from '../../../src/domain/refusal';
 import {transact} from '../data/salonScope';
 import type {Handlers, MemberCall} from '../gate/calls';
 import {readUsage} from '../messaging/allowance';
 import {guestTextWriter} from '../messaging/guestTexts';
+import {visibleBooking, visibleClient} from './visible';
 
 const MAX_LISTED = 50;
-
-async function visibleBooking({read, member}: MemberCall, id: string) {
-  const booking = await read.booking(id);
-  demand(canSeeColumn(member, booking.staffId));
-  return booking;
-}
 
 /** The gateway knows only a member's id, which any salon could copy. */
 async function hadIdFirst({context, salonId, member}: MemberCall) {
@@ -45,7 +36,7 @@ export const messageHandlers: Handlers<typeof messageOperations> = {
     }),
 
   async 'message.list'({bookingId}, call) {
-    await visibleBooking(call, bookingId);
+    await visibleBooking(call.member, call, bookingId);
     const stored = await call.read.list(
       call.data.notifications
         .where('bookingId', '==', bookingId)
@@ -67,8 +58,8 @@ export const messageHandlers: Handlers<typeof messageOperations> = {
     if (message?.channel !== 'sms' || message.status !== 'failed') {
       refuse('message_not_found');
     }
-    const {clientId} = await visibleBooking(call, message.bookingId);
-    if (clientId) demand(canSeeClient(member, await read.client(clientId)));
+    const {clientId} = await visibleBooking(member, call, message.bookingId);
+    if (clientId) await visibleClient(member, call, clientId);
 
     const written = await guestTextWriter(call)(message);
     if ('to' in written) return pick(written, ['to', 'text']);

@@ -27,7 +27,7 @@ export const overviewHandlers: Handlers<typeof overviewOperations> = {
         ? everyonesSheets(call, dates)
         : sheetsCovering(call, [member.id], dates),
       seesAll ? read.team() : Promise.resolve([member]),
-      read.schedule(range, seesAll ? undefined : member.id),
+      read.schedule(range, seesAll ? [] : [member.id]),
     ]);
     const entries = sheets.flatMap(unpackEntries);
     return overviewOf(

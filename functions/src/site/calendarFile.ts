@@ -1,4 +1,5 @@
 import {holdsSlot} from '../../../src/domain/bookings/status';
+import {serviceNamesOf} from '../../../src/domain/diary/describe';
 import type {Appointment} from '../../../src/domain/guest/guestBooking';
 import {placeOf} from '../../../web/booking/document/salonFacts';
 import {digest} from '../digest';
@@ -11,7 +12,6 @@ export async function calendarFile(
   const {ICalCalendar, ICalEventStatus} = await import('ical-generator');
   const {CANCELLED, CONFIRMED, TENTATIVE} = ICalEventStatus;
   const standing = booking.status === 'pending' ? TENTATIVE : CONFIRMED;
-  const services = booking.services.map(line => line.nameSnapshot).join(', ');
   const event = {
     id: digest(salon.id, booking.id),
     sequence: Math.ceil((booking.updatedAt - booking.createdAt) / 1000),
@@ -19,7 +19,7 @@ export async function calendarFile(
     start: new Date(booking.start),
     end: new Date(booking.end),
     status: holdsSlot(booking.status) ? standing : CANCELLED,
-    summary: `${services} – ${salon.name}`,
+    summary: `${serviceNamesOf(booking)} – ${salon.name}`,
     location: `${salon.name}, ${placeOf(salon)}`,
     description: `${member.name}\n${url}`,
     url,

@@ -12,7 +12,7 @@ import {paths} from '../../../web/booking/paths';
 import type {Context} from '../context';
 import {assets} from './assets';
 import {deskApp} from './deskApp';
-import {guestPages, kindErrors} from './guestPages';
+import {errorPages, guestPages} from './guestPages';
 
 type Callables = Record<string, HttpsFunction>;
 
@@ -42,7 +42,7 @@ export function createSite(context: Context, callables: Callables) {
       )
       .use('/api', sameOriginCalls(callables))
       .use(paths.deskApp, deskApp(context))
-      .use(assets(context), guestPages(context), kindErrors(context)),
+      .use(assets(context), guestPages(context), errorPages(context)),
   );
   return (request: Request, response: Response) =>
     void site()(request, response);

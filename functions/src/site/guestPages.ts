@@ -126,7 +126,7 @@ export function guestPages(context: Context) {
 const unmet = z.object({status: z.literal([412, 416])});
 
 /** Whatever goes wrong, a guest gets a page that says what to do. */
-export const kindErrors =
+export const errorPages =
   (context: Context): ErrorRequestHandler =>
   async (error: unknown, _, response, next) => {
     if (response.headersSent) {

@@ -1,10 +1,6 @@
 import type {BookingLine} from '../../../../src/domain/model/booking';
 import type {Staff} from '../../../../src/domain/model/staff';
-import {
-  canSeeClient,
-  canSeeColumn,
-  demand,
-} from '../../../../src/domain/permissions';
+import {canSeeColumn, demand} from '../../../../src/domain/permissions';
 import {refuse} from '../../../../src/domain/refusal';
 import {takesBookings} from '../../../../src/domain/team/members';
 import type {SalonScope} from '../../data/salonScope';
@@ -15,12 +11,6 @@ export const choicesOf = (caller: Staff, {read}: SalonScope) => ({
     demand(canSeeColumn(caller, staffId));
     const member = await read.member(staffId);
     return takesBookings(member) ? member : refuse('staff_not_found');
-  },
-
-  async client(clientId: string) {
-    const client = await read.client(clientId);
-    demand(canSeeClient(caller, client));
-    return client;
   },
 
   /** An archived service stays on a booking that already has it. */

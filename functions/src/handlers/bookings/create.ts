@@ -13,6 +13,7 @@ import type {SalonTransaction} from '../../data/salonScope';
 import {transactInTurn} from '../../data/turns';
 import {digest} from '../../digest';
 import type {Handler} from '../../gate/calls';
+import {visibleClient} from '../visible';
 import {actOf, withoutAnswers} from './change';
 import {choicesOf} from './choices';
 
@@ -57,7 +58,9 @@ export const createBooking: Handler<'booking.create'> = (input, call) =>
     const chosen = Promise.all([
       choose.column(input.staffId),
       choose.services(input.serviceIds),
-      clientId ? choose.client(clientId) : Promise.resolve(),
+      clientId
+        ? visibleClient(call.member, transaction, clientId)
+        : Promise.resolve(),
       transaction.read.salon(),
       sheetsAt(transaction, places),
     ]);

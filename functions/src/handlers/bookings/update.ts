@@ -4,6 +4,7 @@ import {edited} from '../../../../src/domain/bookings/edit';
 import {adjusted, linesFor} from '../../../../src/domain/bookings/lines';
 import {addDays, daysBetween} from '../../../../src/domain/time';
 import type {Handler} from '../../gate/calls';
+import {visibleClient} from '../visible';
 import {changeBookings} from './change';
 import {choicesOf} from './choices';
 
@@ -15,7 +16,7 @@ export const updateBooking: Handler<'booking.update'> = (input, call) =>
     if (staffId && staffId !== first.staffId) await choose.column(staffId);
     const services =
       serviceIds && (await choose.services(serviceIds, first.services));
-    if (clientId) await choose.client(clientId);
+    if (clientId) await visibleClient(call.member, transaction, clientId);
 
     const shiftDays = daysBetween(first.date, input.date ?? first.date);
     const fields = pick(input, [

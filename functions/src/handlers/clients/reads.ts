@@ -3,14 +3,14 @@ import {AggregateField, FieldPath} from 'firebase-admin/firestore';
 
 import {can, demand} from '../../../../src/domain/permissions';
 import type {Handler} from '../../gate/calls';
-import {choicesOf} from '../bookings/choices';
+import {visibleClient} from '../visible';
 
 /** As many as one `in` filter can ask the texts of. */
 const BOOKINGS_PER_PAGE = 30;
 
 export const readSpend: Handler<'client.spend'> = async ({id}, call) => {
   const {data, member} = call;
-  await choicesOf(member, call).client(id);
+  await visibleClient(member, call, id);
   const done = data.bookings
     .where('clientId', '==', id)
     .where('status', '==', 'done');

@@ -7,7 +7,7 @@ import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
 import {type SalonScope, transact} from '../../data/salonScope';
 import type {Handler} from '../../gate/calls';
-import {choicesOf} from '../bookings/choices';
+import {visibleClient} from '../visible';
 import {bookingBatch, inBatches} from './batches';
 import {saveCard} from './saveCard';
 
@@ -16,7 +16,7 @@ export const createClient: Handler<'client.create'> = (input, call) =>
     const {salonId, data, read, now} = transaction;
     const {member} = call;
     if (await read.stored(data.clients.doc(input.id))) {
-      const stored = await choicesOf(member, transaction).client(input.id);
+      const stored = await visibleClient(member, transaction, input.id);
       // Her number's rules may have overruled these two.
       const asked = omit(input, ['smsOptIn', 'barredOnline']);
       return {client: asAlreadyCreated(stored, asked)};
@@ -46,7 +46,7 @@ const renameBookings = (scope: SalonScope, clientId: string) =>
 export const updateClient: Handler<'client.update'> = async (input, call) => {
   const {id, changes} = input;
   const saved = await transact(call, async transaction => {
-    const before = await choicesOf(call.member, transaction).client(id);
+    const before = await visibleClient(call.member, transaction, id);
     const fields = collisionsOf(before, input);
     if (fields.length > 0) refuse('card_changed', {fields, client: before});
     const after = {...before, ...changes};

@@ -17,7 +17,7 @@ export async function saveCard(
   {before, after}: {before: Client | null; after: Client},
 ) {
   const cardsOfNumber = after.phone
-    ? await read.list(data.clients.where('phone', '==', after.phone))
+    ? await read.cardsOfNumber(after.phone)
     : [];
   const others = cardsOfNumber.filter(({id}) => id !== after.id);
   const rules = rulesAfterSaving(before, after, others);

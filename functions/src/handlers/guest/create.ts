@@ -24,14 +24,14 @@ import {keyedDigest} from '../../digest';
 import type {GuestHandlers} from '../../gate/calls';
 import {verifiedPhone} from '../../gate/guestToken';
 import {readAppointment} from './manage';
-import {readCardsOfNumber, readOffers, readSearch} from './reads';
+import {readOffers, readSearch} from './reads';
 
 type Request = GuestInput<'booking.create'> & {phone: string; digest: string};
 
 /** The cards with this number, provided that it may book once more. */
 async function admitNumber(transaction: SalonTransaction, phone: string) {
   const {data, read, now} = transaction;
-  const cards = await readCardsOfNumber(transaction, phone);
+  const cards = await read.cardsOfNumber(phone);
   refuseIfBarred(cards);
   const upcoming = data.bookings
     .where('source', '==', 'online')

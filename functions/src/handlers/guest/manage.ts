@@ -24,7 +24,7 @@ import {
 } from '../../data/salonScope';
 import {transactInTurn} from '../../data/turns';
 import type {GuestHandlers} from '../../gate/calls';
-import {readCardsOfNumber, readSearch} from './reads';
+import {readSearch} from './reads';
 
 type Change = {
   /** True for a retry, which succeeds even once the deadline has passed. */
@@ -112,7 +112,7 @@ export const moveBooking: GuestHandlers['booking.move'] = (
       const range = {from: slot.date, to: slot.date};
       const [search, cardsOfNumber] = await Promise.all([
         readMoveSearch(transaction, appointment, range),
-        card.phone ? readCardsOfNumber(transaction, card.phone) : [card],
+        card.phone ? transaction.read.cardsOfNumber(card.phone) : [card],
       ]);
       refuseIfBarred(cardsOfNumber);
       takeOffer(search, slot);

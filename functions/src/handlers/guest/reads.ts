@@ -45,12 +45,9 @@ export async function readSearch(
   const staffIds = offers.map(({member}) => member.id);
   const [sheets, schedule] = await Promise.all([
     sheetsCovering(scope, staffIds, range),
-    read.schedule(range, staffIds.length === 1 ? staffIds[0] : undefined),
+    read.schedule(range, staffIds),
   ]);
   const holds = sheets.flatMap(unpackHolds);
   const occupancy = occupancyOf(holds, movingId ? [movingId] : []);
   return {candidates: offers, schedule, occupancy, window};
 }
-
-export const readCardsOfNumber = ({data, read}: SalonScope, phone: string) =>
-  read.list(data.clients.where('phone', '==', phone));

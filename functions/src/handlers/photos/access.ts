@@ -1,10 +1,9 @@
 import type {ClientPhoto} from '../../../../src/domain/model/client';
 import type {Staff} from '../../../../src/domain/model/staff';
-import {canSeeColumn, demand} from '../../../../src/domain/permissions';
 import {refuse} from '../../../../src/domain/refusal';
 import {photoFiles, photosOf} from '../../data/photos';
 import type {SalonScope} from '../../data/salonScope';
-import {choicesOf} from '../bookings/choices';
+import {visibleBooking, visibleClient} from '../visible';
 
 /** A photo's card and documents, for a member who may see that card. */
 export async function openPhoto(
@@ -14,7 +13,7 @@ export async function openPhoto(
 ) {
   const ref = photosOf(scope.data, clientId).doc(id);
   const [card, photo] = await Promise.all([
-    choicesOf(member, scope).client(clientId),
+    visibleClient(member, scope, clientId),
     scope.read.find(ref),
   ]);
   return {card, photo, ref, fileRef: photoFiles(scope.data).doc(id)};
@@ -23,11 +22,10 @@ export async function openPhoto(
 /** A photo goes only with a treatment of its own guest that the member sees. */
 export async function checkTreatment(
   member: Staff,
-  {read}: SalonScope,
+  scope: SalonScope,
   {clientId, bookingId}: {clientId: string; bookingId?: string | null},
 ) {
   if (!bookingId) return;
-  const booking = await read.booking(bookingId);
-  demand(canSeeColumn(member, booking.staffId));
+  const booking = await visibleBooking(member, scope, bookingId);
   if (booking.clientId !== clientId) refuse('booking_not_found');
 }

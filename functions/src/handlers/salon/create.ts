@@ -20,7 +20,7 @@ import {claimSlug} from '../../data/slugs';
 import type {Handler} from '../../gate/calls';
 
 /** Makes the salon, unless the account has one: either way, its membership. */
-async function found(
+async function createOnce(
   transaction: SalonTransaction,
   uid: string,
   {ownerName, ...profile}: CheckedInput<'salon.create'>,
@@ -73,7 +73,7 @@ export const createSalon: Handler<'salon.create'> = async (
 ) => {
   const salonId = rootData(context.db).salons.doc().id;
   const membership = await transact(salonScope(context, salonId), transaction =>
-    found(transaction, account.uid, input),
+    createOnce(transaction, account.uid, input),
   );
   // A retry finds the salon that its first attempt made.
   if (!(await owns(context, membership, input.slug))) {
