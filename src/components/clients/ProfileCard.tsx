@@ -1,7 +1,8 @@
 import {compact} from 'es-toolkit';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
-import {isOverdue, usualGapDays} from '../../domain/clients/segments';
+import {usualWeeks} from '../../domain/clients/habit';
+import {isOverdue} from '../../domain/clients/segments';
 import type {Client} from '../../domain/model/client';
 import {useToday} from '../../hooks/useNow';
 import {Button} from '../common/Button';
@@ -17,7 +18,7 @@ type Props = {client: Client; onEdit: () => void};
 function useTags(client: Client) {
   const {t} = useTranslation('clients');
   const today = useToday();
-  const weeks = Math.round((usualGapDays(client) ?? 0) / 7);
+  const weeks = usualWeeks(client.visitDates) ?? 0;
   return compact<ComponentProps<typeof Tag> | false>([
     weeks > 0 && {
       tone: 'info',

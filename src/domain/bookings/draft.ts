@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Booking} from '../model/booking';
 import type {Client} from '../model/client';
 import {bookingOperations} from '../operations/bookings';
-import {isMobile} from '../phones';
+import {whyUnreachable} from '../messages/delivery';
 import type {ClockTime} from '../time';
 import type {LineAdjustment} from './lines';
 import type {RecurrenceRule} from './recurrence';
@@ -100,7 +100,7 @@ export function withAdjustment(
 export function textingOf(
   client: Client | undefined,
 ): 'possible' | 'noMobile' | 'optedOut' {
-  if (!client) return 'possible';
-  if (!client.phone || !isMobile(client.phone)) return 'noMobile';
-  return client.smsOptIn ? 'possible' : 'optedOut';
+  const obstacle = client && whyUnreachable(client);
+  if (!obstacle) return 'possible';
+  return obstacle === 'opted_out' ? 'optedOut' : 'noMobile';
 }

@@ -1,30 +1,18 @@
-import {median, uniq, windowed} from 'es-toolkit';
-
 import type {Client} from '../model/client';
 import {daysBetween, type LocalDate} from '../time';
+import {usualGapDays} from './habit';
 
 type Figures = Pick<Client, 'visitDates' | 'bookedDates' | 'noShows'>;
 
 const NEW_FOR_DAYS = 30;
 const VISITS_OF_A_REGULAR = 3;
-/** Habits change, so only the latest visits tell hers. */
-const VISITS_OF_A_HABIT = 6;
 const GRACE = {minDays: 7, shareOfGap: 0.25};
 
 export const nextBookedDate = ({bookedDates}: Figures, today: LocalDate) =>
   bookedDates.find(date => date >= today);
 
-/** The days that usually pass between her visits. Null until she is a regular. */
-export function usualGapDays({visitDates}: Figures) {
-  const dates = uniq(visitDates).slice(-VISITS_OF_A_HABIT);
-  if (dates.length < VISITS_OF_A_REGULAR) return null;
-  return median(
-    windowed(dates, 2).map(([from = '', to = '']) => daysBetween(from, to)),
-  );
-}
-
 export function isOverdue(client: Figures, today: LocalDate) {
-  const gap = usualGapDays(client);
+  const gap = usualGapDays(client.visitDates, VISITS_OF_A_REGULAR);
   if (gap === null) return false;
   const patience = gap + Math.max(GRACE.minDays, gap * GRACE.shareOfGap);
   // A past booking that nobody closed was most likely a visit too.

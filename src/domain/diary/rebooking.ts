@@ -1,14 +1,13 @@
-import {median, minBy, range, uniq, windowed} from 'es-toolkit';
+import {range} from 'es-toolkit';
 import type {Booking} from '../model/booking';
 import {clashesOf} from '../schedule/clashes';
 import {footprintOf} from '../schedule/footprint';
 import type {Rota, Schedule} from '../schedule/hours';
 import type {Occupancy} from '../schedule/occupancy';
-import {freeStarts, SLOT_STEP_MIN} from '../schedule/slots';
+import {nearestFreeTime, SLOT_STEP_MIN} from '../schedule/slots';
 import {
   addDays,
   type DateRange,
-  dayNumber,
   daysBetween,
   type LocalDate,
   toClockTime,
@@ -17,7 +16,6 @@ import {
 
 const FEWEST_WEEKS = 2;
 const MOST_WEEKS = 8;
-const VISITS_FOR_A_HABIT = 4;
 
 type Visit = Pick<Booking, 'date' | 'time' | 'source' | 'services'>;
 type Diary = {member: Rota; schedule: Schedule; occupancy: Occupancy};
@@ -48,15 +46,12 @@ function nearestFree(
   {date, time, services}: Omit<Visit, 'source'>,
   {member, ...diary}: Diary,
 ) {
-  const starts = freeStarts({
+  const search = {
     ...diary,
     candidates: [{member, visit: footprintOf(services)}],
     window: {earliest: {date, minute: 0}, lastDate: date},
-  });
-  const nearest = minBy(starts.get(date) ?? [], start =>
-    Math.abs(start - toMinute(time)),
-  );
-  return nearest === undefined ? null : toClockTime(nearest);
+  };
+  return nearestFreeTime(search, time);
 }
 
 /** The same weekday and time in each week, with a way round what clashes. */
@@ -77,12 +72,3 @@ export function rebookingOptions(visit: Visit, diary: Diary, today: LocalDate) {
 }
 
 export type RebookingOption = ReturnType<typeof rebookingOptions>[number];
-
-/** How many weeks she has lately left between visits, if she has come twice. */
-export function usualWeeks(visitDates: readonly LocalDate[]) {
-  const days = uniq(visitDates).slice(-VISITS_FOR_A_HABIT).map(dayNumber);
-  const gaps = windowed(days, 2).map(
-    pair => Math.max(...pair) - Math.min(...pair),
-  );
-  return gaps.length > 0 ? Math.round(median(gaps) / 7) : null;
-}

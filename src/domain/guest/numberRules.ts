@@ -1,5 +1,6 @@
 import {isOpen} from '../bookings/status';
 import {newClient} from '../clients/cards';
+import {strictestRules} from '../clients/sharedNumber';
 import type {Booking} from '../model/booking';
 import type {Client} from '../model/client';
 import {nameKey} from '../names';
@@ -15,7 +16,7 @@ export const MAX_UPCOMING_BOOKINGS = 15;
 type Guest = Pick<Client, 'id' | 'salonId' | 'fullName' | 'phone' | 'smsOptIn'>;
 
 export function refuseIfBarred(cardsOfNumber: readonly Client[]) {
-  if (cardsOfNumber.some(card => card.barredOnline)) refuse('online_barred');
+  if (strictestRules(cardsOfNumber).barredOnline) refuse('online_barred');
 }
 
 export function refuseIfOverLimit(

@@ -1,15 +1,15 @@
-import {minBy, sortBy} from 'es-toolkit';
+import {sortBy} from 'es-toolkit';
 
 import type {Booking} from '../model/booking';
 import type {Staff} from '../model/staff';
 import type {LocalTime} from '../salonClock';
-import {addDays, toClockTime, toMinute} from '../time';
+import {addDays, toMinute} from '../time';
 import type {Affected} from './affected';
 import {clashesOf} from './clashes';
 import {footprintOf} from './footprint';
 import type {Schedule} from './hours';
 import {type Hold, holdOf, type Occupancy} from './occupancy';
-import {freeStarts} from './slots';
+import {nearestFreeTime} from './slots';
 import {totalMinutes} from './spans';
 
 const DAYS_SEARCHED = 60;
@@ -64,11 +64,9 @@ function newTimeFor(booking: Booking, diary: Diary): NewTime | undefined {
     const notBefore = Math.max(now.minute, toMinute(booking.time));
     const earliest = {date, minute: date === now.date ? notBefore : 0};
     const window = {earliest, lastDate: date};
-    const starts = freeStarts({candidates, schedule, occupancy, window});
-    const nearest = minBy(starts.get(date) ?? [], start =>
-      Math.abs(start - toMinute(booking.time)),
-    );
-    if (nearest !== undefined) return {date, time: toClockTime(nearest)};
+    const search = {candidates, schedule, occupancy, window};
+    const time = nearestFreeTime(search, booking.time);
+    if (time) return {date, time};
   }
   return undefined;
 }

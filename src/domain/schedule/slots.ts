@@ -4,12 +4,15 @@ import type {BookingSettings} from '../model/salon';
 import {type Instant, type LocalTime, toLocal} from '../salonClock';
 import {
   addDays,
+  type ClockTime,
   type DateRange,
   datesIn,
   type LocalDate,
   type Minute,
   MINUTE_MS,
   MINUTES_IN_DAY,
+  toClockTime,
+  toMinute,
 } from '../time';
 import {collides, type Footprint} from './footprint';
 import {
@@ -86,6 +89,13 @@ export function freeStarts(search: SlotSearch): Map<LocalDate, Minute[]> {
       freeStartsOn(search, salonDay(search.schedule, date)),
     ]),
   );
+}
+
+/** On the window's first day, the free time nearest to the one wanted. */
+export function nearestFreeTime(search: SlotSearch, wanted: ClockTime) {
+  const starts = freeStarts(search).get(search.window.earliest.date) ?? [];
+  const nearest = minBy(starts, start => Math.abs(start - toMinute(wanted)));
+  return nearest === undefined ? null : toClockTime(nearest);
 }
 
 /** Of those free at that start, the one who is least booked that day. */
