@@ -137,15 +137,21 @@ export function diaryModel() {
         : save(changed, answers);
     },
 
-    setStatus(first, status, answers) {
+    setStatus(first, status, {following}) {
+      const canBeSetAhead = ['confirmed', 'declined', 'cancelled'].includes(
+        status,
+      );
+      const answers = {following: following && canBeSetAhead};
       const may = booking => nextStatuses(booking).includes(status);
       return may(first)
         ? save(withFollowing(first, answers).filter(may).map(becoming(status)))
         : null;
     },
 
-    undo: ({previous, ...booking}, answers) =>
-      previous ? save([{...booking, status: previous}], answers) : null,
+    undo: ({previous, ...booking}, answers, now) =>
+      previous && (previous !== 'pending' || instantOf(booking) > now)
+        ? save([{...booking, status: previous}], answers)
+        : null,
 
     merge: (id, intoId) =>
       save(bookingsOf(id).map(each => ({...each, clientId: intoId}))),
@@ -157,6 +163,9 @@ export function diaryModel() {
             nextStatuses(each).includes('cancelled') && instantOf(each) > now;
           return {
             ...each,
+            ...(['cancelled', 'declined'].includes(each.status) && {
+              previous: null,
+            }),
             ...(falls && {status: 'cancelled', previous: null}),
             clientId: null,
           };

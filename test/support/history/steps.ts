@@ -148,10 +148,10 @@ const setStatus = onBooking((booking, {other, flag: following}, {model}) => {
   ];
 });
 
-const undo = onBooking((booking, {flag: override}, {model}) => [
+const undo = onBooking((booking, {flag: override}, {model, now}) => [
   'booking.undo',
   {override},
-  model.undo(booking, {override}),
+  model.undo(booking, {override}, instantOf(now)),
 ]);
 
 /** Takes a card out of use, and makes a new one so that they never run out. */
