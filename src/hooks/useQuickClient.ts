@@ -1,16 +1,12 @@
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
-import {likelyDuplicates} from '../domain/clients/search';
+import {detailsFromSearch} from '../domain/clients/details';
 import {clientOperations} from '../domain/operations/clients';
-import {toE164} from '../domain/phones';
 import {clientsApi} from '../services/api/clientsApi';
 import {receive} from '../store/salonStore';
 import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
-import {useClientDirectory} from './useClientSearch';
-
-const PHONE_NUMBER = /[+(]?\d[\d\s()/-]{3,}/;
-const MAX_DUPLICATES = 3;
+import {useLikelyDuplicates} from './useClientSearch';
 
 /** The form for a card of just a name and a number, begun from a search. */
 export function useQuickClient(
@@ -18,17 +14,10 @@ export function useQuickClient(
   onCreated: (clientId: string) => void,
 ) {
   const [id] = useState(newId);
-  const directory = useClientDirectory();
+  const searched = detailsFromSearch(typed);
   const form = useCheckedForm(
     clientOperations['client.create'].input,
-    {
-      id,
-      fullName: typed
-        .replace(PHONE_NUMBER, '')
-        .trim()
-        .replace(/(^|[\s-])\p{Ll}/gu, initial => initial.toUpperCase()),
-      phone: PHONE_NUMBER.exec(typed)?.[0].trim() ?? '',
-    },
+    {id, fullName: searched.fullName, phone: searched.phone ?? ''},
     async input => {
       const {client} = await clientsApi.create(input);
       receive('clients', [client]);
@@ -39,11 +28,5 @@ export function useQuickClient(
     control: form.control,
     name: ['fullName', 'phone'],
   });
-  const duplicates = likelyDuplicates(directory, {
-    fullName,
-    phone: phone && toE164(phone),
-  })
-    .filter(client => client.id !== id)
-    .slice(0, MAX_DUPLICATES);
-  return {...form, duplicates};
+  return {...form, duplicates: useLikelyDuplicates({id, fullName, phone})};
 }

@@ -1,6 +1,6 @@
 import {
-  TabBarLayoutCallbackContext,
   type BottomTabBarProps,
+  TabBarLayoutCallbackContext,
 } from '@react-navigation/bottom-tabs';
 import {useContext, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -63,7 +63,7 @@ function Capsule(props: BottomTabBarProps) {
 
 function Rail(props: BottomTabBarProps) {
   const {state, insets} = props;
-  const {t} = useTranslation();
+  const {t} = useTranslation('shell');
   const styles = useStyles();
   const motion = usePillMotion(state.index, {
     x: 0,

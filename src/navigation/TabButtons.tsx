@@ -1,6 +1,5 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {StyleSheet} from 'react-native';
-import {Badge} from '../components/common/Badge';
 import {Text} from '../components/common/Text';
 import {Touchable} from '../components/common/Touchable';
 import {radii, sizes, spacing} from '../config/tokens';
@@ -13,8 +12,7 @@ export function TabButtons({state, descriptors, navigation, shape}: Props) {
   const isStacked = shape === 'stacked';
 
   return state.routes.map((route, index) => {
-    const {title, tabBarIcon, tabBarBadge} =
-      descriptors[route.key]?.options ?? {};
+    const {title, tabBarIcon} = descriptors[route.key]?.options ?? {};
     const focused = index === state.index;
     const color = focused ? tones.accent.text : colors.muted;
 
@@ -44,9 +42,6 @@ export function TabButtons({state, descriptors, navigation, shape}: Props) {
           style={[isStacked && styles.smallLabel, {color}]}>
           {title}
         </Text>
-        {typeof tabBarBadge === 'number' && tabBarBadge > 0 && (
-          <Badge count={tabBarBadge} style={isStacked && styles.cornerBadge} />
-        )}
       </Touchable>
     );
   });
@@ -62,5 +57,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   smallLabel: {fontWeight: '600', letterSpacing: -0.2},
-  cornerBadge: {position: 'absolute', top: 1, left: '56%'},
 });

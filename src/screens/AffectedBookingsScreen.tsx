@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {Banner} from '../components/common/Banner';
 import {Button} from '../components/common/Button';
 import {EmptyState} from '../components/common/EmptyState';
+import {LoadFailure} from '../components/common/LoadFailure';
 import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
 import {AffectedList} from '../components/rota/AffectedList';
@@ -22,7 +22,7 @@ export default function AffectedBookingsScreen({
   route,
 }: ScreenProps<'AffectedBookings'>) {
   const {t} = useTranslation(['rota', 'common']);
-  const {remedies, settled, isLoading, failure, reload} = useRemedies(
+  const {remedies, settled, isLoading, failure, retry} = useRemedies(
     scopeParams.parse(route.params),
   );
   const {settleOne, settleAll, progress} = useSettling();
@@ -30,7 +30,6 @@ export default function AffectedBookingsScreen({
   const isClear = total === 0 && !isLoading && !failure;
   const ending = settled.length > 0 ? 'allSettled' : 'none';
   const waiting = total > 0 ? t('affected.waiting', {total}) : undefined;
-  const leave = () => navigation.goBack();
 
   const header = (
     <>
@@ -49,15 +48,14 @@ export default function AffectedBookingsScreen({
     <Screen
       title={t('affected.title')}
       subtitle={progress ? t('affected.progress', progress) : waiting}
-      onBack={leave}
+      onBack={navigation.goBack}
       scroll={false}
       toolbar={
         failure && (
-          <Banner
-            tone="warning"
+          <LoadFailure
             title={t('affected.incomplete')}
-            text={failure}
-            action={{label: t('common:retry'), onPress: reload}}
+            failure={failure}
+            retry={retry}
           />
         )
       }
@@ -69,7 +67,9 @@ export default function AffectedBookingsScreen({
             onSettleAll={way => void settleAll(way, remedies)}
           />
         ) : (
-          isClear && <Button label={t('common:done')} onPress={leave} />
+          isClear && (
+            <Button label={t('common:done')} onPress={navigation.goBack} />
+          )
         )
       }>
       <AffectedList

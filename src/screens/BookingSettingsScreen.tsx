@@ -2,10 +2,9 @@ import {isEqual, pickBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {Card} from '../components/common/Card';
-import {CheckRow} from '../components/common/CheckRow';
 import {FormScreen} from '../components/common/FormScreen';
+import {RadioList} from '../components/common/RadioList';
 import {Section} from '../components/common/Section';
 import {useFormField} from '../components/common/useFormField';
 import {
@@ -46,18 +45,15 @@ export default function BookingSettingsScreen() {
     <FormScreen title={t('title')} form={form}>
       <Section title={t('confirmation')}>
         <Card compact>
-          <View role="radiogroup" aria-label={t('confirmation')}>
-            {(['auto', 'manual'] as const).map(way => (
-              <CheckRow
-                key={way}
-                radio
-                label={t(way)}
-                hint={t(`${way}Hint`)}
-                checked={autoConfirm.value === (way === 'auto')}
-                onChange={() => autoConfirm.onChange(way === 'auto')}
-              />
-            ))}
-          </View>
+          <RadioList
+            label={t('confirmation')}
+            options={[
+              {value: true, label: t('auto'), hint: t('autoHint')},
+              {value: false, label: t('manual'), hint: t('manualHint')},
+            ]}
+            value={autoConfirm.value}
+            onChange={autoConfirm.onChange}
+          />
         </Card>
       </Section>
       <Section title={t('reminders')}>

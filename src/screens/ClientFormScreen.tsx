@@ -9,6 +9,7 @@ import {FormScreen} from '../components/common/FormScreen';
 import {detailsFromSearch, detailsOf} from '../domain/clients/details';
 import {useClient} from '../hooks/useClient';
 import {useClientForm} from '../hooks/useClientForm';
+import {useLikelyDuplicates} from '../hooks/useClientSearch';
 import {useLeaveGuard} from '../hooks/useLeaveGuard';
 import type {ScreenProps} from '../navigation/routes';
 import {cardParams} from '../utils/cardParams';
@@ -36,6 +37,7 @@ export default function ClientFormScreen({
   const {id, control, formState, collision, submit} = form;
   const leave = useLeaveGuard(formState.isDirty);
   const [fullName, phone] = form.watch(['fullName', 'phone']);
+  const duplicates = useLikelyDuplicates({id, fullName, phone});
 
   if (clientId !== undefined && !client) return <MissingCard />;
   return (
@@ -47,8 +49,8 @@ export default function ClientFormScreen({
         notice={
           !client && (
             <DuplicateNotice
-              draft={{id, fullName, phone}}
-              onOpen={twinId =>
+              duplicates={duplicates}
+              onChoose={twinId =>
                 navigation.navigate('ClientCard', {clientId: twinId})
               }
             />

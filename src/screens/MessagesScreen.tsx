@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {Card} from '../components/common/Card';
+import {LoadFailure} from '../components/common/LoadFailure';
 import {Screen} from '../components/common/Screen';
 import {Section} from '../components/common/Section';
+import {Skeleton} from '../components/common/Skeleton';
 import {SwitchRow} from '../components/common/SwitchRow';
 import {TextPreviewCard} from '../components/messages/TextPreviewCard';
-import {Unloaded} from '../components/messages/Unloaded';
 import {UsageCard} from '../components/messages/UsageCard';
 import {GUEST_MESSAGE_KINDS} from '../domain/model/notification';
 import {useAction} from '../hooks/useAction';
@@ -16,16 +17,14 @@ import {settingsApi} from '../services/api/settingsApi';
 export default function MessagesScreen({navigation}: ScreenProps<'Messages'>) {
   const {t} = useTranslation('messages');
   const {settings} = useSalon();
-  const {data: usage, failure, reload} = useSmsUsage();
+  const {data: usage, isLoading, failure, retry} = useSmsUsage();
   const update = useAction(settingsApi.update);
   return (
     <Screen title={t('title')} onBack={navigation.goBack}>
       <Section title={t('usage.title')}>
-        {usage ? (
-          <UsageCard usage={usage} />
-        ) : (
-          <Unloaded failure={failure} reload={reload} />
-        )}
+        {isLoading && <Skeleton rows={1} />}
+        <LoadFailure failure={failure} retry={retry} />
+        {usage && <UsageCard usage={usage} />}
       </Section>
       <Section title={t('previews.title')} hint={t('previews.hint')}>
         <Card>

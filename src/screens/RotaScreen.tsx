@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../components/common/Banner';
 import {Button} from '../components/common/Button';
 import {Fab} from '../components/common/Fab';
+import {LoadFailure} from '../components/common/LoadFailure';
 import {Screen} from '../components/common/Screen';
 import {Text} from '../components/common/Text';
 import {AbsenceSheet} from '../components/rota/AbsenceSheet';
@@ -23,14 +24,14 @@ import {useColumns, useMe, useTeam} from '../hooks/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {
-  const {t} = useTranslation(['rota', 'common']);
+  const {t} = useTranslation('rota');
   const today = useToday();
   const me = useMe();
   const team = sortBy(useTeam(), [({id}) => id !== me.id]);
   const columns = useColumns();
   const [week, setWeek] = useState(() => weekAround(today));
   const [isAdding, setAdding] = useState(false);
-  const {bookings, isLoading, failure, reload} = useBookings(week);
+  const {bookings, isLoading, failure, retry} = useBookings(week);
   const exceptions = exceptionRuns(
     useSchedule().exceptionDays.filter(({date}) => isWithin(date, week)),
   );
@@ -55,14 +56,11 @@ export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {
       toolbar={<WeekHeader week={week} onChange={setWeek} />}
       fab={<Fab label={t('absence.add')} onPress={() => setAdding(true)} />}>
       <AffectedBanner />
-      {failure ? (
-        <Banner
-          tone="warning"
-          title={t('week.bookingsUnknown')}
-          text={failure}
-          action={{label: t('common:retry'), onPress: reload}}
-        />
-      ) : null}
+      <LoadFailure
+        title={t('week.bookingsUnknown')}
+        failure={failure}
+        retry={retry}
+      />
       {exceptions.map(run => (
         <Banner
           key={run.date}

@@ -9,7 +9,7 @@ import {DayBoard} from '../components/today/DayBoard';
 import {DayHead} from '../components/today/DayHead';
 import {EmptyDay} from '../components/today/EmptyDay';
 import {JustFinishedCard} from '../components/today/JustFinishedCard';
-import {MemberFilter} from '../components/today/MemberFilter';
+import {MemberChips} from '../components/today/MemberChips';
 import {QueueGroup} from '../components/today/QueueGroup';
 import {greetingName} from '../domain/diary/greeting';
 import {formatDate} from '../domain/format';
@@ -46,7 +46,7 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
       }
       toolbar={
         columns.length > 1 && (
-          <MemberFilter
+          <MemberChips
             value={staffId}
             counts={visitsByMember}
             onChange={setChosenId}

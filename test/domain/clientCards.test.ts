@@ -100,6 +100,10 @@ test('a search that found nobody starts the new card', () => {
     fullName: 'Ózdi Éva',
     phone: null,
   });
+  expect(detailsFromSearch('kiss-tóth éva 06 30 123 4567')).toMatchObject({
+    fullName: 'Kiss-Tóth Éva',
+    phone: '06 30 123 4567',
+  });
   expect(detailsFromSearch('06 30/123')).toMatchObject({
     fullName: '',
     phone: '06 30/123',

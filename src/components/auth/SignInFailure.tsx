@@ -6,7 +6,7 @@ import {Banner} from '../common/Banner';
 type Props = {error: Error | null; onRetry: () => void};
 
 export function SignInFailure({error, onRetry}: Props) {
-  const {t} = useTranslation('auth');
+  const {t} = useTranslation(['auth', 'common']);
   if (!error) return null;
   return (
     <Banner
@@ -14,7 +14,7 @@ export function SignInFailure({error, onRetry}: Props) {
       title={
         isRefusal(error, 'unreachable') ? t('unreachable') : errorText(error)
       }
-      action={{label: t('retry'), onPress: onRetry}}
+      action={{label: t('common:retry'), onPress: onRetry}}
     />
   );
 }

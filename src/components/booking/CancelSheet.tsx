@@ -1,13 +1,12 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {formatStart} from '../../domain/diary/describe';
 import type {Booking} from '../../domain/model/booking';
 import {useCallOff} from '../../hooks/useCallOff';
 import {useGuestName} from '../../hooks/useGuestName';
 import {Button} from '../common/Button';
-import {CheckRow} from '../common/CheckRow';
 import {Field} from '../common/Field';
+import {RadioList} from '../common/RadioList';
 import {SegmentedControl} from '../common/SegmentedControl';
 import {Sheet} from '../common/Sheet';
 import {SwitchRow} from '../common/SwitchRow';
@@ -29,6 +28,7 @@ export function CancelSheet({booking, status = 'cancelled', onClose}: Props) {
   const [typed, setTyped] = useState('');
   const [following, setFollowing] = useState(false);
   const [notify, setNotify] = useState(true);
+  const presets = t(`callOff.${status}.reasons`, {returnObjects: true});
   const reason = typed.trim() || preset;
 
   return (
@@ -57,20 +57,15 @@ export function CancelSheet({booking, status = 'cancelled', onClose}: Props) {
         />
       )}
       <Field label={t('callOff.reason')}>
-        <View role="radiogroup" aria-label={t('callOff.reason')}>
-          {t(`callOff.${status}.reasons`, {returnObjects: true}).map(each => (
-            <CheckRow
-              key={each}
-              radio
-              label={each}
-              checked={each === reason}
-              onChange={() => {
-                setPreset(each);
-                setTyped('');
-              }}
-            />
-          ))}
-        </View>
+        <RadioList
+          label={t('callOff.reason')}
+          options={presets.map(each => ({value: each, label: each}))}
+          value={reason}
+          onChange={chosen => {
+            setPreset(chosen);
+            setTyped('');
+          }}
+        />
       </Field>
       <TextField
         label={t('callOff.otherReason')}

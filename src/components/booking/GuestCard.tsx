@@ -10,11 +10,11 @@ import {reachOut} from '../../store/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
+import {IconLine} from '../common/IconLine';
 import {Row} from '../common/Row';
 import {RowText} from '../common/RowText';
 import {Tag} from '../common/Tag';
 import {GuestWarning} from './GuestWarning';
-import {IconLine} from './IconLine';
 
 const look = {variant: 'secondary', compact: true, grow: true} as const;
 

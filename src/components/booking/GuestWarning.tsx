@@ -1,5 +1,5 @@
 import {useClient} from '../../hooks/useClient';
-import {IconLine} from './IconLine';
+import {IconLine} from '../common/IconLine';
 
 type Props = {clientId: string | null};
 

@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import {useClient} from '../../hooks/useClient';
+import {clientFacts} from '../clients/ClientChoiceRow';
 import {Avatar} from '../common/Avatar';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
-import {clientFacts} from './ClientRow';
 
 type Props = {
   clientId: string;
@@ -29,7 +29,7 @@ export function ChosenClientCard({clientId, knownAs, onChange}: Props) {
           <Text variant="name">{name}</Text>
           {client && (
             <Text variant="hint" tone="muted">
-              {clientFacts(client, t)}
+              {clientFacts(client)}
             </Text>
           )}
         </View>

@@ -1,7 +1,9 @@
 import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import {findClients, recentClients} from '../../domain/clients/search';
 import {useClientDirectory} from '../../hooks/useClientSearch';
+import {ClientChoiceRow} from '../clients/ClientChoiceRow';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
@@ -10,7 +12,6 @@ import {ListRow} from '../common/ListRow';
 import {SearchField} from '../common/SearchField';
 import {Section} from '../common/Section';
 import {Text} from '../common/Text';
-import {ClientRow} from './ClientRow';
 import {QuickClientSheet} from './QuickClientSheet';
 
 const SHOWN = 5;
@@ -33,7 +34,12 @@ export function ClientSearchSection({error, onChoose, children}: Props) {
       query ? findClients(directory, query) : recentClients(directory, SHOWN),
     [directory, query],
   );
-  const add = () => setAdding(true);
+
+  function add() {
+    // A sheet makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
+    setAdding(true);
+  }
 
   function takeOnlyMatch() {
     const [first, second] = clients;
@@ -62,7 +68,11 @@ export function ClientSearchSection({error, onChoose, children}: Props) {
       {query ? (
         <Card compact>
           {clients.slice(0, SHOWN).map(client => (
-            <ClientRow key={client.id} client={client} onChoose={onChoose} />
+            <ClientChoiceRow
+              key={client.id}
+              client={client}
+              onChoose={onChoose}
+            />
           ))}
           {clients.length > SHOWN && (
             <Text variant="hint" tone="muted" align="center">

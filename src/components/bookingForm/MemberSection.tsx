@@ -1,20 +1,15 @@
 import {useTranslation} from 'react-i18next';
-import {memberTone} from '../../config/tokens';
 import type {BookingFormState} from '../../hooks/useBookingForm';
-import {useTheme} from '../../hooks/useTheme';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
-import {Icon} from '../common/Icon';
-import {Row} from '../common/Row';
+import {IconLine} from '../common/IconLine';
 import {Section} from '../common/Section';
-import {Text} from '../common/Text';
 import {useFormField} from '../common/useFormField';
 
 type Props = {form: BookingFormState};
 
 export function MemberSection({form: {control, team}}: Props) {
   const {t} = useTranslation('bookingForm');
-  const theme = useTheme();
   const {
     value,
     onChange,
@@ -33,7 +28,7 @@ export function MemberSection({form: {control, team}}: Props) {
                   icon: 'clock-remove-outline',
                   'aria-label': t('member.busy', {name}),
                 }
-              : {dotColor: memberTone(theme, color).vivid})}
+              : {colorIndex: color})}
             selected={id === value}
             onPress={() => {
               markPicked();
@@ -43,12 +38,7 @@ export function MemberSection({form: {control, team}}: Props) {
         ))}
       </ChipRow>
       {hasBusy && (
-        <Row gap="xs">
-          <Icon name="clock-remove-outline" size={16} tone="muted" />
-          <Text variant="hint" tone="muted">
-            {t('member.busyLegend')}
-          </Text>
-        </Row>
+        <IconLine icon="clock-remove-outline" text={t('member.busyLegend')} />
       )}
     </Section>
   );

@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useQuickClient} from '../../hooks/useQuickClient';
-import {Card} from '../common/Card';
+import {DuplicateNotice} from '../clients/DuplicateNotice';
 import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
-import {Text} from '../common/Text';
-import {ClientRow} from './ClientRow';
 
 type Props = {
   /** What was searched for: a name, a number or both. */
@@ -18,7 +16,7 @@ export function QuickClientSheet({typed, onChoose, onClose}: Props) {
   const form = useQuickClient(typed, onChoose);
   const {control, formState, submit, duplicates} = form;
   const hasName = Boolean(formState.defaultValues?.fullName);
-  const isLikelyKnown = duplicates.length > 0;
+
   return (
     <FormSheet
       title={t('client.new')}
@@ -49,19 +47,7 @@ export function QuickClientSheet({typed, onChoose, onClose}: Props) {
         autoFocus={hasName}
         onSubmit={submit}
       />
-      {isLikelyKnown && (
-        <Card compact stripe tone="warning">
-          <Text role="alert" variant="strong" tone="warning">
-            {t('quickCreate.duplicate')}
-          </Text>
-          <Text variant="hint" tone="muted">
-            {t('quickCreate.duplicateHint')}
-          </Text>
-          {duplicates.map(client => (
-            <ClientRow key={client.id} client={client} onChoose={onChoose} />
-          ))}
-        </Card>
-      )}
+      <DuplicateNotice duplicates={duplicates} onChoose={onChoose} />
     </FormSheet>
   );
 }

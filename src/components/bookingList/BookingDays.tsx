@@ -11,8 +11,8 @@ import type {useBookingList} from '../../hooks/useBookingList';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {useToday} from '../../hooks/useNow';
 import {BookingRow} from '../booking/BookingRow';
-import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
+import {LoadFailure} from '../common/LoadFailure';
 import {Row} from '../common/Row';
 import {Skeleton} from '../common/Skeleton';
 import {Tag} from '../common/Tag';
@@ -71,16 +71,11 @@ function ListEnd({
   failure,
   loadMore,
 }: Omit<Props, 'bookings' | 'direction' | 'empty'>) {
-  const {t} = useTranslation(['bookingList', 'common']);
+  const {t} = useTranslation('bookingList');
   if (isLoading) return <Skeleton rows={2} />;
   if (failure) {
     return (
-      <Banner
-        tone="warning"
-        title={t('partial')}
-        text={failure}
-        action={{label: t('common:retry'), onPress: loadMore}}
-      />
+      <LoadFailure title={t('partial')} failure={failure} retry={loadMore} />
     );
   }
   return (

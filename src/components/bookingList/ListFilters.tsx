@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import type {ListFilter} from '../../domain/diary/listFilter';
 import {useColumns, useMember} from '../../hooks/useTeam';
 import type {SalonRoutes} from '../../navigation/routes';
 import {useSalonStore} from '../../store/salonStore';
-import {CheckRow} from '../common/CheckRow';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
+import {RadioList} from '../common/RadioList';
+import {memberChoices} from '../team/memberChoices';
 import {FilterChip} from './FilterChip';
 import {PeriodFilter} from './PeriodFilter';
 import {StatusFilter} from './StatusFilter';
@@ -49,22 +49,18 @@ export function ListFilters({filter, onChange}: Props) {
           icon="account-outline"
           value={staffId ? (member?.name ?? t('unknown')) : t('member.all')}>
           {close => (
-            <View role="radiogroup" aria-label={t('member.title')}>
-              {[{id: undefined, name: t('member.all')}, ...columns].map(
-                ({id, name}) => (
-                  <CheckRow
-                    key={id ?? ''}
-                    radio
-                    label={name}
-                    checked={id === staffId}
-                    onChange={() => {
-                      close();
-                      onChange({staffId: id});
-                    }}
-                  />
-                ),
-              )}
-            </View>
+            <RadioList<string | undefined>
+              label={t('member.title')}
+              options={[
+                {value: undefined, label: t('member.all')},
+                ...memberChoices(columns),
+              ]}
+              value={staffId}
+              onChange={id => {
+                close();
+                onChange({staffId: id});
+              }}
+            />
           )}
         </FilterChip>
       )}

@@ -4,13 +4,14 @@ import {formatDate, formatSpan} from '../../domain/format';
 import type {ExceptionDay} from '../../domain/model/schedule';
 import type {CalendarPage} from '../../hooks/useCalendar';
 import {Banner} from '../common/Banner';
+import {LoadFailure} from '../common/LoadFailure';
 
 type Props = {page: CalendarPage};
 
 /** Why the page is grey, or why it may not be whole. */
 export function CalendarNotices({page}: Props) {
-  const {t} = useTranslation(['calendar', 'common']);
-  const {exceptionDays, view, isLoading, failure, reload} = page;
+  const {t} = useTranslation('calendar');
+  const {exceptionDays, view, isLoading, failure, retry} = page;
   const describe = ({date, from, to, reason}: ExceptionDay) =>
     compact([
       view === 'week' && formatDate(date, 'day'),
@@ -32,15 +33,7 @@ export function CalendarNotices({page}: Props) {
       {isLoading && (
         <Banner flush icon="cloud-download-outline" title={t('loading')} />
       )}
-      {failure ? (
-        <Banner
-          flush
-          tone="danger"
-          title={t('failed')}
-          text={failure}
-          action={{label: t('common:retry'), onPress: reload}}
-        />
-      ) : null}
+      <LoadFailure flush title={t('failed')} failure={failure} retry={retry} />
     </>
   );
 }

@@ -1,14 +1,15 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {radii, sizes} from '../../config/tokens';
 import type {CalendarPage} from '../../hooks/useCalendar';
 import {Avatar} from '../common/Avatar';
-import {CheckRow} from '../common/CheckRow';
 import {Icon} from '../common/Icon';
 import {IconDisc} from '../common/IconDisc';
+import {RadioList} from '../common/RadioList';
 import {Sheet} from '../common/Sheet';
 import {Touchable} from '../common/Touchable';
+import {memberChoices} from '../team/memberChoices';
 
 type Props = {
   page: CalendarPage;
@@ -18,6 +19,12 @@ type Props = {
 export function MemberFilter({page: {team, member}, onPick}: Props) {
   const {t} = useTranslation('calendar');
   const [isOpen, setOpen] = useState(false);
+  const everyone = {
+    value: undefined,
+    label: t('filter.everyone'),
+    leading: <IconDisc icon="account-multiple-outline" size={32} />,
+  };
+
   function pick(staffId?: string) {
     setOpen(false);
     onPick(staffId);
@@ -38,25 +45,12 @@ export function MemberFilter({page: {team, member}, onPick}: Props) {
       </Touchable>
       {isOpen && (
         <Sheet title={t('filter.title')} onClose={() => setOpen(false)}>
-          <View role="radiogroup" aria-label={t('filter.title')}>
-            <CheckRow
-              radio
-              label={t('filter.everyone')}
-              leading={<IconDisc icon="account-multiple-outline" size={32} />}
-              checked={!member}
-              onChange={() => pick()}
-            />
-            {team.map(({id, name, color}) => (
-              <CheckRow
-                key={id}
-                radio
-                label={name}
-                leading={<Avatar name={name} colorIndex={color} size={32} />}
-                checked={id === member?.id}
-                onChange={() => pick(id)}
-              />
-            ))}
-          </View>
+          <RadioList<string | undefined>
+            label={t('filter.title')}
+            options={[everyone, ...memberChoices(team)]}
+            value={member?.id}
+            onChange={pick}
+          />
         </Sheet>
       )}
     </>

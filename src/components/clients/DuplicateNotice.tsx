@@ -1,42 +1,28 @@
 import {useTranslation} from 'react-i18next';
-import {likelyDuplicates} from '../../domain/clients/search';
-import {formatPhone, toE164} from '../../domain/phones';
-import {useClientDirectory} from '../../hooks/useClientSearch';
-import {Avatar} from '../common/Avatar';
+import type {Client} from '../../domain/model/client';
 import {Card} from '../common/Card';
-import {ListRow} from '../common/ListRow';
 import {Text} from '../common/Text';
-
-const MOST_SHOWN = 3;
+import {ClientChoiceRow} from './ClientChoiceRow';
 
 type Props = {
-  /** The new card, as it is being typed. */
-  draft: {id: string; fullName: string; phone: string | null};
-  onOpen: (clientId: string) => void;
+  duplicates: readonly Client[];
+  onChoose: (clientId: string) => void;
 };
 
-export function DuplicateNotice({draft, onOpen}: Props) {
+export function DuplicateNotice({duplicates, onChoose}: Props) {
   const {t} = useTranslation('clients');
-  const twins = likelyDuplicates(useClientDirectory(), {
-    ...draft,
-    phone: toE164(draft.phone ?? ''),
-  })
-    .filter(({id}) => id !== draft.id)
-    .slice(0, MOST_SHOWN);
-  if (twins.length === 0) return null;
+
+  if (duplicates.length === 0) return null;
   return (
-    <Card compact tone="warning">
+    <Card compact stripe tone="warning">
       <Text variant="strong" tone="warning" role="status">
         {t('duplicate.title')}
       </Text>
-      {twins.map(({id, fullName, phone}) => (
-        <ListRow
-          key={id}
-          leading={<Avatar name={fullName} size={36} />}
-          title={fullName}
-          hint={phone ? formatPhone(phone) : t('noPhone')}
-          onPress={() => onOpen(id)}
-        />
+      <Text variant="hint" tone="muted">
+        {t('duplicate.hint')}
+      </Text>
+      {duplicates.map(client => (
+        <ClientChoiceRow key={client.id} client={client} onChoose={onChoose} />
       ))}
     </Card>
   );

@@ -22,6 +22,7 @@ import {Row} from '../common/Row';
 import {SelectField} from '../common/SelectField';
 import {Sheet} from '../common/Sheet';
 import {Text} from '../common/Text';
+import {memberChoices} from '../team/memberChoices';
 
 type Props = {
   phone: string | null;
@@ -111,7 +112,7 @@ export function FreeTimesSheet({
       {columns.length > 1 && (
         <SelectField
           label={t('offer.member')}
-          options={columns.map(({id, name}) => ({value: id, label: name}))}
+          options={memberChoices(columns)}
           value={member.id}
           onChange={setStaffId}
         />

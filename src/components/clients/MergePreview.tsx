@@ -4,7 +4,7 @@ import {mergedCard} from '../../domain/clients/merge';
 import type {Client} from '../../domain/model/client';
 import {formatPhone} from '../../domain/phones';
 import {Card} from '../common/Card';
-import {CheckRow} from '../common/CheckRow';
+import {RadioList} from '../common/RadioList';
 import {Section} from '../common/Section';
 import {Text} from '../common/Text';
 import {CardNotes} from './CardNotes';
@@ -30,20 +30,20 @@ export function MergePreview({cards, kept, other, onKeep}: Props) {
     <>
       <Section title={t('merge.which')} hint={t('merge.whichHint')}>
         <Card compact>
-          {cards.map(card => (
-            <CheckRow
-              key={card.id}
-              radio
-              label={card.fullName}
-              hint={compact([
+          <RadioList
+            label={t('merge.which')}
+            options={cards.map(card => ({
+              value: card.id,
+              label: card.fullName,
+              hint: compact([
                 card.phone && formatPhone(card.phone),
                 card.email,
                 figuresOf(card),
-              ]).join('\n')}
-              checked={card === kept}
-              onChange={() => onKeep(card.id)}
-            />
-          ))}
+              ]).join('\n'),
+            }))}
+            value={kept.id}
+            onChange={onKeep}
+          />
         </Card>
       </Section>
       <Section title={t('merge.result')}>

@@ -7,12 +7,12 @@ import type {Client} from '../../domain/model/client';
 import {useLayout} from '../../hooks/useLayout';
 import type {Gallery} from '../../hooks/usePhotos';
 import {Button} from '../common/Button';
+import {LoadFailure} from '../common/LoadFailure';
 import {Section} from '../common/Section';
 import {SettingsRow} from '../common/SettingsRow';
 import {Skeleton} from '../common/Skeleton';
 import {AddPhotoSheet} from './AddPhotoSheet';
 import {Thumbnail} from './Thumbnail';
-import {Unavailable} from './Unavailable';
 import {UploadCard} from './UploadCard';
 
 type Props = {
@@ -58,7 +58,7 @@ export function PhotoGallery({client, gallery, treatments, onOpen}: Props) {
         <UploadCard key={upload.input.id} upload={upload} />
       ))}
       {isLoading && <Skeleton rows={1} />}
-      <Unavailable
+      <LoadFailure
         title={t('photos.missing')}
         failure={failure}
         retry={retry}

@@ -5,7 +5,7 @@ import type {ClientPhoto} from '../../domain/model/client';
 import {useLargePhoto} from '../../hooks/usePhotos';
 import {useTheme} from '../../hooks/useTheme';
 import {imageUri} from '../../utils/imageUri';
-import {Unavailable} from './Unavailable';
+import {LoadFailure} from '../common/LoadFailure';
 
 type Props = {
   photo: ClientPhoto;
@@ -36,7 +36,7 @@ export function PhotoPage({photo, size, isInFront}: Props) {
         />
       )}
       <View style={styles.notice}>
-        <Unavailable
+        <LoadFailure
           title={t('photos.largeMissing')}
           failure={failure}
           retry={retry}

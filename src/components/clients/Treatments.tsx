@@ -5,10 +5,10 @@ import {useCan} from '../../hooks/useTeam';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';
+import {LoadFailure} from '../common/LoadFailure';
 import {Section} from '../common/Section';
 import {Skeleton} from '../common/Skeleton';
 import {TreatmentCard} from './TreatmentCard';
-import {Unavailable} from './Unavailable';
 
 type Props = {
   history: ClientHistory;
@@ -33,7 +33,7 @@ export function Treatments({history, photos, onOpenPhoto}: Props) {
         />
       ))}
       {isLoading && <Skeleton rows={1} />}
-      <Unavailable
+      <LoadFailure
         title={t('history.missing')}
         failure={failure}
         retry={retry}

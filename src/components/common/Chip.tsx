@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {radii, sizes, spacing} from '../../config/tokens';
-import {themedStyles} from '../../hooks/useTheme';
+import {memberTone, radii, sizes, spacing} from '../../config/tokens';
+import {themedStyles, useTheme} from '../../hooks/useTheme';
 import type {Action} from './Button';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -12,7 +12,8 @@ type Props = Action & {
   /** Several in its row can be on at once. */
   multiple?: boolean;
   count?: number;
-  dotColor?: string;
+  /** A member's colour, shown as a dot. */
+  colorIndex?: number;
   disabled?: boolean;
   'aria-label'?: string;
   /** Takes an equal share of its row. */
@@ -25,10 +26,11 @@ export function Chip({
   selected,
   multiple,
   count,
-  dotColor,
+  colorIndex,
   grow,
   ...rest
 }: Props) {
+  const theme = useTheme();
   const styles = useStyles();
   const choiceRole = multiple ? 'checkbox' : 'radio';
   const ink = selected ? 'onFill' : 'default';
@@ -45,9 +47,14 @@ export function Chip({
           grow && styles.tight,
           selected && styles.selected,
         ]}>
-        {dotColor ? (
-          <View style={[styles.dot, {backgroundColor: dotColor}]} />
-        ) : null}
+        {colorIndex !== undefined && (
+          <View
+            style={[
+              styles.dot,
+              {backgroundColor: memberTone(theme, colorIndex).vivid},
+            ]}
+          />
+        )}
         {sign && <Icon name={sign} size={18} tone={ink} />}
         <Text
           variant="strong"

@@ -1,15 +1,8 @@
-import type {ReactNode} from 'react';
-import {View} from 'react-native';
-import {CheckRow} from './CheckRow';
 import {PickerField, type PickerFieldProps} from './PickerField';
+import {type Choice, RadioList} from './RadioList';
 
 type Props<Value> = PickerFieldProps & {
-  options: readonly {
-    value: Value;
-    label: string;
-    hint?: string;
-    leading?: ReactNode;
-  }[];
+  options: readonly Choice<Value>[];
   value: Value | undefined;
   onChange: (value: NoInfer<Value>) => void;
 };
@@ -24,20 +17,15 @@ export function SelectField<Value extends string | number | null>({
   return (
     <PickerField {...field} icon="chevron-down" text={chosen?.label}>
       {close => (
-        <View role="radiogroup" aria-label={field.label}>
-          {options.map(({value: option, ...row}) => (
-            <CheckRow
-              key={String(option)}
-              {...row}
-              radio
-              checked={option === value}
-              onChange={() => {
-                close();
-                onChange(option);
-              }}
-            />
-          ))}
-        </View>
+        <RadioList
+          label={field.label}
+          options={options}
+          value={value}
+          onChange={option => {
+            close();
+            onChange(option);
+          }}
+        />
       )}
     </PickerField>
   );

@@ -2,9 +2,13 @@ import {formatTime} from '../../domain/format';
 import {PickerField, type PickerFieldProps} from './PickerField';
 import {TimePicker, type TimePickerProps} from './TimePicker';
 
-type Props = PickerFieldProps & TimePickerProps;
+type Props = PickerFieldProps &
+  TimePickerProps & {
+    /** Midnight then closes the day, as 24:00. */
+    isEnd?: boolean;
+  };
 
-export function TimeField({value, onChange, ...field}: Props) {
+export function TimeField({value, onChange, isEnd, ...field}: Props) {
   return (
     <PickerField
       {...field}
@@ -15,7 +19,7 @@ export function TimeField({value, onChange, ...field}: Props) {
           value={value}
           onChange={time => {
             close();
-            onChange(time);
+            onChange(isEnd && time === '00:00' ? '24:00' : time);
           }}
         />
       )}

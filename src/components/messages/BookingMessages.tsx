@@ -4,10 +4,11 @@ import {spacing} from '../../config/tokens';
 import type {Booking} from '../../domain/model/booking';
 import {useBookingMessages} from '../../hooks/useMessages';
 import {Card} from '../common/Card';
+import {LoadFailure} from '../common/LoadFailure';
 import {Section} from '../common/Section';
+import {Skeleton} from '../common/Skeleton';
 import {Text} from '../common/Text';
 import {MessageRow} from './MessageRow';
-import {Unloaded} from './Unloaded';
 
 type Props = {booking: Booking};
 
@@ -18,9 +19,15 @@ function whyNone({notify, status}: Booking) {
 
 function MessageList({booking}: Props) {
   const {t} = useTranslation('messages');
-  const {data: messages, failure, reload} = useBookingMessages(booking);
+  const {data: messages, failure, retry} = useBookingMessages(booking);
 
-  if (!messages) return <Unloaded failure={failure} reload={reload} />;
+  if (!messages) {
+    return failure ? (
+      <LoadFailure failure={failure} retry={retry} />
+    ) : (
+      <Skeleton rows={1} />
+    );
+  }
   return (
     <Card>
       {messages.length === 0 ? (

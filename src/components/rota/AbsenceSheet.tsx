@@ -14,6 +14,7 @@ import {SegmentedControl} from '../common/SegmentedControl';
 import {SelectField} from '../common/SelectField';
 import {SwitchRow} from '../common/SwitchRow';
 import {useFormField} from '../common/useFormField';
+import {memberChoices} from '../team/memberChoices';
 import {DateRangeFields} from './DateRangeFields';
 import {TimeRangeFields} from './TimeRangeFields';
 
@@ -68,7 +69,7 @@ export function AbsenceSheet({onClose, ...subject}: Props) {
       {choices.length > 1 && (
         <SelectField
           label={t('absence.member')}
-          options={choices.map(({id, name}) => ({value: id, label: name}))}
+          options={memberChoices(choices)}
           value={staffId.value}
           onChange={staffId.onChange}
         />

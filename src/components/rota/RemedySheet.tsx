@@ -8,9 +8,9 @@ import {type Settle, WAY_ICONS} from '../../hooks/useSettling';
 import {useColumns} from '../../hooks/useTeam';
 import {afterModalCloses} from '../../utils/afterModalCloses';
 import {CancelSheet} from '../booking/CancelSheet';
-import {IconLine} from '../booking/IconLine';
 import {Avatar} from '../common/Avatar';
 import {Divider} from '../common/Divider';
+import {IconLine} from '../common/IconLine';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
 

@@ -5,8 +5,8 @@ import type {BookingChange} from '../../domain/model/booking';
 import {useClient} from '../../hooks/useClient';
 import {reachOut} from '../../store/reachOut';
 import {BookingRow} from '../booking/BookingRow';
-import {IconLine} from '../booking/IconLine';
 import {Button} from '../common/Button';
+import {IconLine} from '../common/IconLine';
 
 type Props = {change: BookingChange};
 

@@ -42,10 +42,8 @@ export function TimeRangeFields({
           label={t('range.end', {label})}
           hideLabel
           value={to}
-          // Picked as an end, midnight is the one that closes the day.
-          onChange={time =>
-            onChange({from, to: time === '00:00' ? '24:00' : time})
-          }
+          isEnd
+          onChange={time => onChange({from, to: time})}
           style={styles.half}
         />
         {trailing}

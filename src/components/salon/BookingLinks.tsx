@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {memberTone} from '../../config/tokens';
 import {can} from '../../domain/permissions';
 import {useColumns, useMe, useTeam} from '../../hooks/useTeam';
-import {useTheme} from '../../hooks/useTheme';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 import {SharePanel} from './SharePanel';
@@ -11,7 +9,7 @@ import {SharePanel} from './SharePanel';
 /** The salon's link and its members'. A member starts at her own. */
 export function BookingLinks() {
   const {t} = useTranslation('salon', {keyPrefix: 'page'});
-  const theme = useTheme();
+
   const me = useMe();
   const columns = useColumns();
   const hasChoice = useTeam().length > 1 && columns.length > 0;
@@ -30,7 +28,7 @@ export function BookingLinks() {
             <Chip
               key={id}
               label={id === me.id ? t('mine') : name}
-              dotColor={memberTone(theme, color).vivid}
+              colorIndex={color}
               selected={id === staffId}
               onPress={() => setStaffId(id)}
             />

@@ -45,9 +45,8 @@ export function OpeningDayRow({day, onChange}: Props) {
               label={t('hours.to', {day: name})}
               hideLabel
               value={day.to}
-              onChange={to =>
-                onChange({...day, to: to === '00:00' ? '24:00' : to})
-              }
+              isEnd
+              onChange={to => onChange({...day, to})}
               style={styles.time}
             />
           </Row>

@@ -1,11 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
-import {CheckRow} from '../common/CheckRow';
+import {RadioList} from '../common/RadioList';
 
 const ROLES = ['staff', 'manager'] as const;
 
 type Props = {
-  value: string;
+  value: (typeof ROLES)[number];
   onChange: (role: (typeof ROLES)[number]) => void;
   disabled?: boolean;
 };
@@ -13,18 +12,16 @@ type Props = {
 export function RoleChoice({value, onChange, disabled}: Props) {
   const {t} = useTranslation('team');
   return (
-    <View role="radiogroup" aria-label={t('role.title')}>
-      {ROLES.map(role => (
-        <CheckRow
-          key={role}
-          radio
-          label={t(`roles.${role}`)}
-          hint={t(`role.${role}.hint`)}
-          checked={role === value}
-          disabled={disabled}
-          onChange={() => role !== value && onChange(role)}
-        />
-      ))}
-    </View>
+    <RadioList
+      label={t('role.title')}
+      options={ROLES.map(role => ({
+        value: role,
+        label: t(`roles.${role}`),
+        hint: t(`role.${role}.hint`),
+      }))}
+      value={value}
+      disabled={disabled}
+      onChange={role => role !== value && onChange(role)}
+    />
   );
 }

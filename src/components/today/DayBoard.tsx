@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Queue} from '../../domain/diary/queue';
 import {useLayout} from '../../hooks/useLayout';
-import {Lane, Lanes} from '../booking/Lanes';
+import {Lane, Lanes} from '../common/Lanes';
 import {QueueGroup} from './QueueGroup';
 
 type Props = {queue: Queue; onFinished: (bookingId: string) => void};

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Queue} from '../../domain/diary/queue';
-import {Lane, Lanes} from '../booking/Lanes';
+import {Lane, Lanes} from '../common/Lanes';
 import {DaySummaryCard} from './DaySummaryCard';
 import {QueueGroup} from './QueueGroup';
 import {UnfinishedPrompt} from './UnfinishedPrompt';

@@ -2,8 +2,8 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
 import {BookingCard} from '../booking/BookingCard';
-import {Lane, Lanes} from '../booking/Lanes';
 import {Button} from '../common/Button';
+import {Lane, Lanes} from '../common/Lanes';
 import {Section} from '../common/Section';
 
 type Props = {

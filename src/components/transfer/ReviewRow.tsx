@@ -5,9 +5,9 @@ import {spacing, type ToneName} from '../../config/tokens';
 import type {ImportPreview} from '../../domain/operations/transfer';
 import {formatPhone} from '../../domain/phones';
 import type {ReviewedRow} from '../../domain/transfer/review';
-import {IconLine} from '../booking/IconLine';
 import {Card} from '../common/Card';
 import {CheckRow} from '../common/CheckRow';
+import {IconLine} from '../common/IconLine';
 import {ListRow} from '../common/ListRow';
 import {Text} from '../common/Text';
 

@@ -1,6 +1,5 @@
 import {dropWhile, pick, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
-
 import {emailInput, orBlank, phoneInput} from '../contacts';
 import type {Client} from '../model/client';
 import {line, name, paragraph} from '../model/fields';
@@ -44,11 +43,17 @@ export const BLANK_DETAILS: CardDetails = {
   barredOnline: false,
 };
 
-/** A new card's start, from a search that found nobody. */
-export const detailsFromSearch = (query: string): CardDetails =>
-  /^[+(\d][^\p{L}]*$/u.test(query)
-    ? {...BLANK_DETAILS, phone: query}
-    : {...BLANK_DETAILS, fullName: query.split(' ').map(upperFirst).join(' ')};
+const PHONE_NUMBER = /[+(]?\d[\d\s()/-]{3,}/;
+
+/** A new card's start, from a search for a name, a number or both. */
+export const detailsFromSearch = (query: string): CardDetails => ({
+  ...BLANK_DETAILS,
+  fullName: query
+    .replace(PHONE_NUMBER, '')
+    .trim()
+    .replace(/[^\s-]+/g, upperFirst),
+  phone: PHONE_NUMBER.exec(query)?.[0].trim() ?? null,
+});
 
 /** Some fields' new values, and what their editor saw in them. */
 export type CardEdit = {

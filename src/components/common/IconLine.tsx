@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {Icon, type IconName} from '../common/Icon';
-import {Row} from '../common/Row';
-import {Text, type TextTone} from '../common/Text';
+import {Icon, type IconName} from './Icon';
+import {Row} from './Row';
+import {Text, type TextTone} from './Text';
 
 type Props = {
   icon: IconName;

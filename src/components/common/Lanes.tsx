@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import {Row} from '../common/Row';
+import {Row} from './Row';
 
 type Props = {children?: ReactNode};
 

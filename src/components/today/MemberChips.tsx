@@ -1,9 +1,7 @@
 import {sum} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import {memberTone} from '../../config/tokens';
 import {guessShortName} from '../../domain/names';
 import {useColumns} from '../../hooks/useTeam';
-import {useTheme} from '../../hooks/useTheme';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 
@@ -13,9 +11,9 @@ type Props = {
   onChange: (staffId: string | undefined) => void;
 };
 
-export function MemberFilter({value, counts, onChange}: Props) {
+export function MemberChips({value, counts, onChange}: Props) {
   const {t} = useTranslation('today');
-  const theme = useTheme();
+
   return (
     <ChipRow scroll label={t('members')}>
       <Chip
@@ -29,7 +27,7 @@ export function MemberFilter({value, counts, onChange}: Props) {
           key={id}
           label={guessShortName(name)}
           count={counts[id] ?? 0}
-          dotColor={memberTone(theme, color).vivid}
+          colorIndex={color}
           selected={id === value}
           onPress={() => onChange(id)}
         />
