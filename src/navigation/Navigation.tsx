@@ -1,6 +1,7 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Identity} from '../domain/model/identity';
 import {useTheme} from '../hooks/useTheme';
 import FirstSyncScreen from '../screens/FirstSyncScreen';
 import {device} from '../services';
@@ -16,12 +17,18 @@ type Props = {basePath?: string};
 
 const AFTER_CREATING = {routes: [{name: 'Tabs'}, {name: 'Services'}]};
 
+function homeOf(identity: Identity | null | undefined) {
+  if (!identity) return 'SignIn';
+  return identity.membership ? 'Tabs' : 'CreateSalon';
+}
+
 export function Navigation({basePath}: Props) {
   const {t} = useTranslation('shell');
   const {scheme} = useTheme();
   const identity = useSessionStore(state => state.identity);
   const isReady = useSalonStore(state => state.isReady);
-  const linking = useMemo(() => linkingUnder(basePath), [basePath]);
+  const home = homeOf(identity);
+  const linking = useMemo(() => linkingUnder(basePath, home), [basePath, home]);
   const isNewSalon = useOnboardingStore(state => state.isNewSalon);
   const hasTheme = usePreferenceStore(state => state.isRestored);
   const isRestored = identity !== undefined && hasTheme;

@@ -1,6 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SalonShell} from '../components/shell/SalonShell';
-import {can} from '../domain/permissions';
 import {useMe} from '../hooks/useTeam';
 import AboutScreen from '../screens/AboutScreen';
 import CreateSalonScreen from '../screens/CreateSalonScreen';
@@ -8,7 +7,7 @@ import HelpScreen from '../screens/HelpScreen';
 import PrivacyScreen from '../screens/PrivacyScreen';
 import SignInScreen from '../screens/SignInScreen';
 import {useSessionStore} from '../store/sessionStore';
-import type {Routes, SalonRoutes} from './routes';
+import {canOpen, type Routes, type SalonRoutes} from './routes';
 import {salonScreens} from './salonScreens';
 import {Tabs} from './Tabs';
 
@@ -39,9 +38,7 @@ function SalonStack() {
     <SalonShell>
       <Stack.Navigator screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        {salonRoutes
-          .filter(name => can(me, salonScreens[name].needs ?? 'work'))
-          .map(salonScreen)}
+        {salonRoutes.filter(name => canOpen(me, name)).map(salonScreen)}
         {openToAll}
       </Stack.Navigator>
     </SalonShell>

@@ -3,8 +3,14 @@ import {mapValues} from 'es-toolkit';
 import type {Routes} from './routes';
 import {salonScreens} from './salonScreens';
 
-/** `basePath` is where the desk app is served, which differs by host. */
-export const linkingUnder = (basePath?: string): LinkingOptions<Routes> => ({
+/**
+ * `basePath` is where the desk app is served, which differs by host. `home`
+ * lies under a screen that was opened by its address, for Back to lead to.
+ */
+export const linkingUnder = (
+  basePath: string | undefined,
+  home: keyof Routes,
+): LinkingOptions<Routes> => ({
   prefixes: ['szalonka://'],
   config: {
     path: basePath,
@@ -25,6 +31,6 @@ export const linkingUnder = (basePath?: string): LinkingOptions<Routes> => ({
       About: 'nevjegy',
       ...mapValues(salonScreens, ({path}) => path),
     },
-    initialRouteName: 'Tabs',
+    initialRouteName: home,
   },
 });

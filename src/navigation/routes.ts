@@ -4,6 +4,8 @@ import type {
   NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Staff} from '../domain/model/staff';
+import {type Ability, can} from '../domain/permissions';
 
 /** Parameters are text, since each also stands in the desk's address bar. */
 type Optional<Name extends string> = Partial<Record<Name, string>> | undefined;
@@ -72,3 +74,24 @@ export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   NativeStackScreenProps<Routes>
 >;
+
+const NEEDS: Partial<Record<keyof Routes, Ability>> = {
+  ClientMerge: 'manageClients',
+  ClientImport: 'manageClients',
+  DataExport: 'ownSalon',
+  Services: 'manageSettings',
+  ServiceForm: 'manageSettings',
+  Team: 'manageTeam',
+  Invite: 'manageTeam',
+  Member: 'manageTeam',
+  MemberHours: 'manageTeam',
+  MemberServices: 'manageTeam',
+  ExceptionDays: 'recordExceptionDays',
+  SalonProfile: 'manageSettings',
+  OpeningHours: 'manageSettings',
+  BookingSettings: 'manageSettings',
+  Messages: 'manageSettings',
+};
+
+export const canOpen = (me: Staff, route: keyof Routes) =>
+  can(me, NEEDS[route] ?? 'work');

@@ -1,5 +1,4 @@
 import type {ComponentType} from 'react';
-import type {Ability} from '../domain/permissions';
 import AccountScreen from '../screens/AccountScreen';
 import AffectedBookingsScreen from '../screens/AffectedBookingsScreen';
 import BookingDetailScreen from '../screens/BookingDetailScreen';
@@ -31,7 +30,6 @@ type Entry<Name extends keyof SalonRoutes> = {
   component: ComponentType<ScreenProps<Name>>;
   /** One segment, so that the desk's files resolve from every address. */
   path: string;
-  needs?: Ability;
 };
 
 /** The screens that open over the tabs. */
@@ -41,43 +39,18 @@ export const salonScreens: {[Name in keyof SalonRoutes]: Entry<Name>} = {
   BookingList: {component: BookingListScreen, path: 'foglalasok'},
   ClientCard: {component: ClientCardScreen, path: 'vendeg'},
   ClientForm: {component: ClientFormScreen, path: 'vendeg-adatai'},
-  ClientMerge: {
-    component: ClientMergeScreen,
-    path: 'osszevonas',
-    needs: 'manageClients',
-  },
-  ClientImport: {
-    component: ClientImportScreen,
-    path: 'importalas',
-    needs: 'manageClients',
-  },
-  DataExport: {
-    component: DataExportScreen,
-    path: 'exportalas',
-    needs: 'ownSalon',
-  },
-  Services: {
-    component: ServicesScreen,
-    path: 'szolgaltatasok',
-    needs: 'manageSettings',
-  },
-  ServiceForm: {
-    component: ServiceFormScreen,
-    path: 'szolgaltatas',
-    needs: 'manageSettings',
-  },
-  Team: {component: TeamScreen, path: 'csapat', needs: 'manageTeam'},
-  Invite: {component: InviteScreen, path: 'meghivas', needs: 'manageTeam'},
-  Member: {component: MemberScreen, path: 'munkatars', needs: 'manageTeam'},
-  MemberHours: {
-    component: MemberHoursScreen,
-    path: 'munkaido',
-    needs: 'manageTeam',
-  },
+  ClientMerge: {component: ClientMergeScreen, path: 'osszevonas'},
+  ClientImport: {component: ClientImportScreen, path: 'importalas'},
+  DataExport: {component: DataExportScreen, path: 'exportalas'},
+  Services: {component: ServicesScreen, path: 'szolgaltatasok'},
+  ServiceForm: {component: ServiceFormScreen, path: 'szolgaltatas'},
+  Team: {component: TeamScreen, path: 'csapat'},
+  Invite: {component: InviteScreen, path: 'meghivas'},
+  Member: {component: MemberScreen, path: 'munkatars'},
+  MemberHours: {component: MemberHoursScreen, path: 'munkaido'},
   MemberServices: {
     component: MemberServicesScreen,
     path: 'munkatars-szolgaltatasai',
-    needs: 'manageTeam',
   },
   Rota: {component: RotaScreen, path: 'beosztas'},
   AffectedBookings: {
@@ -87,29 +60,15 @@ export const salonScreens: {[Name in keyof SalonRoutes]: Entry<Name>} = {
   ExceptionDays: {
     component: ExceptionDaysScreen,
     path: 'rendkivuli-nyitvatartas',
-    needs: 'recordExceptionDays',
   },
-  SalonProfile: {
-    component: SalonProfileScreen,
-    path: 'szalon',
-    needs: 'manageSettings',
-  },
-  OpeningHours: {
-    component: OpeningHoursScreen,
-    path: 'nyitvatartas',
-    needs: 'manageSettings',
-  },
+  SalonProfile: {component: SalonProfileScreen, path: 'szalon'},
+  OpeningHours: {component: OpeningHoursScreen, path: 'nyitvatartas'},
   BookingSettings: {
     component: BookingSettingsScreen,
     path: 'foglalasi-beallitasok',
-    needs: 'manageSettings',
   },
   PublicPage: {component: PublicPageScreen, path: 'foglalasi-oldal'},
-  Messages: {
-    component: MessagesScreen,
-    path: 'uzenetek',
-    needs: 'manageSettings',
-  },
+  Messages: {component: MessagesScreen, path: 'uzenetek'},
   Inbox: {component: InboxScreen, path: 'ertesitesek'},
   Account: {component: AccountScreen, path: 'fiok'},
 };

@@ -1,5 +1,6 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StatusBar, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {CodeStep} from '../components/auth/CodeStep';
 import {ContactStep} from '../components/auth/ContactStep';
@@ -16,10 +17,12 @@ import type {ScreenProps} from '../navigation/routes';
 export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
   const {t} = useTranslation(['auth', 'shell']);
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const {sentTo, ...signIn} = useSignIn();
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
       <Backdrop deep />
+      {isFocused && <StatusBar barStyle="light-content" />}
       <SafeAreaView style={styles.fill}>
         <ScrollView
           keyboardShouldPersistTaps="handled"

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {type Contact, isEmail} from '../../domain/contacts';
 import {formatPhone} from '../../domain/phones';
 import {Refusal} from '../../domain/refusal';
@@ -56,7 +55,7 @@ export function CodeStep({contact, sending, verifying, startOver}: Props) {
         loading={verifying.isPending || verifying.isSuccess}
         onPress={() => verify(code)}
       />
-      <Row style={styles.links}>
+      <Row wrap justify="center">
         <Button
           variant="quiet"
           label={t('resend')}
@@ -68,7 +67,3 @@ export function CodeStep({contact, sending, verifying, startOver}: Props) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {flexWrap: 'wrap', justifyContent: 'center'},
-});

@@ -1,6 +1,6 @@
 import {range} from 'es-toolkit';
 import {memo, useId} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, G, LinearGradient, Path, Rect, Stop} from 'react-native-svg';
 import {street, STREET_HEIGHT, TILE_WIDTH, tools} from '../../assets/scenery';
 import {scenery, sizes} from '../../config/tokens';
@@ -23,7 +23,6 @@ export const Backdrop = memo(function Backdrop({deep = false}: Props) {
         styles.backdrop,
         {backgroundColor: colors.page},
       ]}>
-      {deep && <StatusBar barStyle="light-content" />}
       {(deep || scheme === 'light') && (
         <>
           <Sky deep={deep} tiles={tiles} />

@@ -5,7 +5,8 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, type ToneName} from '../../config/tokens';
 import type {InboxItem} from '../../domain/model/inbox';
 import {markRead} from '../../hooks/useInbox';
-import {useCan} from '../../hooks/useTeam';
+import {useMe} from '../../hooks/useTeam';
+import {canOpen} from '../../navigation/routes';
 import type {IconName} from '../../types/icon';
 import {Card} from '../common/Card';
 import {IconDisc} from '../common/IconDisc';
@@ -32,10 +33,11 @@ type Props = {item: InboxItem};
 export function InboxCard({item}: Props) {
   const {t} = useTranslation('inbox');
   const navigation = useNavigation();
-  const managesSettings = useCan('manageSettings');
+  const me = useMe();
   const moment = useMomentText(item.createdAt);
   const {kind, bookingId, messageId, read} = item;
   const {icon, tone} = LOOKS[kind];
+  const subject = kind === 'member_joined' ? 'Team' : 'Messages';
 
   // Offline it simply stays unread, which is no reason to interrupt her.
   const noteRead = () => void markRead(read ? [] : [item]).catch(noop);
@@ -43,8 +45,7 @@ export function InboxCard({item}: Props) {
   function open() {
     noteRead();
     if (bookingId) navigation.navigate('BookingDetail', {bookingId});
-    else if (kind === 'member_joined') navigation.navigate('Team');
-    else if (managesSettings) navigation.navigate('Messages');
+    else if (canOpen(me, subject)) navigation.navigate(subject);
   }
 
   return (

@@ -2,59 +2,59 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ToneName} from '../../config/tokens';
-import {type Ability, can} from '../../domain/permissions';
 import {useMe} from '../../hooks/useTeam';
 import type texts from '../../i18n/locales/hu/settings.json';
+import {canOpen} from '../../navigation/routes';
 import type {IconName} from '../common/Icon';
 import {Section} from '../common/Section';
 import {SettingsRow} from '../common/SettingsRow';
 
 type Subject = keyof typeof texts.rows;
 type GroupName = keyof typeof texts.groups;
-type Entry = [subject: Subject, icon: IconName, needs: Ability];
+type Entry = [subject: Subject, icon: IconName];
 
 const GROUPS: Record<GroupName, {tone: ToneName; entries: Entry[]}> = {
   salon: {
     tone: 'accent',
     entries: [
-      ['Services', 'format-list-bulleted', 'manageSettings'],
-      ['OpeningHours', 'clock-outline', 'manageSettings'],
-      ['ExceptionDays', 'calendar-star', 'recordExceptionDays'],
-      ['SalonProfile', 'storefront-outline', 'manageSettings'],
+      ['Services', 'format-list-bulleted'],
+      ['OpeningHours', 'clock-outline'],
+      ['ExceptionDays', 'calendar-star'],
+      ['SalonProfile', 'storefront-outline'],
     ],
   },
   online: {
     tone: 'info',
     entries: [
-      ['PublicPage', 'qrcode', 'work'],
-      ['BookingSettings', 'calendar-check-outline', 'manageSettings'],
-      ['Messages', 'message-text-outline', 'manageSettings'],
+      ['PublicPage', 'qrcode'],
+      ['BookingSettings', 'calendar-check-outline'],
+      ['Messages', 'message-text-outline'],
     ],
   },
   work: {
     tone: 'violet',
     entries: [
-      ['Rota', 'calendar-account-outline', 'work'],
-      ['Team', 'account-group-outline', 'manageTeam'],
+      ['Rota', 'calendar-account-outline'],
+      ['Team', 'account-group-outline'],
     ],
   },
   data: {
     tone: 'warning',
     entries: [
-      ['ClientImport', 'tray-arrow-down', 'manageClients'],
-      ['DataExport', 'tray-arrow-up', 'ownSalon'],
+      ['ClientImport', 'tray-arrow-down'],
+      ['DataExport', 'tray-arrow-up'],
     ],
   },
   personal: {
     tone: 'accent',
-    entries: [['Account', 'account-circle-outline', 'work']],
+    entries: [['Account', 'account-circle-outline']],
   },
   help: {
     tone: 'neutral',
     entries: [
-      ['Help', 'help-circle-outline', 'work'],
-      ['Privacy', 'shield-check-outline', 'work'],
-      ['About', 'information-outline', 'work'],
+      ['Help', 'help-circle-outline'],
+      ['Privacy', 'shield-check-outline'],
+      ['About', 'information-outline'],
     ],
   },
 };
@@ -72,7 +72,7 @@ export function SettingsGroup({name, hints = {}, children}: Props) {
   const navigation = useNavigation();
   const me = useMe();
   const {tone, entries} = GROUPS[name];
-  const allowed = entries.filter(([, , needs]) => can(me, needs));
+  const allowed = entries.filter(([subject]) => canOpen(me, subject));
   if (allowed.length === 0) return null;
   return (
     <Section title={t(`groups.${name}`)}>
