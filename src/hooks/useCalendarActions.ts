@@ -4,10 +4,10 @@ import type {Column} from '../domain/calendar/columns';
 import type {Landing} from '../domain/calendar/grid';
 import type {Booking} from '../domain/model/booking';
 import type {Absence} from '../domain/model/schedule';
+import type {AbsenceSubject} from '../domain/schedule/absenceDraft';
 import {canManageAbsences} from '../domain/team/access';
 import {takesBookings} from '../domain/team/members';
 import {type Minute, toClockTime} from '../domain/time';
-import type {AbsenceSubject} from './useAbsenceForm';
 import {useMoveBooking} from './useMoveBooking';
 import {useMe} from './useTeam';
 

@@ -82,7 +82,7 @@ export function useClientForm({clientId, initial, onSaved}: Options) {
     if (!(await isMeantAsNew(id, typed))) return;
     const created = await clientsApi.create({id, ...typed});
     keep(created);
-    // If an earlier try got through unheard, what she typed since is an edit.
+    // An earlier try may have saved without an answer: send the rest as an edit.
     seen.current = created.client;
     await update({...typed, ...strictestRules([typed, created.client])});
   }

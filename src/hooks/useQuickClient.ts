@@ -8,7 +8,7 @@ import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
 import {useLikelyDuplicates} from './useClientSearch';
 
-/** The form for a card of just a name and a number, begun from a search. */
+/** A new card with only a name and a number, started from a search. */
 export function useQuickClient(
   typed: string,
   onCreated: (clientId: string) => void,

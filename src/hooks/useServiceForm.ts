@@ -22,7 +22,7 @@ const BLANK = {
 /** Edits the service, or makes a new one. */
 export function useServiceForm(service: Service | undefined) {
   const [id] = useState(newId);
-  // A save whose answer was lost has made it all the same.
+  // An earlier try may have created it without an answer arriving.
   const wasMade = useSalonStore(({services}) => services.has(id));
   return useScreenForm(
     serviceInput,

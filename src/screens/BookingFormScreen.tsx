@@ -9,6 +9,7 @@ import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
 import {draftOf, newDraft} from '../domain/bookings/draft';
 import {clockTime, id, localDate} from '../domain/model/fields';
+import {preferredMember} from '../domain/team/members';
 import {toClockTime} from '../domain/time';
 import {useBooking} from '../hooks/useBookings';
 import {useClient} from '../hooks/useClient';
@@ -56,8 +57,7 @@ function NewBooking({params, onBack}: Props) {
   const offered = useServices().map(service => service.id);
   const walkIn = params.mode === 'walkIn';
   const mode = walkIn ? 'walkIn' : 'create';
-  const member =
-    columns.find(each => each.id === (params.staffId ?? me.id)) ?? columns[0];
+  const member = preferredMember(columns, params.staffId, me.id);
 
   if (!member) {
     return (

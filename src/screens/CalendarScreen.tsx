@@ -12,6 +12,7 @@ import {Screen} from '../components/common/Screen';
 import {AbsenceSheet} from '../components/rota/AbsenceSheet';
 import {describeDates} from '../components/rota/describe';
 import {formatDate} from '../domain/format';
+import {preferredMember} from '../domain/team/members';
 import {addDays} from '../domain/time';
 import {type CalendarParams, useCalendar} from '../hooks/useCalendar';
 import {useCalendarActions} from '../hooks/useCalendarActions';
@@ -33,7 +34,7 @@ export default function CalendarScreen({
 
   // The grid is what she waits for, so the toolbar follows it by a frame.
   const toolbarPage = useDeferredValue(page);
-  const toBlock = member ?? team.find(({id}) => id === me.id) ?? team[0];
+  const toBlock = preferredMember(team, member?.id, me.id);
 
   const show = useLatestCallback((params: CalendarParams) =>
     navigation.setParams(params),

@@ -29,7 +29,7 @@ function OpenCard({
   const {isDesk} = useLayout();
   const canManage = useCan('manageClients');
   const history = useClientHistory(client);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useState(false);
   const hasNotes = !!(client.warning || client.preferences || client.notes);
   const edit = () => navigation.navigate('ClientForm', {clientId: client.id});
 
@@ -49,7 +49,7 @@ function OpenCard({
             <IconButton
               icon="dots-vertical"
               label={t('card.more')}
-              onPress={() => setIsMenuOpen(true)}
+              onPress={() => setMenuOpen(true)}
             />
           )}
         </>
@@ -80,7 +80,7 @@ function OpenCard({
         </View>
       </View>
       {isMenuOpen && (
-        <CardMenuSheet client={client} onClose={() => setIsMenuOpen(false)} />
+        <CardMenuSheet client={client} onClose={() => setMenuOpen(false)} />
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import {WrapUpSheet} from './WrapUpSheet';
 
 type Props = {
   booking: Booking;
-  /** Among many cards, rebooking does not call for attention. */
+  /** In a list's card the buttons are compact and secondary. */
   inCard?: boolean;
 };
 

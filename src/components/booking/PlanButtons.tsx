@@ -9,7 +9,7 @@ import {CancelSheet} from './CancelSheet';
 
 type Props = {booking: Booking};
 
-/** For when the guest rings to say that she cannot make it. */
+/** Moves or cancels an open booking. */
 export function PlanButtons({booking}: Props) {
   const {t} = useTranslation('booking');
   const navigation = useNavigation();

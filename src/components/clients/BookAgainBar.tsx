@@ -3,6 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
 import type {Client} from '../../domain/model/client';
+import {preferredMember} from '../../domain/team/members';
 import {useLayout} from '../../hooks/useLayout';
 import {useColumns, useMe} from '../../hooks/useTeam';
 import {Button} from '../common/Button';
@@ -17,10 +18,8 @@ export function BookAgainBar({client, lastTreatment}: Props) {
   const {isDesk} = useLayout();
   const me = useMe();
   const columns = useColumns();
-  const [isOffering, setIsOffering] = useState(false);
-  const columnOf = (staffId?: string) => columns.find(({id}) => id === staffId);
-  const member =
-    columnOf(lastTreatment?.staffId) ?? columnOf(me.id) ?? columns[0];
+  const [isOffering, setOffering] = useState(false);
+  const member = preferredMember(columns, lastTreatment?.staffId, me.id);
   const serviceIds = lastTreatment?.services.map(line => line.serviceId) ?? [];
 
   return (
@@ -30,7 +29,7 @@ export function BookAgainBar({client, lastTreatment}: Props) {
           grow={!isDesk}
           variant="secondary"
           label={t('offer.title')}
-          onPress={() => setIsOffering(true)}
+          onPress={() => setOffering(true)}
         />
       )}
       <Button
@@ -50,7 +49,7 @@ export function BookAgainBar({client, lastTreatment}: Props) {
           phone={client.phone}
           usualMember={member}
           usualServiceIds={serviceIds}
-          onClose={() => setIsOffering(false)}
+          onClose={() => setOffering(false)}
         />
       )}
     </Row>

@@ -56,7 +56,7 @@ export function CardNotes({client}: {client: Client}) {
   );
 }
 
-/** What she looks for with the guest in the chair, without scrolling to it. */
+/** Repeats the latest formula at the top, as a phone shows the history far down. */
 export function LastFormula({bookings}: {bookings: readonly Booking[]}) {
   const {t} = useTranslation('clients');
   const latest = bookings.find(({formula}) => formula);

@@ -2,11 +2,7 @@ import {uniqBy} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {
-  type CardDetails,
-  isCardText,
-  joinedText,
-} from '../../domain/clients/details';
+import {type CardDetails, withBothTexts} from '../../domain/clients/details';
 import type {Collision} from '../../hooks/useClientForm';
 import {detailText} from '../../utils/cardTexts';
 import {Button} from '../common/Button';
@@ -20,25 +16,14 @@ type Props = {
   onClose: () => void;
 };
 
-/** Her own version, with the other one's text kept too in each free text. */
-const withBothTexts = ({fields, client, typed}: Collision) =>
-  fields
-    .filter(isCardText)
-    .reduce(
-      (both, field) => ({
-        ...both,
-        [field]: joinedText(field, client[field], typed[field]),
-      }),
-      typed,
-    );
-
 export function CollisionSheet({collision, onChoose, onClose}: Props) {
   const {t} = useTranslation(['clients', 'common']);
-  const both = withBothTexts(collision);
+  const {fields, client, typed} = collision;
+  const both = withBothTexts(fields, client, typed);
   const [chosen, setChosen] = useState(both);
   const versions = [
-    {label: t('collision.mine'), details: collision.typed},
-    {label: t('collision.theirs'), details: collision.client},
+    {label: t('collision.mine'), details: typed},
+    {label: t('collision.theirs'), details: client},
     {label: t('collision.both'), details: both},
   ];
 
@@ -50,7 +35,7 @@ export function CollisionSheet({collision, onChoose, onClose}: Props) {
       footer={
         <Button label={t('common:save')} onPress={() => onChoose(chosen)} />
       }>
-      {collision.fields.map(field => (
+      {fields.map(field => (
         <View key={field} role="radiogroup" aria-label={t(`fields.${field}`)}>
           <Text variant="heading">{t(`fields.${field}`)}</Text>
           {uniqBy(versions, ({details}) => details[field]).map(

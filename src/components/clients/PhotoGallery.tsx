@@ -25,13 +25,13 @@ type Props = {
 export function PhotoGallery({client, gallery, treatments, onOpen}: Props) {
   const {t} = useTranslation('clients');
   const columns = useLayout().isDesk ? 5 : 4;
-  const [isWhole, setIsWhole] = useState(false);
-  const [isAdding, setIsAdding] = useState(false);
+  const [isWhole, setWhole] = useState(false);
+  const [isAdding, setAdding] = useState(false);
   const {photos, uploads, isLoading, failure, retry} = gallery;
   const shown = isWhole ? photos : photos.slice(0, 2 * columns);
   const more = photos.length - shown.length;
   const isEmpty = client.photoCount + photos.length + uploads.length === 0;
-  const add = () => setIsAdding(true);
+  const add = () => setAdding(true);
 
   return (
     <Section
@@ -79,14 +79,14 @@ export function PhotoGallery({client, gallery, treatments, onOpen}: Props) {
           variant="quiet"
           icon="chevron-down"
           label={t('photos.showAll', {more})}
-          onPress={() => setIsWhole(true)}
+          onPress={() => setWhole(true)}
         />
       )}
       {isAdding && (
         <AddPhotoSheet
           clientId={client.id}
           treatments={treatments}
-          onClose={() => setIsAdding(false)}
+          onClose={() => setAdding(false)}
         />
       )}
     </Section>

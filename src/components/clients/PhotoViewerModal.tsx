@@ -61,7 +61,7 @@ export function PhotoViewerModal({
 }: Props) {
   const {t} = useTranslation('clients');
   const {width} = useLayout();
-  const [isEditing, setIsEditing] = useState(false);
+  const [isEditing, setEditing] = useState(false);
   const isCovered = useOpenQuestion() !== null || isEditing;
   const treatment = treatments.find(({id}) => id === photo.bookingId);
 
@@ -86,7 +86,7 @@ export function PhotoViewerModal({
                 <IconButton
                   icon="pencil-outline"
                   label={t('photos.details')}
-                  onPress={() => setIsEditing(true)}
+                  onPress={() => setEditing(true)}
                 />
                 <DeleteButton photo={photo} />
               </>
@@ -106,7 +106,7 @@ export function PhotoViewerModal({
           <PhotoDetailsSheet
             photo={photo}
             treatments={treatments}
-            onClose={() => setIsEditing(false)}
+            onClose={() => setEditing(false)}
           />
         )}
       </ThemeProvider>

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing, type ToneName} from '../../config/tokens';
-import {whyUnreachable} from '../../domain/messages/delivery';
+import {outlookOf} from '../../domain/messages/outlook';
 import type {Booking} from '../../domain/model/booking';
-import type {Client} from '../../domain/model/client';
 import type {BookingMessage} from '../../domain/operations/messages';
 import {useClient} from '../../hooks/useClient';
 import {useNow} from '../../hooks/useNow';
@@ -25,14 +24,6 @@ const STATES = {
 } satisfies Record<string, {tone: ToneName; icon: IconName}>;
 
 type Props = {message: BookingMessage; booking: Booking};
-
-/** A queued text that her card will stop must not look like a promise. */
-function outlookOf({status, attempts, reason}: BookingMessage, card?: Client) {
-  if (status !== 'queued') return {state: status, reason};
-  const obstacle = card && whyUnreachable(card);
-  if (obstacle) return {state: 'blocked', reason: obstacle} as const;
-  return {state: attempts > 0 ? 'retrying' : status, reason} as const;
-}
 
 export function MessageRow({message, booking}: Props) {
   const {t} = useTranslation('messages');

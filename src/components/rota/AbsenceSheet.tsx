@@ -1,12 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {absenceReason} from '../../domain/model/schedule';
-import {canManageAbsences} from '../../domain/team/access';
-import type {ClockTime} from '../../domain/time';
 import {
   type AbsenceSubject,
   hourFrom,
-  useAbsenceForm,
-} from '../../hooks/useAbsenceForm';
+} from '../../domain/schedule/absenceDraft';
+import {canManageAbsences} from '../../domain/team/access';
+import type {ClockTime} from '../../domain/time';
+import {useAbsenceForm} from '../../hooks/useAbsenceForm';
 import {useMe, useMember, useTeam} from '../../hooks/useTeam';
 import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';

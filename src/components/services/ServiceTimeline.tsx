@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radii, spacing} from '../../config/tokens';
 import type {ServiceTerms} from '../../domain/model/service';
-import {hasGap} from '../../domain/schedule/footprint';
+import {stretchesOf} from '../../domain/setup/stretches';
 import {useTheme} from '../../hooks/useTheme';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
@@ -10,19 +10,6 @@ import {Text} from '../common/Text';
 const TONES = {work: 'accent', gap: 'violet', cleanup: 'neutral'} as const;
 
 type Props = Omit<ServiceTerms, 'priceHuf'>;
-type Stretch = [kind: keyof typeof TONES, minutes: number];
-
-function stretchesOf(terms: Props): Stretch[] {
-  const {durationMin, gapStartMin, gapMin, cleanupMin} = terms;
-  const visit: Stretch[] = hasGap(terms)
-    ? [
-        ['work', gapStartMin],
-        ['gap', gapMin],
-        ['work', durationMin - gapStartMin - gapMin],
-      ]
-    : [['work', durationMin]];
-  return cleanupMin > 0 ? [...visit, ['cleanup', cleanupMin]] : visit;
-}
 
 /** How the service will lie in the diary, once that is more than one block. */
 export function ServiceTimeline(terms: Props) {

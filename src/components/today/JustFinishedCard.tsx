@@ -18,7 +18,7 @@ import {Text} from '../common/Text';
 
 type Props = {booking: Booking; onClose: () => void};
 
-/** Keeps the guest at the till under the thumb, without blocking the day. */
+/** Payment and rebooking for the guest just finished, floating over the day. */
 export function JustFinishedCard({booking, onClose}: Props) {
   const {t} = useTranslation(['today', 'clients', 'common']);
   const styles = useStyles();

@@ -13,7 +13,7 @@ import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
 
-/** She closes only what she can see. The rest moves up as these go. */
+/** "Finish all" covers only those that are listed. */
 const SHOWN_AT_ONCE = 20;
 
 type Props = {bookings: readonly Booking[]};

@@ -95,3 +95,19 @@ export function joinedText(field: CardText, first: string, second: string) {
     (separator + first + separator).includes(separator + rest + separator);
   return isHeld ? first : first + separator + rest;
 }
+
+/** `typed`, with the stored text kept too in each free text among `fields`. */
+export const withBothTexts = (
+  fields: readonly CardField[],
+  stored: CardDetails,
+  typed: CardDetails,
+) =>
+  fields
+    .filter(isCardText)
+    .reduce(
+      (both, field) => ({
+        ...both,
+        [field]: joinedText(field, stored[field], typed[field]),
+      }),
+      typed,
+    );

@@ -1,5 +1,4 @@
 import {minBy, range} from 'es-toolkit';
-
 import {type Contact, contactFields} from '../contacts';
 import type {OpeningHours, Salon} from '../model/salon';
 import type {Staff, WorkingHours} from '../model/staff';
@@ -67,3 +66,11 @@ export const newMember = (
   createdAt: now,
   updatedAt: now,
 });
+
+/** The first of the wished-for members who is among `columns`, or anyone there. */
+export const preferredMember = (
+  columns: readonly Staff[],
+  ...wishedIds: (string | undefined)[]
+) =>
+  wishedIds.flatMap(wished => columns.filter(({id}) => id === wished))[0] ??
+  columns[0];
