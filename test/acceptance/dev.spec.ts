@@ -4,11 +4,13 @@ import {test as base, expect} from '@playwright/test';
 import {mapKeys} from 'es-toolkit';
 import {addressesOf} from '../../dev/addresses';
 import {owner} from '../../dev/demo/salon';
+import {PROJECT_ID} from '../../scripts/emulators/project';
 import {fromRoot} from '../../scripts/support/paths';
-import {freePort} from '../../scripts/support/ports';
+import {freePort, LOOPBACK} from '../../scripts/support/ports';
 import {toLocal} from '../../src/domain/salonClock';
 import {addDays, mondayOf} from '../../src/domain/time';
 import {apiClient, outcome} from '../support/apiClient';
+import {auditDatabase} from '../support/audit';
 import {openSalon} from '../support/salon';
 
 function npmRunDev(env) {
@@ -98,6 +100,7 @@ test('npm run dev opens the demo salon, and keeps a booking over a restart', asy
   const salon = await openSalon(api);
   const date = addDays(mondayOf(toLocal(Date.now()).date), 14);
   const booking = await salon.book({date});
+  await auditDatabase(PROJECT_ID, `${LOOPBACK}:${dev.ports.firestore}`);
   await first.stop('SIGTERM');
 
   const restarted = await dev.start().output;

@@ -26,7 +26,7 @@ const test = base.extend({
       SMS_BODY: '{"to":"{{to}}","text":"{{text}}"}',
     });
     await use(release);
-    await release.stop();
+    await release.audit().finally(release.stop);
   },
 });
 

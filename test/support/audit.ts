@@ -8,18 +8,17 @@ const {indexes, fieldOverrides} = JSON.parse(
   readFileSync(fromRoot('firestore.indexes.json'), 'utf8'),
 );
 
+const SHARED_HOST = process.env.FIRESTORE_EMULATOR_HOST;
+
 const databaseOf = projectId => `projects/${projectId}/databases/(default)`;
 
 /** Asks the Firestore emulator, past the rules. */
-async function ask(path, body?) {
-  const response = await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/${path}`,
-    {
-      method: body ? 'POST' : 'GET',
-      headers: {authorization: 'Bearer owner'},
-      body: JSON.stringify(body),
-    },
-  );
+async function ask(host, path, body?) {
+  const response = await fetch(`http://${host}/${path}`, {
+    method: body ? 'POST' : 'GET',
+    headers: {authorization: 'Bearer owner'},
+    body: JSON.stringify(body),
+  });
   assert.ok(
     response.ok,
     `The emulator answered ${path} with ${response.status}.`,
@@ -27,12 +26,14 @@ async function ask(path, body?) {
   return response.json();
 }
 
-const runQuery = (projectId, structuredQuery) =>
-  ask(`v1/${databaseOf(projectId)}/documents:runQuery`, {structuredQuery});
+const runQuery = (projectId, host, structuredQuery) =>
+  ask(host, `v1/${databaseOf(projectId)}/documents:runQuery`, {
+    structuredQuery,
+  });
 
 /** Every document of the project, in whatever collection. */
-export async function storedDocuments(projectId) {
-  const results = await runQuery(projectId, {
+export async function storedDocuments(projectId, host = SHARED_HOST) {
+  const results = await runQuery(projectId, host, {
     from: [{allDescendants: true}],
     select: {fields: [{fieldPath: 'purgeAt'}]},
   });
@@ -56,13 +57,14 @@ function describeIndex({collectionGroup, queryScope, fields}) {
 }
 
 /** The emulator answers any query, but reports the indexes that it would need. */
-async function missingIndexes(projectId) {
+async function missingIndexes(projectId, host) {
   // The report is undocumented, so one query makes sure that it is still kept.
-  await runQuery(projectId, {
+  await runQuery(projectId, host, {
     from: [{collectionId: 'absences'}],
     orderBy: ['toDate', 'fromDate'].map(fieldPath => ({field: {fieldPath}})),
   });
   const {reports} = await ask(
+    host,
     `emulator/v1/projects/${projectId}:indexUsage?database=${databaseOf(projectId)}`,
   );
   assert.ok(reports?.length, 'The emulator no longer reports its indexes.');
@@ -89,10 +91,10 @@ const willBePurged = ({path, purgeAt}) =>
   );
 
 /** Fails if a test did what only the emulator lets pass. */
-export async function auditDatabase(projectId) {
+export async function auditDatabase(projectId, host = SHARED_HOST) {
   const [unindexed, documents] = await Promise.all([
-    missingIndexes(projectId),
-    storedDocuments(projectId),
+    missingIndexes(projectId, host),
+    storedDocuments(projectId, host),
   ]);
   const unpurged = documents.filter(
     each => each.purgeAt && !willBePurged(each),

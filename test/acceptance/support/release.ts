@@ -11,6 +11,7 @@ import {startEmulators} from '../../../scripts/emulators/startEmulators';
 import {fromRoot} from '../../../scripts/support/paths';
 import {freePort, LOOPBACK} from '../../../scripts/support/ports';
 import {REGION} from '../../../src/domain/operations/region';
+import {auditDatabase} from '../../support/audit';
 
 const DIR = fromRoot('.cache/release');
 
@@ -60,5 +61,6 @@ export async function startRelease(variables) {
   }
 
   const authHost = env.FIREBASE_AUTH_EMULATOR_HOST;
-  return {url, authHost, secrets, log, ready, runSender, stop};
+  const audit = () => auditDatabase(PROJECT_ID, env.FIRESTORE_EMULATOR_HOST);
+  return {url, authHost, secrets, log, ready, runSender, audit, stop};
 }
