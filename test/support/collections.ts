@@ -7,6 +7,7 @@ import {holdersOf, LEADS, NOBODY, TEAM} from './callers';
 export const READERS = {
   accounts: NOBODY,
   codes: NOBODY,
+  devOutbox: NOBODY,
   erasures: NOBODY,
   invitations: NOBODY,
   limits: NOBODY,
