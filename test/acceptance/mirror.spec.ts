@@ -20,9 +20,14 @@ function billedReads(traffic) {
     documents.flatMap(text => /"targetIds":\D*(\d+)/.exec(text)?.[1] ?? []),
   );
   const queries = all(/addTarget|POST \S+:runAggregationQuery/g).length;
-  const lookUps = queries + all(/POST \/staffApi/g).length;
+  // The rule for her own preferences looks nothing up.
+  const guarded = queries - all(/documents%2Fusers/g).length;
+  const lookUps = guarded + all(/POST \/staffApi/g).length;
   return documents.length + (queries - answered.size) + lookUps;
 }
+
+/** Stays on the app's origin, where its storage can be read. */
+const closeApp = app => app.open('favicon.svg');
 
 test('reopening costs at most 30 reads, even straight after an import', async ({
   app,
@@ -51,10 +56,11 @@ test('reopening costs at most 30 reads, even straight after an import', async ({
 
   await app.signIn(salon.owner);
   await expect.poll(lastSynced).toBeDefined();
+  await closeApp(app);
   expect(billedReads(line.takeTraffic())).toBeGreaterThan(1000);
 
   const first = await lastSynced();
-  await page.reload();
+  await app.open();
   await expect.poll(lastSynced).not.toBe(first);
   expect(billedReads(line.takeTraffic())).toBeLessThanOrEqual(30);
 });
@@ -88,7 +94,7 @@ test('the mirror mends itself, and holds only what its owner may see', async ({
   await test.step('after a long absence, what has left no trace goes too', async () => {
     const gone = await salon.addClient({fullName: 'Tóth Lili'});
     await stored().toContain('Tóth Lili');
-    await app.open('favicon.svg');
+    await closeApp(app);
     const [head] = /^{"summary".*/m.exec(await storedText(page));
     await storedText(page, {
       'mirror/head': head.replaceAll(/"since":\d+/g, '"since":1'),
