@@ -55,6 +55,12 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
 
   const salon = () => get(data.salon, 'salon_not_found');
 
+  async function team() {
+    const members = await list(data.staff.where('status', '!=', 'removed'));
+    for (const each of members) loader.prime(data.staff.doc(each.id), each);
+    return members;
+  }
+
   /** With exactly one of `staffIds`, only her absences are read. */
   async function schedule(
     range: DateRange,
@@ -89,7 +95,7 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
     salon,
     schedule,
     /** Everyone but the removed. */
-    team: once(() => list(data.staff.where('status', '!=', 'removed'))),
+    team: once(team),
     member: (id: string) => get(data.staff.doc(id), 'staff_not_found'),
     client: (id: string) => get(data.clients.doc(id), 'client_not_found'),
     cardsOfNumber: (phone: string) =>

@@ -1,4 +1,4 @@
-import {sortBy, zipWith} from 'es-toolkit';
+import {memoize, sortBy, zipWith} from 'es-toolkit';
 
 import type {SheetEntry} from '../../../src/domain/bookings/sheetEntry';
 import {isCalledOff} from '../../../src/domain/bookings/status';
@@ -51,13 +51,15 @@ export function packSheet(
 }
 
 export function unpackHolds(sheet: Omit<MonthSheet, 'figures'>): Hold[] {
+  // A day's entries share one string, which makes grouping them far quicker.
+  const dateOf = memoize((day: string) => `${sheet.month}-${day}`);
   return zipWith(
     JSON.parse(sheet.ids) as string[],
     JSON.parse(sheet.times) as Times[],
     (id, [dayOfMonth, ...busy]) => ({
       id,
       staffId: sheet.staffId,
-      date: `${sheet.month}-${dayOfMonth}`,
+      date: dateOf(dayOfMonth),
       busy: busy.map(([from, to]) => ({from, to})),
     }),
   );

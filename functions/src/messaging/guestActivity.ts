@@ -1,7 +1,7 @@
-import {isUrgent, recipientsOf} from '../../../src/domain/messages/inbox';
+import {isUrgent} from '../../../src/domain/messages/inbox';
 import type {BookingChange} from '../../../src/domain/model/booking';
 import type {SalonTransaction} from '../data/salonScope';
-import {aboutBooking, postToInbox} from './inbox';
+import {aboutBooking, postToInbox, readRecipients} from './inbox';
 import {translate} from './translate';
 
 const t = translate('inbox');
@@ -21,12 +21,16 @@ export async function prepareGuestActivity(
   transaction: SalonTransaction,
   allChanges: readonly BookingChange[],
 ) {
-  const changes = allChanges.filter(isByGuest);
-  const team = changes.length > 0 ? await transaction.read.team() : [];
+  const news = await Promise.all(
+    allChanges.filter(isByGuest).map(async change => ({
+      change,
+      recipients: await readRecipients(transaction, change.after),
+    })),
+  );
   return () => {
-    for (const change of changes) {
+    for (const {change, recipients} of news) {
       const kind = kindOf(change);
-      postToInbox(transaction, recipientsOf(change.after, team), {
+      postToInbox(transaction, recipients, {
         ...aboutBooking(change.after),
         kind,
         title: t(`titles.${kind}`),

@@ -2,6 +2,8 @@ import {formatStart, serviceNamesOf} from '../../../src/domain/diary/describe';
 import {
   ALERT_AFTER_MS,
   INBOX_KEPT_MS,
+  needsLeads,
+  withLeads,
 } from '../../../src/domain/messages/inbox';
 import type {Booking} from '../../../src/domain/model/booking';
 import type {InboxItem} from '../../../src/domain/model/inbox';
@@ -27,6 +29,17 @@ export const aboutBooking = (booking: Booking) => ({
     services: serviceNamesOf(booking),
   }),
 });
+
+/** Who hears of a booking. The team is read only if its member will not do. */
+export async function readRecipients(
+  {read}: SalonTransaction,
+  booking: Booking,
+) {
+  const booked = await read.member(booking.staffId);
+  return needsLeads(booking, booked)
+    ? withLeads(booked, await read.team())
+    : [booked];
+}
 
 /** Tells members something in their inbox, and by push where there is any. */
 export function postToInbox(

@@ -10,7 +10,6 @@ import {
   deliveryAfter,
   type Outcome,
 } from '../../../src/domain/messages/delivery';
-import {recipientsOf} from '../../../src/domain/messages/inbox';
 import type {
   GuestMessage,
   Notification,
@@ -19,7 +18,7 @@ import {MINUTE_MS} from '../../../src/domain/time';
 import type {Context} from '../context';
 import {serverOnly} from '../data/converter';
 import {salonScope, type SalonTransaction, transact} from '../data/salonScope';
-import {aboutBooking, postToInbox} from './inbox';
+import {aboutBooking, postToInbox, readRecipients} from './inbox';
 import {translate} from './translate';
 
 /** As long as a run can live, so only a dead run's messages are taken over. */
@@ -80,12 +79,8 @@ async function reportFailure(
   transaction: SalonTransaction,
   {id, kind, bookingId}: Notification & GuestMessage,
 ) {
-  const {read} = transaction;
-  const [booking, team] = await Promise.all([
-    read.booking(bookingId),
-    read.team(),
-  ]);
-  postToInbox(transaction, recipientsOf(booking, team), {
+  const booking = await transaction.read.booking(bookingId);
+  postToInbox(transaction, await readRecipients(transaction, booking), {
     ...aboutBooking(booking),
     kind: 'message_failed',
     title: t(`failed.${kind}`),

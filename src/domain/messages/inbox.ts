@@ -19,17 +19,19 @@ export const isUrgent = ({before, after}: BookingChange, now: Instant) =>
   after.status === 'pending' ||
   [before, after].some(each => each && Date.parse(each.start) <= now + SOON_MS);
 
+const hasInbox = ({userId, status}: Staff) => !!userId && status !== 'removed';
+
+const isLead = (member: Staff) =>
+  can(member, 'manageTeam') && can(member, 'seeAllBookings');
+
 /** Those who run the salon also hear of requests, and of whoever cannot. */
-export function recipientsOf(booking: Booking, team: readonly Staff[]) {
-  const signedUp = team.filter(member => member.userId);
-  const booked = signedUp.find(({id}) => id === booking.staffId);
-  const needsLead = !booked || booking.status === 'pending';
-  return signedUp.filter(
-    member =>
-      member === booked ||
-      (needsLead && can(member, 'manageTeam') && can(member, 'seeAllBookings')),
+export const needsLeads = (booking: Booking, booked: Staff) =>
+  booking.status === 'pending' || !hasInbox(booked);
+
+export const withLeads = (booked: Staff, team: readonly Staff[]) =>
+  team.filter(
+    member => hasInbox(member) && (member.id === booked.id || isLead(member)),
   );
-}
 
 /** Not once the time has passed, or a colleague has answered the request. */
 export const stillNeedsAlert = (

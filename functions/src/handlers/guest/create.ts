@@ -24,7 +24,7 @@ import {keyedDigest} from '../../digest';
 import type {GuestHandlers} from '../../gate/calls';
 import {verifiedPhone} from '../../gate/guestToken';
 import {readAppointment} from './manage';
-import {readOffers, readSearch} from './reads';
+import {readOffers, readSearch, readVisit} from './reads';
 
 type Request = GuestInput<'booking.create'> & {phone: string; digest: string};
 
@@ -50,12 +50,13 @@ async function book(
 ): Promise<Appointment> {
   const {salonId, data, now} = transaction;
   const {id, date, time, fullName, phone} = request;
-  const [{salon, services, offers}, cardsOfNumber] = await Promise.all([
-    readOffers(transaction, request),
+  const {salon, services, offers} = await readOffers(transaction, request);
+  const [search, cardsOfNumber] = await Promise.all([
+    readSearch(transaction, offers, {from: date, to: date}),
     admitNumber(transaction, phone),
   ]);
   const {member, lines} = takeOffer(
-    await readSearch(transaction, offers, {from: date, to: date}),
+    search,
     request,
     request.maxPriceHuf ?? undefined,
   );
@@ -87,7 +88,11 @@ async function book(
 /** A retry gets what its first attempt made, and nobody else gets that. */
 async function bookOnce(transaction: SalonTransaction, request: Request) {
   const {data, read} = transaction;
-  const stored = await read.find(data.bookings.doc(request.id));
+  // What booking will need first is asked for in the same round trip.
+  const [stored] = await Promise.all([
+    read.find(data.bookings.doc(request.id)),
+    readVisit(transaction, request),
+  ]);
   if (!stored) return book(transaction, request);
   return stored.createdByRequest === request.digest && isStillHers(stored, 0)
     ? readAppointment(transaction, stored)

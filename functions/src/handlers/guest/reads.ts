@@ -19,15 +19,15 @@ export async function readMenu({data, read}: SalonScope) {
   return menuOf(services, team);
 }
 
-export async function readOffers(
-  {read}: SalonScope,
-  {serviceIds, staffId}: Visit,
-) {
-  const [salon, services, team] = await Promise.all([
+export const readVisit = ({read}: SalonScope, {serviceIds, staffId}: Visit) =>
+  Promise.all([
     read.salon(),
     read.services(serviceIds),
     staffId ? Promise.all([read.member(staffId)]) : read.team(),
   ]);
+
+export async function readOffers(scope: SalonScope, visit: Visit) {
+  const [salon, services, team] = await readVisit(scope, visit);
   return {salon, services, offers: offersFor(services, team)};
 }
 
