@@ -53,10 +53,22 @@ export function busySpans(booking: Pick<Booking, 'time' | 'services'>): Span[] {
   }));
 }
 
-/** Whether a visit starting then would need the member while she is taken. */
-export function collides(visit: Footprint, start: Minute, taken: Span) {
-  for (const {from, to} of visit.busy) {
-    if (start + from < taken.to && taken.from < start + to) return true;
+/** How long a visit starting then must at least be put off: 0 if it fits. */
+export function delayBy(
+  taken: readonly Span[],
+  visit: Footprint,
+  start: Minute,
+) {
+  for (const needed of visit.busy) {
+    const from = start + needed.from;
+    const to = start + needed.to;
+    for (const span of taken) {
+      if (from < span.to && span.from < to) return span.to - from;
+    }
   }
-  return false;
+  return 0;
 }
+
+/** Whether a visit starting then would need the member while she is taken. */
+export const collides = (visit: Footprint, start: Minute, taken: Span) =>
+  delayBy([taken], visit, start) > 0;

@@ -14,7 +14,7 @@ import {
   toClockTime,
   toMinute,
 } from '../time';
-import {collides, type Footprint} from './footprint';
+import {delayBy, type Footprint} from './footprint';
 import {
   memberDay,
   type Rota,
@@ -63,12 +63,12 @@ function freeStartsOn(search: SlotSearch, day: SalonDay): Minute[] {
   for (const {member, visit} of search.candidates) {
     const taken = search.occupancy(member.id, day.date);
     for (const {from, to} of memberDay(member, day).working) {
-      const first = Math.ceil(Math.max(from, notBefore) / SLOT_STEP_MIN);
+      let step = Math.ceil(Math.max(from, notBefore) / SLOT_STEP_MIN);
       const last = Math.floor((to - visit.durationMin) / SLOT_STEP_MIN);
-      for (let step = first; step <= last; step++) {
-        isFree[step] ||= !taken.some(span =>
-          collides(visit, step * SLOT_STEP_MIN, span),
-        );
+      while (step <= last) {
+        const delay = delayBy(taken, visit, step * SLOT_STEP_MIN);
+        if (delay === 0) isFree[step] = true;
+        step += Math.max(1, Math.ceil(delay / SLOT_STEP_MIN));
       }
     }
   }
