@@ -1,6 +1,7 @@
 import {transformAsync} from '@babel/core';
 import react from '@vitejs/plugin-react';
 import type {InlineConfig, Rolldown} from 'vite';
+import {iconFont} from './iconFont';
 
 type Options = {
   /** The folder with the entry's index.html. */
@@ -77,7 +78,7 @@ export function viteConfig({
     root,
     mode,
     define,
-    plugins: [react(), worklets(OWN_SOURCE, ANIMATION_LIBRARY)],
+    plugins: [react(), worklets(OWN_SOURCE, ANIMATION_LIBRARY), iconFont()],
     resolve: {alias, extensions},
     optimizeDeps: {
       rolldownOptions: {
