@@ -1,7 +1,7 @@
 import {faker} from '@faker-js/faker/locale/hu';
 import {mapValues} from 'es-toolkit';
 
-import {sendDueMessages} from '../../functions/src/messaging/sendDueMessages';
+import {sendDueMessages} from '../../functions/src/messaging/job/sendDueMessages';
 import {type Instant, toLocal} from '../../src/domain/salonClock';
 import {addDays, DAY_MS, mondayOf, toClockTime} from '../../src/domain/time';
 import {type Actor, serverAt, signIn} from './actors';

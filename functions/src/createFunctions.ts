@@ -9,7 +9,7 @@ import {routeGuestCall} from './gate/guestGate';
 import {isImport} from './gate/requestLimits';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
 import {requestCode, verifyCode} from './handlers/signIn';
-import {sendDueMessages} from './messaging/sendDueMessages';
+import {sendDueMessages} from './messaging/job/sendDueMessages';
 import {createSite} from './site/createSite';
 
 /** What needs no account. The site serves these calls on its own host too. */

@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {allowanceRef} from '../../functions/src/messaging/allowance';
+import {allowanceRef} from '../../functions/src/messaging/limits/allowance';
 import {slugInput} from '../../src/domain/slug';
 import {runCommand, SetupError} from '../support/command';
 import {findSalon} from './findSalon';

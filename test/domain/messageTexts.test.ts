@@ -1,5 +1,5 @@
 import {maxBy} from 'es-toolkit';
-import {translate} from '../../functions/src/messaging/translate';
+import {translate} from '../../functions/src/translate';
 import {formatStart} from '../../src/domain/diary/describe';
 import {currentItems} from '../../src/domain/messages/inbox';
 import {countSegments, foldForSms} from '../../src/domain/messages/sms';

@@ -6,8 +6,8 @@ import type {Booking, BookingChange} from '../../../src/domain/model/booking';
 import type {Client} from '../../../src/domain/model/client';
 import {nextVersion, revised} from '../../../src/domain/model/record';
 import {can} from '../../../src/domain/permissions';
-import {prepareGuestActivity} from '../messaging/guestActivity';
-import {prepareGuestMessages} from '../messaging/guestQueue';
+import {prepareGuestActivity} from '../messaging/queueing/guestActivity';
+import {prepareGuestMessages} from '../messaging/queueing/guestQueue';
 import {prepareSheets} from './monthSheets';
 import type {SalonTransaction} from './salonScope';
 

@@ -4,7 +4,7 @@ import type {Query} from 'firebase-admin/firestore';
 import type {Instant} from '../../../src/domain/salonClock';
 import {MINUTE_MS} from '../../../src/domain/time';
 import type {Context} from '../context';
-import {logFault} from '../messaging/logFault';
+import {logFault} from '../logFault';
 import {refreshClaims} from './accounts';
 import {rootData} from './collections';
 import {serverOnly} from './converter';

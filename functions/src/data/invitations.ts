@@ -6,8 +6,8 @@ import type {InvitationOutcome} from '../../../src/domain/operations/auth';
 import {invitedContact} from '../../../src/domain/team/invitations';
 import {DAY_MS} from '../../../src/domain/time';
 import type {Context} from '../context';
-import {postToInbox} from '../messaging/inbox';
-import {translate} from '../messaging/translate';
+import {postToInbox} from '../messaging/queueing/inbox';
+import {translate} from '../translate';
 import {rootData} from './collections';
 import type {Account} from './documents';
 import {

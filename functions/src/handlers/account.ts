@@ -13,7 +13,7 @@ import {removeMember} from '../data/members';
 import {salonScope, transact} from '../data/salonScope';
 import type {Handlers} from '../gate/calls';
 import {checked} from '../gate/input';
-import {logFault} from '../messaging/logFault';
+import {logFault} from '../logFault';
 
 /** Enough for a small salon. The scheduled job finishes a large one. */
 const ERASING_MS = 20_000;

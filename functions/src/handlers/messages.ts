@@ -6,8 +6,8 @@ import {demand} from '../../../src/domain/permissions';
 import {refuse} from '../../../src/domain/refusal';
 import {transact} from '../data/salonScope';
 import type {Handlers, MemberCall} from '../gate/calls';
-import {readUsage} from '../messaging/allowance';
-import {guestTextWriter} from '../messaging/guestTexts';
+import {readUsage} from '../messaging/limits/allowance';
+import {guestTextWriter} from '../messaging/writing/guestTexts';
 import {visibleBooking, visibleClient} from './visible';
 
 const MAX_LISTED = 50;

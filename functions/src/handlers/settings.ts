@@ -6,7 +6,10 @@ import {withMark} from '../../../src/domain/setup/checklist';
 import {changeSalon} from '../data/changeSalon';
 import type {Handlers} from '../gate/calls';
 import {checked} from '../gate/input';
-import {noteReminderTimes, sweepReminders} from '../messaging/reminderSweep';
+import {
+  noteReminderTimes,
+  sweepReminders,
+} from '../messaging/queueing/reminderSweep';
 
 /** Enough for the nearest bookings. The scheduled job does the rest. */
 const SWEEP_MS = 2000;

@@ -13,7 +13,7 @@ import {callerAddress} from '../gate/callerAddress';
 import {signGuestToken} from '../gate/guestToken';
 import {checked} from '../gate/input';
 import {sendNow} from '../messaging/sendNow';
-import {translate} from '../messaging/translate';
+import {translate} from '../translate';
 
 /** At five guesses a code, these also bound the guesses: a hundred a day. */
 const LIMITS_PER_CONTACT = [

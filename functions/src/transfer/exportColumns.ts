@@ -1,7 +1,7 @@
 import type {CardDetails, CardField} from '../../../src/domain/clients/details';
 import type {Booking} from '../../../src/domain/model/booking';
 import type {Staff} from '../../../src/domain/model/staff';
-import {translate} from '../messaging/translate';
+import {translate} from '../translate';
 import type {ExportColumn} from './writeWorkbook';
 
 const t = translate('clientImport');

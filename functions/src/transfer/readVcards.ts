@@ -1,7 +1,7 @@
 import {compact, sortBy} from 'es-toolkit';
 import {refuse} from '../../../src/domain/refusal';
 import type {ColumnRole, Line, Table} from '../../../src/domain/transfer/table';
-import {translate} from '../messaging/translate';
+import {translate} from '../translate';
 import {addLine} from './sheet';
 
 type Property = {name: string; parameters: string; value: string};

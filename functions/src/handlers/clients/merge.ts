@@ -10,7 +10,7 @@ import {commitBookings} from '../../data/commitBookings';
 import {photosOf} from '../../data/photos';
 import type {SalonTransaction} from '../../data/salonScope';
 import type {Handler} from '../../gate/calls';
-import {translate} from '../../messaging/translate';
+import {translate} from '../../translate';
 import {type Attached, attachedTo, inBatches} from './batches';
 import {saveCard} from './saveCard';
 

@@ -15,7 +15,7 @@ import {demandInTeam, saveMember} from '../../data/members';
 import {type SalonScope, transact} from '../../data/salonScope';
 import type {Handler, MemberCall} from '../../gate/calls';
 import {sendNow} from '../../messaging/sendNow';
-import {translate} from '../../messaging/translate';
+import {translate} from '../../translate';
 
 type Invitation = CheckedInput<'staff.invite'>;
 

@@ -9,7 +9,7 @@ import type {
 import {toInstant} from '../../../../src/domain/salonClock';
 import {serverOnly} from '../../data/converter';
 import type {Handler} from '../../gate/calls';
-import {translate} from '../../messaging/translate';
+import {translate} from '../../translate';
 import {
   BOOKING_FIELDS,
   bookingColumns,

@@ -1,8 +1,8 @@
-import {isUrgent} from '../../../src/domain/messages/inbox';
-import type {BookingChange} from '../../../src/domain/model/booking';
-import type {SalonTransaction} from '../data/salonScope';
+import {isUrgent} from '../../../../src/domain/messages/inbox';
+import type {BookingChange} from '../../../../src/domain/model/booking';
+import type {SalonTransaction} from '../../data/salonScope';
 import {aboutBooking, postToInbox, readRecipients} from './inbox';
-import {translate} from './translate';
+import {translate} from '../../translate';
 
 const t = translate('inbox');
 

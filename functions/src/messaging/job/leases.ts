@@ -9,17 +9,21 @@ import {z} from 'zod';
 import {
   deliveryAfter,
   type Outcome,
-} from '../../../src/domain/messages/delivery';
+} from '../../../../src/domain/messages/delivery';
 import type {
   GuestMessage,
   Notification,
-} from '../../../src/domain/model/notification';
-import {MINUTE_MS} from '../../../src/domain/time';
-import type {Context} from '../context';
-import {serverOnly} from '../data/converter';
-import {salonScope, type SalonTransaction, transact} from '../data/salonScope';
-import {aboutBooking, postToInbox, readRecipients} from './inbox';
-import {translate} from './translate';
+} from '../../../../src/domain/model/notification';
+import {MINUTE_MS} from '../../../../src/domain/time';
+import type {Context} from '../../context';
+import {serverOnly} from '../../data/converter';
+import {
+  salonScope,
+  type SalonTransaction,
+  transact,
+} from '../../data/salonScope';
+import {aboutBooking, postToInbox, readRecipients} from '../queueing/inbox';
+import {translate} from '../../translate';
 
 /** As long as a run can live, so only a dead run's messages are taken over. */
 const LEASE_MS = 5 * MINUTE_MS;

@@ -1,9 +1,12 @@
 import {chunk} from 'es-toolkit';
 
-import {type NewsOptions, planNews} from '../../../src/domain/messages/news';
-import {outdatesMessages, remindersOf} from '../../../src/domain/messages/plan';
-import type {BookingChange} from '../../../src/domain/model/booking';
-import type {SalonTransaction} from '../data/salonScope';
+import {type NewsOptions, planNews} from '../../../../src/domain/messages/news';
+import {
+  outdatesMessages,
+  remindersOf,
+} from '../../../../src/domain/messages/plan';
+import type {BookingChange} from '../../../../src/domain/model/booking';
+import type {SalonTransaction} from '../../data/salonScope';
 import {enqueue, enqueueReminder} from './queue';
 
 /** The most values that Firestore takes in one `in` filter. */

@@ -1,12 +1,12 @@
 import {mapValues} from 'es-toolkit';
-import {formatNumber} from '../../../src/domain/format';
-import {allowanceWarning} from '../../../src/domain/messages/allowance';
-import {can} from '../../../src/domain/permissions';
-import {toLocal} from '../../../src/domain/salonClock';
-import {type SalonScope, transact} from '../data/salonScope';
+import {formatNumber} from '../../../../src/domain/format';
+import {allowanceWarning} from '../../../../src/domain/messages/allowance';
+import {can} from '../../../../src/domain/permissions';
+import {toLocal} from '../../../../src/domain/salonClock';
+import {type SalonScope, transact} from '../../data/salonScope';
 import {readUsage, thisMonth, usageDoc} from './allowance';
-import {postToInbox} from './inbox';
-import {translate} from './translate';
+import {postToInbox} from '../queueing/inbox';
+import {translate} from '../../translate';
 
 type Warning = {
   kind: 'allowance_low' | 'allowance_spent' | 'codes_capped';

@@ -1,17 +1,17 @@
 import {differenceBy, xor} from 'es-toolkit';
 import {FieldPath} from 'firebase-admin/firestore';
 
-import {remindersOf} from '../../../src/domain/messages/plan';
-import type {BookingSettings} from '../../../src/domain/model/salon';
-import type {Instant} from '../../../src/domain/salonClock';
-import type {Context} from '../context';
-import {serverOnly} from '../data/converter';
+import {remindersOf} from '../../../../src/domain/messages/plan';
+import type {BookingSettings} from '../../../../src/domain/model/salon';
+import type {Instant} from '../../../../src/domain/salonClock';
+import type {Context} from '../../context';
+import {serverOnly} from '../../data/converter';
 import {
   type SalonScope,
   salonScope,
   type SalonTransaction,
   transact,
-} from '../data/salonScope';
+} from '../../data/salonScope';
 import {queuedTexts} from './guestQueue';
 import {enqueueReminder} from './queue';
 

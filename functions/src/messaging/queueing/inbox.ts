@@ -1,16 +1,19 @@
-import {formatStart, serviceNamesOf} from '../../../src/domain/diary/describe';
+import {
+  formatStart,
+  serviceNamesOf,
+} from '../../../../src/domain/diary/describe';
 import {
   ALERT_AFTER_MS,
   INBOX_KEPT_MS,
   needsLeads,
   withLeads,
-} from '../../../src/domain/messages/inbox';
-import type {Booking} from '../../../src/domain/model/booking';
-import type {InboxItem} from '../../../src/domain/model/inbox';
-import type {Staff} from '../../../src/domain/model/staff';
-import type {SalonTransaction} from '../data/salonScope';
+} from '../../../../src/domain/messages/inbox';
+import type {Booking} from '../../../../src/domain/model/booking';
+import type {InboxItem} from '../../../../src/domain/model/inbox';
+import type {Staff} from '../../../../src/domain/model/staff';
+import type {SalonTransaction} from '../../data/salonScope';
 import {enqueue} from './queue';
-import {translate} from './translate';
+import {translate} from '../../translate';
 
 type News = Pick<InboxItem, 'kind' | 'title' | 'body' | 'messageId'> &
   Partial<Pick<InboxItem, 'bookingId' | 'clientId'>> & {

@@ -1,8 +1,8 @@
-import type {SmsUsage} from '../../../src/domain/messages/allowance';
-import {toLocal} from '../../../src/domain/salonClock';
-import {monthOf} from '../../../src/domain/time';
-import {serverOnly} from '../data/converter';
-import type {SalonScope} from '../data/salonScope';
+import type {SmsUsage} from '../../../../src/domain/messages/allowance';
+import {toLocal} from '../../../../src/domain/salonClock';
+import {monthOf} from '../../../../src/domain/time';
+import {serverOnly} from '../../data/converter';
+import type {SalonScope} from '../../data/salonScope';
 
 export const usageDoc = <T>({data}: Pick<SalonScope, 'data'>, id: string) =>
   data.salon.collection('usage').withConverter(serverOnly<T>()).doc(id);

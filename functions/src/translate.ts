@@ -1,6 +1,6 @@
 import {createInstance} from 'i18next';
 
-import {hu} from '../../../src/i18n/locales/hu';
+import {hu} from '../../src/i18n/locales/hu';
 
 const texts = createInstance();
 

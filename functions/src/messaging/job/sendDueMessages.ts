@@ -1,17 +1,17 @@
 import {compact, mapAsync, memoize, Semaphore} from 'es-toolkit';
 
-import {MINUTE_MS} from '../../../src/domain/time';
-import type {Context} from '../context';
-import {salonScope} from '../data/salonScope';
-import {guestTextWriter} from './guestTexts';
+import {MINUTE_MS} from '../../../../src/domain/time';
+import type {Context} from '../../context';
+import {salonScope} from '../../data/salonScope';
+import {guestTextWriter} from '../writing/guestTexts';
 import {lapseRequests} from './lapseRequests';
 import {type Lease, leaseDue, settle} from './leases';
-import {warnOfAllowance} from './limitWarnings';
-import {logFault} from './logFault';
-import {writeToMember} from './memberMessages';
-import {type Outgoing, transmit} from './outgoing';
-import {resumeSweeps} from './reminderSweep';
-import {reserveSms} from './smsLimits';
+import {warnOfAllowance} from '../limits/limitWarnings';
+import {logFault} from '../../logFault';
+import {writeToMember} from '../writing/memberMessages';
+import {type Outgoing, transmit} from '../outgoing';
+import {resumeSweeps} from '../queueing/reminderSweep';
+import {reserveSms} from '../limits/smsLimits';
 
 /** The messages of a batch share their reads and their writes to counters. */
 const BATCH_SIZE = 100;

@@ -1,7 +1,7 @@
-import type {Message} from '../../../src/domain/model/notification';
-import type {Instant} from '../../../src/domain/salonClock';
-import {DAY_MS} from '../../../src/domain/time';
-import type {SalonTransaction} from '../data/salonScope';
+import type {Message} from '../../../../src/domain/model/notification';
+import type {Instant} from '../../../../src/domain/salonClock';
+import {DAY_MS} from '../../../../src/domain/time';
+import type {SalonTransaction} from '../../data/salonScope';
 
 const KEPT_MS = 400 * DAY_MS;
 

@@ -1,11 +1,15 @@
-import {withStatus} from '../../../src/domain/bookings/status';
-import type {Act, Booking} from '../../../src/domain/model/booking';
-import type {Context} from '../context';
-import {commitBookings} from '../data/commitBookings';
-import {synced} from '../data/converter';
-import {salonScope, type SalonTransaction, transact} from '../data/salonScope';
-import {logFault} from './logFault';
-import {translate} from './translate';
+import {withStatus} from '../../../../src/domain/bookings/status';
+import type {Act, Booking} from '../../../../src/domain/model/booking';
+import type {Context} from '../../context';
+import {commitBookings} from '../../data/commitBookings';
+import {synced} from '../../data/converter';
+import {
+  salonScope,
+  type SalonTransaction,
+  transact,
+} from '../../data/salonScope';
+import {logFault} from '../../logFault';
+import {translate} from '../../translate';
 
 const MAX_PER_RUN = 100;
 

@@ -1,12 +1,12 @@
-import {formatStart} from '../../../src/domain/diary/describe';
-import {type Skipped, skipped} from '../../../src/domain/messages/delivery';
-import {stillNeedsAlert} from '../../../src/domain/messages/inbox';
-import type {InboxItem} from '../../../src/domain/model/inbox';
-import type {MemberMessage} from '../../../src/domain/model/notification';
-import type {Staff} from '../../../src/domain/model/staff';
-import type {SalonScope} from '../data/salonScope';
-import {type Outgoing, toContact} from './outgoing';
-import {translate} from './translate';
+import {formatStart} from '../../../../src/domain/diary/describe';
+import {type Skipped, skipped} from '../../../../src/domain/messages/delivery';
+import {stillNeedsAlert} from '../../../../src/domain/messages/inbox';
+import type {InboxItem} from '../../../../src/domain/model/inbox';
+import type {MemberMessage} from '../../../../src/domain/model/notification';
+import type {Staff} from '../../../../src/domain/model/staff';
+import type {SalonScope} from '../../data/salonScope';
+import {type Outgoing, toContact} from '../outgoing';
+import {translate} from '../../translate';
 
 const t = translate('messages');
 

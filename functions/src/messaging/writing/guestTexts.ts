@@ -5,14 +5,14 @@ import {
   skipped,
   whyStale,
   whyUnreachable,
-} from '../../../src/domain/messages/delivery';
-import {guestText} from '../../../src/domain/messages/texts';
-import type {GuestMessage} from '../../../src/domain/model/notification';
-import {issueManageLink} from '../data/manageLinks';
-import type {SalonScope} from '../data/salonScope';
-import {IN_LIMIT} from './guestQueue';
-import type {OutgoingSms} from './outgoing';
-import {translate} from './translate';
+} from '../../../../src/domain/messages/delivery';
+import {guestText} from '../../../../src/domain/messages/texts';
+import type {GuestMessage} from '../../../../src/domain/model/notification';
+import {issueManageLink} from '../../data/manageLinks';
+import type {SalonScope} from '../../data/salonScope';
+import {IN_LIMIT} from '../queueing/guestQueue';
+import type {OutgoingSms} from '../outgoing';
+import {translate} from '../../translate';
 
 const t = translate('messages');
 

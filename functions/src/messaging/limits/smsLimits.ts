@@ -5,16 +5,19 @@ import * as logger from 'firebase-functions/logger';
 import {
   type Failed,
   failedForGood,
-} from '../../../src/domain/messages/delivery';
-import {countSegments, isInCountries} from '../../../src/domain/messages/sms';
-import {type Instant, toLocal} from '../../../src/domain/salonClock';
-import {DAY_MS} from '../../../src/domain/time';
-import type {Context} from '../context';
-import {rootData} from '../data/collections';
-import {type SalonScope, salonScope} from '../data/salonScope';
-import {keyedDigest} from '../digest';
+} from '../../../../src/domain/messages/delivery';
+import {
+  countSegments,
+  isInCountries,
+} from '../../../../src/domain/messages/sms';
+import {type Instant, toLocal} from '../../../../src/domain/salonClock';
+import {DAY_MS} from '../../../../src/domain/time';
+import type {Context} from '../../context';
+import {rootData} from '../../data/collections';
+import {type SalonScope, salonScope} from '../../data/salonScope';
+import {keyedDigest} from '../../digest';
 import {monthCounter, readAllowance} from './allowance';
-import type {Outgoing, OutgoingSms} from './outgoing';
+import type {Outgoing, OutgoingSms} from '../outgoing';
 
 /** What one text adds to one counter. */
 type Charge = {
