@@ -8,7 +8,7 @@ import {useMe} from './useTeam';
 
 /** Says why a change to a booking failed, with a reload after a conflict. */
 export function useBookingFailure() {
-  const {t} = useTranslation('booking');
+  const {t} = useTranslation();
   const me = useMe();
 
   async function reload(bookingId: string) {

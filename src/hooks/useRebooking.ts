@@ -20,7 +20,7 @@ import {useColumns} from './useTeam';
 
 /** The same guest, member and services again, at today's prices. */
 export function useRebooking(visit: Booking, onBooked: () => void) {
-  const {t} = useTranslation('booking');
+  const {t} = useTranslation(['booking', 'common']);
   const navigation = useNavigation();
   const [id] = useState(newId);
   const today = useToday();
@@ -55,7 +55,7 @@ export function useRebooking(visit: Booking, onBooked: () => void) {
       showToast({
         text: t('rebook.done', {start: formatStart(start)}),
         action: {
-          label: t('rebook.open'),
+          label: t('common:open'),
           onPress: () => navigation.navigate('BookingDetail', {bookingId: id}),
         },
       });

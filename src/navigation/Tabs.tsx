@@ -3,7 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
-import {Icon, type IconName} from '../components/common/Icon';
+import {Icon} from '../components/common/Icon';
 import {useLayout} from '../hooks/useLayout';
 import {useCan} from '../hooks/useTeam';
 import CalendarScreen from '../screens/CalendarScreen';
@@ -11,6 +11,7 @@ import ClientsScreen from '../screens/ClientsScreen';
 import OverviewScreen from '../screens/OverviewScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TodayScreen from '../screens/TodayScreen';
+import type {IconName} from '../types/icon';
 import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 

@@ -45,7 +45,7 @@ export default function BookingDetailScreen({
             title={t('detail.missing')}
             hint={t('detail.missingHint')}
             action={{
-              label: t('detail.toList'),
+              label: t('common:bookingList'),
               onPress: () => navigation.replace('BookingList'),
             }}
           />

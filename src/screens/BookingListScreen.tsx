@@ -20,7 +20,7 @@ export default function BookingListScreen({
   navigation,
   route,
 }: ScreenProps<'BookingList'>) {
-  const {t} = useTranslation('bookingList');
+  const {t} = useTranslation(['bookingList', 'common']);
   const today = useToday();
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
@@ -58,7 +58,7 @@ export default function BookingListScreen({
         title={t('empty.title')}
         hint={t('empty.hint')}
         action={{
-          label: t('empty.add'),
+          label: t('common:newBooking'),
           icon: 'plus',
           onPress: () => navigation.navigate('BookingForm'),
         }}

@@ -24,7 +24,7 @@ export default function CalendarScreen({
   navigation,
   route,
 }: TabScreenProps<'Calendar'>) {
-  const {t} = useTranslation('calendar');
+  const {t} = useTranslation(['calendar', 'common']);
   const {isDesk} = useLayout();
   const me = useMe();
   const page = useCalendar(route.params);
@@ -66,7 +66,7 @@ export default function CalendarScreen({
           <MonthButton page={page} onPick={day => show({date: day})} />
           <IconButton
             icon="format-list-bulleted"
-            label={t('list')}
+            label={t('common:bookingList')}
             onPress={() => navigation.navigate('BookingList')}
           />
         </>
@@ -75,7 +75,7 @@ export default function CalendarScreen({
         team.length > 0 && (
           <Fab
             iconOnly={!isDesk}
-            label={t('newBooking')}
+            label={t('common:newBooking')}
             onPress={() => actions.book({date, member})}
           />
         )

@@ -20,7 +20,7 @@ import {useColumns, useMe} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
 
 export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
-  const {t} = useTranslation('today');
+  const {t} = useTranslation(['today', 'common']);
   const me = useMe();
   const today = useToday();
   const columns = useColumns();
@@ -40,7 +40,7 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
       actions={
         <IconButton
           icon="text-search"
-          label={t('list')}
+          label={t('common:bookingList')}
           onPress={() => navigation.navigate('BookingList')}
         />
       }

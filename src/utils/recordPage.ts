@@ -1,13 +1,12 @@
 import {compact, escape} from 'es-toolkit';
 import {palettes} from '../config/tokens';
 import {CARD_FIELDS} from '../domain/clients/details';
-import {serviceNamesOf} from '../domain/diary/describe';
-import {formatDate, formatHuf, formatTime} from '../domain/format';
+import {formatMoment, serviceNamesOf} from '../domain/diary/describe';
+import {formatHuf} from '../domain/format';
 import type {Booking} from '../domain/model/booking';
 import type {Client, ClientPhoto} from '../domain/model/client';
 import type {Staff} from '../domain/model/staff';
 import type {TextToGuest} from '../domain/operations/clients';
-import {type Instant, toLocal} from '../domain/salonClock';
 import {i18n} from '../i18n';
 import {detailText} from './cardTexts';
 import {imageUri} from './imageUri';
@@ -43,22 +42,17 @@ const facts = (pairs: [label: string, value: string | null | undefined][]) =>
 const section = (title: string, parts: readonly string[]) =>
   parts.length > 0 ? element('h2', title) + parts.join('\n') : '';
 
-function moment(instant: Instant) {
-  const {date, minute} = toLocal(instant);
-  return `${formatDate(date, 'date')} ${formatTime(minute)}`;
-}
-
 const cardPart = (client: Client) =>
   facts([
     ...CARD_FIELDS.map((field): [string, string] => [
       t(`fields.${field}`),
       detailText(client, field),
     ]),
-    [t('export.created'), moment(client.createdAt)],
+    [t('export.created'), formatMoment(client.createdAt)],
   ]);
 
 const bookingPart = (booking: Booking, member: Staff | undefined) =>
-  element('h3', moment(Date.parse(booking.start))) +
+  element('h3', formatMoment(Date.parse(booking.start))) +
   facts([
     [t('export.services'), serviceNamesOf(booking)],
     [t('export.member'), member?.name],
@@ -78,7 +72,7 @@ const textPart = ({kind, dueAt, status}: TextToGuest) =>
   element(
     'p',
     [
-      moment(dueAt),
+      formatMoment(dueAt),
       t(`messages:kinds.${kind}`),
       t(`messages:states.${status}`),
     ].join(' · '),
@@ -87,7 +81,7 @@ const textPart = ({kind, dueAt, status}: TextToGuest) =>
 function photoPart({base64, caption, takenAt}: ClientRecord['photos'][number]) {
   const label = element(
     'figcaption',
-    compact([moment(takenAt), caption]).join(' · '),
+    compact([formatMoment(takenAt), caption]).join(' · '),
   );
   return `<figure><img alt="" src="${escape(imageUri(base64))}">${label}</figure>`;
 }

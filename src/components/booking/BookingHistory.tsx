@@ -1,13 +1,11 @@
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {formatStart} from '../../domain/diary/describe';
-import {formatDate, formatTime} from '../../domain/format';
+import {formatMoment, formatStart} from '../../domain/diary/describe';
 import type {Booking, HistoryEntry} from '../../domain/model/booking';
-import {toLocal} from '../../domain/salonClock';
 import {useMember} from '../../hooks/useTeam';
+import type {IconName} from '../../types/icon';
 import {Card} from '../common/Card';
-import type {IconName} from '../common/Icon';
 import {IconDisc} from '../common/IconDisc';
 import {Row} from '../common/Row';
 import {Section} from '../common/Section';
@@ -44,7 +42,7 @@ function Entry({booking, entry}: Props & {entry: HistoryEntry}) {
   const actor = useMember(by.kind === 'member' ? by.staffId : undefined);
   const formerMember = useMember(movedFrom?.staffId);
   const look = statusLook(entry.status);
-  const {date, minute} = toLocal(entry.at);
+
   const titles = {
     created: t(`history.created.${booking.source}`),
     status: look.label,
@@ -74,7 +72,7 @@ function Entry({booking, entry}: Props & {entry: HistoryEntry}) {
           </Text>
         )}
         <Text variant="hint" tone="muted">
-          {`${actor?.name ?? t(`history.by.${by.kind}`)} · ${formatDate(date, 'date')} ${formatTime(minute)}`}
+          {`${actor?.name ?? t(`history.by.${by.kind}`)} · ${formatMoment(entry.at)}`}
         </Text>
       </View>
     </Row>

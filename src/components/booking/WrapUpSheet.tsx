@@ -61,7 +61,7 @@ export function WrapUpSheet({booking, onClose}: Props) {
             tone="danger"
             title={errorText('conflict')}
             action={{
-              label: t('reload'),
+              label: t('common:reload'),
               onPress: () => reset(stored, {keepDirtyValues: true}),
             }}
           />

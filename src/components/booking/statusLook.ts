@@ -1,7 +1,7 @@
 import type {ToneName} from '../../config/tokens';
 import type {BookingStatus} from '../../domain/model/booking';
 import {i18n} from '../../i18n';
-import type {IconName} from '../common/Icon';
+import type {IconName} from '../../types/icon';
 
 const LOOKS: Record<BookingStatus, {tone: ToneName; icon: IconName}> = {
   pending: {tone: 'warning', icon: 'bell-ring-outline'},

@@ -18,9 +18,9 @@ type Props = {
 };
 
 export function ChosenClientCard({clientId, knownAs, onChange}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'booking']);
   const client = useClient(clientId);
-  const name = client?.fullName ?? knownAs ?? t('client.deleted');
+  const name = client?.fullName ?? knownAs ?? t('booking:guest.deleted');
   return (
     <Card compact contentStyle={styles.content}>
       <Row gap="md">

@@ -24,7 +24,7 @@ type Props = {
 };
 
 export function ClientSearchSection({error, onChoose, children}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'clients']);
   const [typed, setTyped] = useState('');
   const [isAdding, setAdding] = useState(false);
   const directory = useClientDirectory();
@@ -54,12 +54,12 @@ export function ClientSearchSection({error, onChoose, children}: Props) {
       action={{label: t('client.new'), icon: 'plus', onPress: add}}>
       <Field
         hideLabel
-        label={t('client.search')}
+        label={t('clients:list.search')}
         error={error}
         hint={directory.cards.size === 0 ? t('client.none') : undefined}>
         <SearchField
-          label={t('client.search')}
-          placeholder={t('client.searchHint')}
+          label={t('clients:list.search')}
+          placeholder={t('clients:list.searchHint')}
           value={typed}
           onChangeText={setTyped}
           onSubmit={takeOnlyMatch}

@@ -13,7 +13,7 @@ import {ClientSearchSection} from './ClientSearchSection';
 type Props = {form: BookingFormState};
 
 export function ClientSection({form: {control, draft, opened}}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'booking']);
   const {value: clientId, onChange, error} = useFormField(control, 'clientId');
   const [isSearching, setSearching] = useState(!clientId && !draft.walkIn);
   const search = () => setSearching(true);
@@ -65,7 +65,7 @@ export function ClientSection({form: {control, draft, opened}}: Props) {
         onPress: search,
       }}>
       {opened?.clientDeleted ? (
-        <Text tone="muted">{t('client.deleted')}</Text>
+        <Text tone="muted">{t('booking:guest.deleted')}</Text>
       ) : (
         <FormTextField
           control={control}

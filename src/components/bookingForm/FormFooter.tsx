@@ -107,7 +107,7 @@ function Notice({tone, text}: {tone: 'warning' | 'danger'; text: string}) {
 }
 
 function ObstacleBanner({form: {obstacle, draft, reload, leave}}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'common']);
 
   if (!obstacle) return null;
 
@@ -127,8 +127,8 @@ function ObstacleBanner({form: {obstacle, draft, reload, leave}}: Props) {
       title={errorText(obstacle)}
       action={
         obstacle === 'conflict'
-          ? {label: t('summary.reload'), onPress: reload}
-          : {label: t('summary.open'), onPress: openSaved}
+          ? {label: t('common:reload'), onPress: reload}
+          : {label: t('common:open'), onPress: openSaved}
       }
     />
   );

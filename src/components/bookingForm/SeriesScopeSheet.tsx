@@ -6,7 +6,7 @@ import {Sheet} from '../common/Sheet';
 type Props = {onAnswer: (scope: SeriesScope | null) => void};
 
 export function SeriesScopeSheet({onAnswer}: Props) {
-  const {t} = useTranslation('bookingForm');
+  const {t} = useTranslation(['bookingForm', 'booking']);
   return (
     <Sheet
       title={t('scope.title')}
@@ -19,7 +19,7 @@ export function SeriesScopeSheet({onAnswer}: Props) {
       />
       <ListRow
         icon="repeat"
-        title={t('scope.following')}
+        title={t('booking:callOff.following')}
         hint={t('scope.followingHint')}
         onPress={() => onAnswer('following')}
       />

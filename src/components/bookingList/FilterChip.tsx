@@ -1,8 +1,8 @@
 import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {IconName} from '../../types/icon';
 import {Button} from '../common/Button';
 import {Chip} from '../common/Chip';
-import type {IconName} from '../common/Icon';
 import {Sheet} from '../common/Sheet';
 
 type Props = {

@@ -17,7 +17,7 @@ type Props = {
 };
 
 export function ListFilters({filter, onChange}: Props) {
-  const {t} = useTranslation(['bookingList', 'booking']);
+  const {t} = useTranslation(['bookingList', 'booking', 'common']);
   const {staffId, serviceId, source, payment} = filter;
   const columns = useColumns();
   const member = useMember(staffId);
@@ -47,12 +47,14 @@ export function ListFilters({filter, onChange}: Props) {
         <FilterChip
           title={t('member.title')}
           icon="account-outline"
-          value={staffId ? (member?.name ?? t('unknown')) : t('member.all')}>
+          value={
+            staffId ? (member?.name ?? t('unknown')) : t('common:everyone')
+          }>
           {close => (
             <RadioList<string | undefined>
               label={t('member.title')}
               options={[
-                {value: undefined, label: t('member.all')},
+                {value: undefined, label: t('common:everyone')},
                 ...memberChoices(columns),
               ]}
               value={staffId}

@@ -10,14 +10,14 @@ type Props = {page: CalendarPage};
 
 /** Why the page is grey, or why it may not be whole. */
 export function CalendarNotices({page}: Props) {
-  const {t} = useTranslation('calendar');
+  const {t} = useTranslation(['calendar', 'common']);
   const {exceptionDays, view, isLoading, failure, reload} = page;
   const describe = ({date, from, to, reason}: ExceptionDay) =>
     compact([
       view === 'week' && formatDate(date, 'day'),
       from && to
         ? t('exception.hours', {span: formatSpan({from, to})})
-        : t('exception.closed'),
+        : t('common:closed'),
       reason,
     ]).join(' · ');
   return (

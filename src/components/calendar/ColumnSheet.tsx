@@ -18,7 +18,7 @@ type Props = {
 
 /** What can be done with a member's day, with no aiming or holding. */
 export function ColumnSheet({column, actions, onShow, onClose}: Props) {
-  const {t} = useTranslation('calendar');
+  const {t} = useTranslation(['calendar', 'common']);
   const {member, date, shift} = column;
   const day = formatDate(date, 'day');
   const closeAnd = (act: () => void) => () => {
@@ -34,7 +34,7 @@ export function ColumnSheet({column, actions, onShow, onClose}: Props) {
         <>
           <ListRow
             icon="plus"
-            title={t('newBooking')}
+            title={t('common:newBooking')}
             onPress={closeAnd(() => actions.book(column))}
           />
           <ListRow

@@ -17,11 +17,11 @@ type Props = {
 };
 
 export function MemberFilter({page: {team, member}, onPick}: Props) {
-  const {t} = useTranslation('calendar');
+  const {t} = useTranslation(['calendar', 'common']);
   const [isOpen, setOpen] = useState(false);
   const everyone = {
     value: undefined,
-    label: t('filter.everyone'),
+    label: t('common:everyone'),
     leading: <IconDisc icon="account-multiple-outline" size={32} />,
   };
 
@@ -33,7 +33,7 @@ export function MemberFilter({page: {team, member}, onPick}: Props) {
     <>
       <Touchable
         aria-label={t('filter.label', {
-          name: member?.name ?? t('filter.everyone'),
+          name: member?.name ?? t('common:everyone'),
         })}
         onPress={() => setOpen(true)}
         style={styles.button}>

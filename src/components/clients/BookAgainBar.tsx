@@ -13,7 +13,7 @@ import {FreeTimesSheet} from './FreeTimesSheet';
 type Props = {client: Client; lastTreatment: Booking | undefined};
 
 export function BookAgainBar({client, lastTreatment}: Props) {
-  const {t} = useTranslation('clients');
+  const {t} = useTranslation(['clients', 'common']);
   const navigation = useNavigation();
   const {isDesk} = useLayout();
   const me = useMe();
@@ -35,7 +35,7 @@ export function BookAgainBar({client, lastTreatment}: Props) {
       <Button
         grow={!isDesk}
         icon="calendar-plus"
-        label={t(lastTreatment ? 'card.bookAgain' : 'card.book')}
+        label={t(lastTreatment ? 'card.bookAgain' : 'common:newBooking')}
         onPress={() =>
           navigation.navigate('BookingForm', {
             clientId: client.id,

@@ -1,8 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, type ToneName} from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
-import {Button, type Action} from './Button';
-import {Icon, toneIcons, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {type Action, Button} from './Button';
+import {Icon, toneIcons} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 

@@ -1,7 +1,7 @@
 import {
   ActivityIndicator,
-  StyleSheet,
   type StyleProp,
+  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 import {
@@ -12,7 +12,8 @@ import {
   type ToneName,
 } from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {Icon} from './Icon';
 import {inkOf, Text} from './Text';
 import {Touchable} from './Touchable';
 

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {
   radii,
   shadows,
@@ -8,7 +8,7 @@ import {
   type ToneName,
 } from '../../config/tokens';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
-import type {IconName} from './Icon';
+import type {IconName} from '../../types/icon';
 import {Row} from './Row';
 import {Tag} from './Tag';
 import {Touchable} from './Touchable';

@@ -8,8 +8,8 @@ import {
   type ToneName,
 } from '../../config/tokens';
 import {themedStyles} from '../../hooks/useTheme';
-import {Button, type Action} from './Button';
-import type {IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {type Action, Button} from './Button';
 import {IconDisc} from './IconDisc';
 import {Text} from './Text';
 

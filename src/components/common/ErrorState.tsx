@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import type {IconName} from '../../types/icon';
 import {EmptyState} from './EmptyState';
-import type {IconName} from './Icon';
 
 type Props = {
   title?: string;

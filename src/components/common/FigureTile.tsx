@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
 import type {ToneName} from '../../config/tokens';
 import {useLayout} from '../../hooks/useLayout';
+import type {IconName} from '../../types/icon';
 import {Card} from './Card';
-import type {IconName} from './Icon';
 import {IconDisc} from './IconDisc';
 import {Row} from './Row';
 import {Text, type TextTone} from './Text';

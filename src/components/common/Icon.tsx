@@ -4,8 +4,6 @@ import {useTheme} from '../../hooks/useTheme';
 import type {IconName} from '../../types/icon';
 import {inkOf, type TextTone} from './Text';
 
-export type {IconName};
-
 /** The sign that goes with each tone, so that colour never speaks alone. */
 export const toneIcons: Record<ToneName, IconName> = {
   accent: 'check-circle-outline',

@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {radii, sizes, type ToneName} from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
+import type {IconName} from '../../types/icon';
 import {Badge} from './Badge';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Touchable} from './Touchable';
 
 type Props = {

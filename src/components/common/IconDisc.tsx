@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 import {radii, type ToneName} from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {Icon} from './Icon';
 
 type Props = {icon: IconName; tone?: ToneName; size?: number};
 

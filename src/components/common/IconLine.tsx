@@ -1,5 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text, type TextTone} from './Text';
 

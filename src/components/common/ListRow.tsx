@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {radii, sizes, spacing, type ToneName} from '../../config/tokens';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {Icon} from './Icon';
 import {IconDisc} from './IconDisc';
 import {Row} from './Row';
 import {RowText} from './RowText';

@@ -1,8 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
+import type {IconName} from '../../types/icon';
 import {Field, type FieldProps} from './Field';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Sheet} from './Sheet';
 import {Text} from './Text';
 import {Touchable} from './Touchable';

@@ -1,7 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {spacing, type ToneName} from '../../config/tokens';
+import type {IconName} from '../../types/icon';
 import {Card} from './Card';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {IconDisc} from './IconDisc';
 import {RowText} from './RowText';
 

@@ -1,7 +1,8 @@
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {radii, spacing, type ToneName} from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
-import {Icon, type IconName} from './Icon';
+import type {IconName} from '../../types/icon';
+import {Icon} from './Icon';
 import {Row} from './Row';
 import {Text} from './Text';
 

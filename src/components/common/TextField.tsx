@@ -1,8 +1,9 @@
-import {useState, type Ref} from 'react';
-import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
+import {type Ref, useState} from 'react';
+import {StyleSheet, TextInput, type TextInputProps, View} from 'react-native';
 import {useTheme} from '../../hooks/useTheme';
+import type {IconName} from '../../types/icon';
 import {Field, type FieldProps} from './Field';
-import {Icon, type IconName} from './Icon';
+import {Icon} from './Icon';
 import {Text} from './Text';
 import {useInputStyles} from './useInputStyles';
 

@@ -18,7 +18,7 @@ const FULL_NAMES_WIDTH = 390;
 type Props = {day: OpeningHours; onChange: (day: OpeningHours) => void};
 
 export function OpeningDayRow({day, onChange}: Props) {
-  const {t} = useTranslation('salon');
+  const {t} = useTranslation(['salon', 'common']);
   const name = upperFirst(formatWeekday(day.weekday));
   const isNarrow = useLayout().width < FULL_NAMES_WIDTH;
   const problem = openingDayInput.safeParse(day).error?.issues[0];
@@ -52,7 +52,7 @@ export function OpeningDayRow({day, onChange}: Props) {
           </Row>
         ) : (
           <Text tone="muted" align="center" style={styles.time}>
-            {t('hours.closed')}
+            {t('common:closed')}
           </Text>
         )}
       </Row>

@@ -1,5 +1,5 @@
 import type {SalonType} from '../../domain/model/salon';
-import type {IconName} from '../common/Icon';
+import type {IconName} from '../../types/icon';
 
 export const SALON_ICONS: Record<SalonType, IconName> = {
   hair: 'content-cut',

@@ -5,7 +5,7 @@ import type {ToneName} from '../../config/tokens';
 import {useMe} from '../../hooks/useTeam';
 import type texts from '../../i18n/locales/hu/settings.json';
 import {canOpen} from '../../navigation/routes';
-import type {IconName} from '../common/Icon';
+import type {IconName} from '../../types/icon';
 import {Section} from '../common/Section';
 import {SettingsRow} from '../common/SettingsRow';
 

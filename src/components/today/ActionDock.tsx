@@ -18,14 +18,14 @@ type Props = {
 };
 
 export function ActionDock({staffId, children}: Props) {
-  const {t} = useTranslation('today');
+  const {t} = useTranslation(['today', 'common']);
   const styles = useStyles();
   const {isDesk} = useLayout();
   const navigation = useNavigation();
   const bottom = Math.max(useBottomInset(), spacing.md) + spacing.sm;
   const newBooking: Required<Action> = {
     icon: 'calendar-plus',
-    label: t('newBooking'),
+    label: t('common:newBooking'),
     onPress: () => navigation.navigate('BookingForm', {staffId}),
   };
   return (

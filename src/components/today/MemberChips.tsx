@@ -12,12 +12,12 @@ type Props = {
 };
 
 export function MemberChips({value, counts, onChange}: Props) {
-  const {t} = useTranslation('today');
+  const {t} = useTranslation(['today', 'common']);
 
   return (
     <ChipRow scroll label={t('members')}>
       <Chip
-        label={t('everyone')}
+        label={t('common:everyone')}
         count={sum(Object.values(counts))}
         selected={!value}
         onPress={() => onChange(undefined)}
