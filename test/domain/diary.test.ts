@@ -1,8 +1,8 @@
 import {newClient} from '../../src/domain/clients/cards';
+import {usualWeeks} from '../../src/domain/clients/habit';
 import {greetingName} from '../../src/domain/diary/greeting';
 import {shortNamesOf} from '../../src/domain/diary/guestNames';
 import {figuresOf, queueOf} from '../../src/domain/diary/queue';
-import {usualWeeks} from '../../src/domain/clients/habit';
 import {rebookingOptions} from '../../src/domain/diary/rebooking';
 import {likelySteps, timingOf} from '../../src/domain/diary/steps';
 import {lastWithFormula} from '../../src/domain/diary/wrapUp';

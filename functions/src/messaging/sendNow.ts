@@ -2,15 +2,15 @@ import type {Failed} from '../../../src/domain/messages/delivery';
 import {type RefusalCode, refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
 import {salonScope} from '../data/salonScope';
-import {warnOfCodeCap} from './limits/limitWarnings';
 import {logFault} from '../logFault';
+import {warnOfCodeCap} from './limits/limitWarnings';
+import {reserveSms} from './limits/smsLimits';
 import {
   type ContactMessage,
   type Outgoing,
   toContact,
   transmit,
 } from './outgoing';
-import {reserveSms} from './limits/smsLimits';
 
 function codeOf({reason}: Failed, {via}: Outgoing): RefusalCode {
   switch (reason) {

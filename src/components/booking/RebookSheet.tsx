@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {serviceNamesOf} from '../../domain/diary/describe';
 import {usualWeeks} from '../../domain/clients/habit';
+import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatDate} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {useClient} from '../../hooks/useClient';

@@ -1,9 +1,9 @@
 import {isEqual, pickBy} from 'es-toolkit';
 import {z} from 'zod';
+import {whyUnreachable} from '../messages/delivery';
 import type {Booking} from '../model/booking';
 import type {Client} from '../model/client';
 import {bookingOperations} from '../operations/bookings';
-import {whyUnreachable} from '../messages/delivery';
 import type {ClockTime} from '../time';
 import type {LineAdjustment} from './lines';
 import type {RecurrenceRule} from './recurrence';

@@ -9,13 +9,13 @@ import type {
 import {toInstant} from '../../../../src/domain/salonClock';
 import {serverOnly} from '../../data/converter';
 import type {Handler} from '../../gate/calls';
-import {translate} from '../../translate';
 import {
   BOOKING_FIELDS,
   bookingColumns,
   CLIENT_COLUMNS,
 } from '../../transfer/exportColumns';
 import {type ExportColumn, startWorkbook} from '../../transfer/writeWorkbook';
+import {translate} from '../../translate';
 
 const PAGE_SIZE = 500;
 

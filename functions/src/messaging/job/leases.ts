@@ -22,8 +22,8 @@ import {
   type SalonTransaction,
   transact,
 } from '../../data/salonScope';
-import {aboutBooking, postToInbox, readRecipients} from '../queueing/inbox';
 import {translate} from '../../translate';
+import {aboutBooking, postToInbox, readRecipients} from '../queueing/inbox';
 
 /** As long as a run can live, so only a dead run's messages are taken over. */
 const LEASE_MS = 5 * MINUTE_MS;

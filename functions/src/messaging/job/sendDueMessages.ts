@@ -3,15 +3,15 @@ import {compact, mapAsync, memoize, Semaphore} from 'es-toolkit';
 import {MINUTE_MS} from '../../../../src/domain/time';
 import type {Context} from '../../context';
 import {salonScope} from '../../data/salonScope';
-import {guestTextWriter} from '../writing/guestTexts';
-import {lapseRequests} from './lapseRequests';
-import {type Lease, leaseDue, settle} from './leases';
-import {warnOfAllowance} from '../limits/limitWarnings';
 import {logFault} from '../../logFault';
-import {writeToMember} from '../writing/memberMessages';
+import {warnOfAllowance} from '../limits/limitWarnings';
+import {reserveSms} from '../limits/smsLimits';
 import {type Outgoing, transmit} from '../outgoing';
 import {resumeSweeps} from '../queueing/reminderSweep';
-import {reserveSms} from '../limits/smsLimits';
+import {guestTextWriter} from '../writing/guestTexts';
+import {writeToMember} from '../writing/memberMessages';
+import {lapseRequests} from './lapseRequests';
+import {type Lease, leaseDue, settle} from './leases';
 
 /** The messages of a batch share their reads and their writes to counters. */
 const BATCH_SIZE = 100;

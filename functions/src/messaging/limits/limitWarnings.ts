@@ -4,9 +4,9 @@ import {allowanceWarning} from '../../../../src/domain/messages/allowance';
 import {can} from '../../../../src/domain/permissions';
 import {toLocal} from '../../../../src/domain/salonClock';
 import {type SalonScope, transact} from '../../data/salonScope';
-import {readUsage, thisMonth, usageDoc} from './allowance';
-import {postToInbox} from '../queueing/inbox';
 import {translate} from '../../translate';
+import {postToInbox} from '../queueing/inbox';
+import {readUsage, thisMonth, usageDoc} from './allowance';
 
 type Warning = {
   kind: 'allowance_low' | 'allowance_spent' | 'codes_capped';

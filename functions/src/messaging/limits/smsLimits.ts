@@ -16,8 +16,8 @@ import type {Context} from '../../context';
 import {rootData} from '../../data/collections';
 import {type SalonScope, salonScope} from '../../data/salonScope';
 import {keyedDigest} from '../../digest';
-import {monthCounter, readAllowance} from './allowance';
 import type {Outgoing, OutgoingSms} from '../outgoing';
+import {monthCounter, readAllowance} from './allowance';
 
 /** What one text adds to one counter. */
 type Charge = {

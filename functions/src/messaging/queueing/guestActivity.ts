@@ -1,8 +1,8 @@
 import {isUrgent} from '../../../../src/domain/messages/inbox';
 import type {BookingChange} from '../../../../src/domain/model/booking';
 import type {SalonTransaction} from '../../data/salonScope';
-import {aboutBooking, postToInbox, readRecipients} from './inbox';
 import {translate} from '../../translate';
+import {aboutBooking, postToInbox, readRecipients} from './inbox';
 
 const t = translate('inbox');
 

@@ -12,8 +12,8 @@ import type {Booking} from '../../../../src/domain/model/booking';
 import type {InboxItem} from '../../../../src/domain/model/inbox';
 import type {Staff} from '../../../../src/domain/model/staff';
 import type {SalonTransaction} from '../../data/salonScope';
-import {enqueue} from './queue';
 import {translate} from '../../translate';
+import {enqueue} from './queue';
 
 type News = Pick<InboxItem, 'kind' | 'title' | 'body' | 'messageId'> &
   Partial<Pick<InboxItem, 'bookingId' | 'clientId'>> & {

@@ -10,9 +10,9 @@ import {guestText} from '../../../../src/domain/messages/texts';
 import type {GuestMessage} from '../../../../src/domain/model/notification';
 import {issueManageLink} from '../../data/manageLinks';
 import type {SalonScope} from '../../data/salonScope';
-import {IN_LIMIT} from '../queueing/guestQueue';
-import type {OutgoingSms} from '../outgoing';
 import {translate} from '../../translate';
+import type {OutgoingSms} from '../outgoing';
+import {IN_LIMIT} from '../queueing/guestQueue';
 
 const t = translate('messages');
 

@@ -5,8 +5,8 @@ import type {InboxItem} from '../../../../src/domain/model/inbox';
 import type {MemberMessage} from '../../../../src/domain/model/notification';
 import type {Staff} from '../../../../src/domain/model/staff';
 import type {SalonScope} from '../../data/salonScope';
-import {type Outgoing, toContact} from '../outgoing';
 import {translate} from '../../translate';
+import {type Outgoing, toContact} from '../outgoing';
 
 const t = translate('messages');
 
