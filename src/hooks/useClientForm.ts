@@ -13,7 +13,7 @@ import {type Client, client as storedClient} from '../domain/model/client';
 import {formatPhone} from '../domain/phones';
 import {isRefusal} from '../domain/refusal';
 import {clientsApi} from '../services/api/clientsApi';
-import {receive} from '../store/salonStore';
+import {receive, useSalonStore} from '../store/salonStore';
 import {askToConfirm} from '../utils/confirm';
 import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
@@ -78,11 +78,18 @@ export function useClientForm({clientId, initial, onSaved}: Options) {
     }
   }
 
+  /** An earlier try may have saved the card without its answer arriving. */
+  function savedEarlier(error: unknown) {
+    const client = useSalonStore.getState().clients.get(id);
+    if (client && isRefusal(error, 'already_saved')) return {client};
+    throw error;
+  }
+
   async function create(typed: CardDetails) {
     if (!(await isMeantAsNew(id, typed))) return;
-    const created = await clientsApi.create({id, ...typed});
+    const created = await clientsApi.create({id, ...typed}).catch(savedEarlier);
     keep(created);
-    // An earlier try may have saved without an answer: send the rest as an edit.
+    // Whatever she has typed since such a try goes as an edit.
     seen.current = created.client;
     await update({...typed, ...strictestRules([typed, created.client])});
   }
