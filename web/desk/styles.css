@@ -21,6 +21,16 @@ body {
   flex-direction: column;
 }
 
+/*
+ * A screen under the one in front keeps its size, and is neither laid out nor
+ * painted. Left at the navigator's `display: none`, its list would measure each
+ * row as 0 high, and so draw all of them.
+ */
+[aria-hidden='true']:has([role='main']) {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 * {
   scrollbar-width: thin;
   scrollbar-color: #8894a6 transparent;

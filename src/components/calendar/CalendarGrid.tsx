@@ -39,10 +39,7 @@ export function CalendarGrid(props: Props) {
   return (
     <View
       style={styles.paper}
-      // A browser gives a covered screen no size, and the grid keeps its last.
-      onLayout={({nativeEvent: {layout}}) =>
-        layout.width > 0 && setRoom(layout)
-      }>
+      onLayout={({nativeEvent: {layout}}) => setRoom(layout)}>
       {room && <MeasuredGrid {...props} room={room} />}
       <EmptyPageHint page={props.page} />
     </View>
