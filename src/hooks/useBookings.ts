@@ -2,6 +2,7 @@ import {compact, sortBy} from 'es-toolkit';
 import {useShallow} from 'zustand/react/shallow';
 import {type DateRange, isWithin} from '../domain/time';
 import {bookingsApi} from '../services/api/bookingsApi';
+import {bookingsByDate} from '../store/bookingsByDate';
 import {receiveFetched, useSalonStore} from '../store/salonStore';
 import {useServerData} from './useServerData';
 import {useMe} from './useTeam';
@@ -24,7 +25,9 @@ export function useBookings(range: DateRange) {
   const bookings = useSalonStore(
     useShallow(state =>
       sortBy(
-        [...state.bookings.values()].filter(({date}) => isWithin(date, range)),
+        Object.entries(bookingsByDate(state)).flatMap(([date, ofDay]) =>
+          isWithin(date, range) ? ofDay : [],
+        ),
         ['start', 'id'],
       ),
     ),

@@ -7,20 +7,18 @@ import {
 import type {Booking} from '../domain/model/booking';
 import type {LocalDate} from '../domain/time';
 import {i18n} from '../i18n';
+import {bookingsByDate} from '../store/bookingsByDate';
 import {type SalonState, useSalonStore} from '../store/salonStore';
 import {useClient} from './useClient';
 
 const nameless = ({clientDeleted}: Booking) =>
   i18n.t(clientDeleted ? 'booking:guest.deleted' : 'booking:guest.walkIn');
 
-const nameBookOf = ({bookings, clients}: SalonState) => ({
-  bookings,
-  clients,
+const nameBookOf = (state: SalonState) => ({
+  bookings: state.bookings,
+  clients: state.clients,
   on: memoize((date: LocalDate) =>
-    shortNamesOf(
-      [...bookings.values()].filter(booking => booking.date === date),
-      clients,
-    ),
+    shortNamesOf(bookingsByDate(state)[date] ?? [], state.clients),
   ),
 });
 

@@ -1,6 +1,7 @@
-import {useCallback, useDeferredValue, useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientList} from '../components/clients/ClientList';
+import {ClientSearchField} from '../components/clients/ClientSearchField';
 import {CallButton} from '../components/clients/ContactButtons';
 import {NoClients} from '../components/clients/NoClients';
 import {Chip} from '../components/common/Chip';
@@ -8,7 +9,6 @@ import {ChipRow} from '../components/common/ChipRow';
 import {Fab} from '../components/common/Fab';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
-import {SearchField} from '../components/common/SearchField';
 import {type Segment, SEGMENT_NAMES} from '../domain/clients/segments';
 import type {Client} from '../domain/model/client';
 import {useClientList} from '../hooks/useClientList';
@@ -22,9 +22,8 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
   const {t} = useTranslation('clients');
   const {isDesk} = useLayout();
   const canImport = useCan('manageClients');
-  const [typed, setTyped] = useState('');
+  const [query, setQuery] = useState('');
   const [segment, setSegment] = useState<Segment>('all');
-  const query = useDeferredValue(typed.trim());
   const {clients, counts, hasAny} = useClientList(query, segment);
   const onlyMatch = clients.length === 1 ? clients[0] : undefined;
   const open = useCallback(
@@ -50,11 +49,9 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
       toolbar={
         hasAny && (
           <>
-            <SearchField
-              label={t('list.search')}
-              placeholder={t('list.searchHint')}
-              value={typed}
-              onChangeText={setTyped}
+            <ClientSearchField
+              initial={query}
+              onSearch={setQuery}
               onSubmit={() => onlyMatch && open(onlyMatch)}
             />
             <ChipRow scroll label={t('list.filters')}>

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LocalDate} from '../../domain/time';
-import {useBookedDates} from '../../hooks/useBookedDates';
+import {useIsBooked} from '../../hooks/useIsBooked';
 import type {CalendarPage} from '../../hooks/useCalendar';
 import {IconButton} from '../common/IconButton';
 import {MonthPicker} from '../common/MonthPicker';
@@ -11,7 +11,7 @@ type Props = {page: CalendarPage; onPick: (date: LocalDate) => void};
 
 export function MonthButton({page: {date, today, member}, onPick}: Props) {
   const {t} = useTranslation('calendar');
-  const booked = useBookedDates(member?.id);
+  const isBooked = useIsBooked(member?.id);
   const [isOpen, setOpen] = useState(false);
   return (
     <>
@@ -25,7 +25,7 @@ export function MonthButton({page: {date, today, member}, onPick}: Props) {
           <MonthPicker
             value={date}
             today={today}
-            isMarked={day => booked.has(day)}
+            isMarked={isBooked}
             onChange={day => {
               setOpen(false);
               onPick(day);

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {formatWeekday} from '../../domain/format';
 import {addDays, type LocalDate, mondayOf, WEEKDAYS} from '../../domain/time';
-import {useBookedDates} from '../../hooks/useBookedDates';
+import {useIsBooked} from '../../hooks/useIsBooked';
 import type {CalendarPage} from '../../hooks/useCalendar';
 import {DayButton} from '../common/DayButton';
 import {Text} from '../common/Text';
@@ -17,7 +17,7 @@ type Props = {page: CalendarPage; onPick: (date: LocalDate) => void};
 
 export function WeekStrip({page: {date, today, member}, onPick}: Props) {
   const {t} = useTranslation('calendar');
-  const booked = useBookedDates(member?.id);
+  const isBooked = useIsBooked(member?.id);
   const monday = mondayOf(date);
   const swipe = usePanGesture({
     disableReanimated: true,
@@ -44,7 +44,7 @@ export function WeekStrip({page: {date, today, member}, onPick}: Props) {
                 date={day}
                 selected={day === date}
                 isToday={day === today}
-                marked={booked.has(day)}
+                marked={isBooked(day)}
                 onPress={() => onPick(day)}
               />
             </View>

@@ -20,6 +20,9 @@ type Props = {
   renderEnd: (client: Client) => ReactNode;
 };
 
+/** Each key redraws every row, so only about two are kept ready out of sight. */
+const DRAW_DISTANCE = 100;
+
 export function ClientList({
   clients,
   filterKey,
@@ -42,6 +45,7 @@ export function ClientList({
       ref={list}
       data={clients}
       numColumns={columns}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={({id}) => id}
       renderItem={({item}) => (
         <ClientRow {...row} client={item} today={today} />

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
 import {BookingCard} from '../booking/BookingCard';
@@ -17,6 +17,9 @@ type Props = {
   onFinished?: (bookingId: string) => void;
 };
 
+/** A screenful, which is painted before the rest is built. */
+const FIRST_CARDS = 4;
+
 export function QueueGroup({
   title,
   bookings,
@@ -27,6 +30,7 @@ export function QueueGroup({
   const {t} = useTranslation('today');
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? bookings : bookings.slice(0, limit);
+  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
   if (bookings.length === 0) {
     return emptyHint ? (
       <Section title={title} count={0} hint={emptyHint} />
@@ -35,7 +39,7 @@ export function QueueGroup({
   return (
     <Section title={title} count={bookings.length}>
       <Lanes>
-        {shown.map(booking => (
+        {shown.slice(0, drawn).map(booking => (
           <Lane key={booking.id}>
             <BookingCard booking={booking} {...card} />
           </Lane>

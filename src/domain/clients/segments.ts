@@ -12,6 +12,7 @@ export const nextBookedDate = ({bookedDates}: Figures, today: LocalDate) =>
   bookedDates.find(date => date >= today);
 
 export function isOverdue(client: Figures, today: LocalDate) {
+  if (nextBookedDate(client, today)) return false;
   const gap = usualGapDays(client.visitDates, VISITS_OF_A_REGULAR);
   if (gap === null) return false;
   const patience = gap + Math.max(GRACE.minDays, gap * GRACE.shareOfGap);

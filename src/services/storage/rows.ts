@@ -11,12 +11,10 @@ export type Records = {[Name in SyncedName]: SyncedRecords[Name][]};
 /** Some 50 kB, where Android cannot read a row of 2 MB. */
 const RECORDS_PER_ROW = 64;
 
-const HASH_PRIME = 2 ** 31 - 1;
-
 function hashOf(id: string) {
   let hash = 0;
   for (let index = 0; index < id.length; index++) {
-    hash = (hash * 131 + id.charCodeAt(index)) % HASH_PRIME;
+    hash = (Math.imul(hash, 131) + id.charCodeAt(index)) >>> 0;
   }
   return hash;
 }
