@@ -27,8 +27,6 @@ export const phoneInput = z
   .transform(toE164)
   .pipe(z.string(because('invalid_phone')));
 
-export const mobileInput = phoneInput.refine(isMobile, because('not_mobile'));
-
 export const contactInput = z
   .string()
   .max(254)

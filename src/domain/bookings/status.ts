@@ -19,9 +19,6 @@ const VISIT: readonly BookingStatus[] = ['arrived', 'in_progress', 'done'];
 export const canBecome = (from: BookingStatus, to: BookingStatus) =>
   NEXT[from].includes(to);
 
-/** The step that usually follows. */
-export const nextStatus = (status: BookingStatus) => NEXT[status][0];
-
 /** Still to come, or under way. */
 export const isOpen = (status: BookingStatus) => NEXT[status].length > 0;
 

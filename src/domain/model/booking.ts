@@ -79,7 +79,6 @@ export const booking = record.extend({
 export type BookingStatus = z.infer<typeof bookingStatus>;
 export type Payment = z.infer<typeof payment>;
 export type BookingLine = z.infer<typeof bookingLine>;
-export type Actor = z.infer<typeof actor>;
 export type HistoryEntry = z.infer<typeof historyEntry>;
 export type Booking = z.infer<typeof booking>;
 

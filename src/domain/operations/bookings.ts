@@ -77,7 +77,7 @@ const newBookingInput = z
   );
 
 /** The booking as the caller last saw it. */
-export const seenBooking = z.strictObject({id, updatedAt: instant});
+const seenBooking = z.strictObject({id, updatedAt: instant});
 
 const seriesChange = seenBooking.extend({
   following: flag,
