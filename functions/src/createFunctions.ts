@@ -28,6 +28,8 @@ export const createFunctions = (context: Context) => ({
   ...publicFunctions(context),
   staffApi: callable(request => routeStaffCall(context, request), {
     bringsFile: isImport,
+    // Room for two of the largest imports at once.
+    memory: '512MiB',
   }),
   // Apart from the rest, so that decoding images cannot starve the diary.
   uploadPhoto: callable(request => routePhotoUpload(context, request), {
