@@ -128,6 +128,24 @@ test('a link dies when the booking passes to another guest', async () => {
   expect(await outcome(guest.book({id: 'hers'}))).toBe('already_saved');
 });
 
+test('a link dies when the number that it went to is corrected', async () => {
+  const [{id, phone}] = await salon.stored('clients');
+  const correct = to =>
+    salon.owner.call('client.update', {
+      id,
+      seen: {phone},
+      changes: {phone: to},
+    });
+  await correct(phone.replace('+36', '06'));
+  expect(await outcome(manage('get'))).toBe('ok');
+
+  await correct('06 20 123 4567');
+  expect(await outcome(manage('get'))).toBe('link_not_found');
+  await server.runSender();
+  link = server.outbox.find(({to}) => to === '+36201234567').text.slice(-16);
+  expect(await outcome(manage('get'))).toBe('ok');
+});
+
 test('a link dies when its client is deleted', async () => {
   await salon.owner.call('client.delete', {id: (await stored()).clientId});
   expect(await outcome(manage('get'))).toBe('link_not_found');

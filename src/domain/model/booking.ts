@@ -46,7 +46,7 @@ export const booking = record.extend({
   clientName: z.string().nullable(),
   clientDeleted: z.boolean(),
   walkInName: z.string().nullable(),
-  /** Rises when it passes to another guest, which voids the first one's link. */
+  /** Rises when its guest or her number changes, which voids the old links. */
   guestVersion: z.number(),
   staffId: z.string(),
   date: z.string(),

@@ -6,7 +6,7 @@ import {asAlreadyCreated} from '../../../../src/domain/model/record';
 import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
 import {type SalonScope, transact} from '../../data/salonScope';
-import type {Handler} from '../../gate/calls';
+import type {Handler, MemberCall} from '../../gate/calls';
 import {visibleClient} from '../visible';
 import {bookingBatch, inBatches} from './batches';
 import {saveCard} from './saveCard';
@@ -43,8 +43,33 @@ const renameBookings = (scope: SalonScope, clientId: string) =>
     return null;
   });
 
+/** The old number may be a stranger's, who was texted links to her bookings. */
+const voidLinksOfOldNumber = (
+  call: MemberCall,
+  clientId: string,
+  newPhone: string | null,
+) =>
+  transact(call, async transaction => {
+    const {data, read, now} = transaction;
+    const {phone} = await visibleClient(call.member, transaction, clientId);
+    if (!phone || phone === newPhone) return;
+    const coming = await read.list(
+      data.bookings
+        .where('clientId', '==', clientId)
+        .where('start', '>', new Date(now).toISOString()),
+    );
+    const changes = coming.map(before => ({
+      before,
+      after: {...before, guestVersion: before.guestVersion + 1},
+    }));
+    await commitBookings(transaction, changes, {quiet: true});
+  });
+
 export const updateClient: Handler<'client.update'> = async (input, call) => {
   const {id, changes} = input;
+  if (changes.phone !== undefined) {
+    await voidLinksOfOldNumber(call, id, changes.phone);
+  }
   const saved = await transact(call, async transaction => {
     const before = await visibleClient(call.member, transaction, id);
     const fields = collisionsOf(before, input);
