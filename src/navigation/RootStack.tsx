@@ -7,6 +7,7 @@ import HelpScreen from '../screens/HelpScreen';
 import PrivacyScreen from '../screens/PrivacyScreen';
 import SignInScreen from '../screens/SignInScreen';
 import {useSessionStore} from '../store/sessionStore';
+import {RailLayout} from './RailLayout';
 import {canOpen, type Routes, type SalonRoutes} from './routes';
 import {salonScreens} from './salonScreens';
 import {Tabs} from './Tabs';
@@ -36,7 +37,9 @@ function SalonStack() {
   const me = useMe();
   return (
     <SalonShell>
-      <Stack.Navigator screenOptions={screenOptions}>
+      <Stack.Navigator
+        layout={props => <RailLayout {...props} />}
+        screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {salonRoutes.filter(name => canOpen(me, name)).map(salonScreen)}
         {openToAll}

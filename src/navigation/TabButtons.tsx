@@ -1,46 +1,49 @@
-import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {Icon} from '../components/common/Icon';
 import {Text} from '../components/common/Text';
 import {Touchable} from '../components/common/Touchable';
 import {radii, sizes, spacing} from '../config/tokens';
-import {useTheme} from '../hooks/useTheme';
+import type {IconName} from '../types/icon';
+import type {TabName} from './routes';
+import {useTabNames} from './useTabNames';
 
-type Props = BottomTabBarProps & {shape: 'stacked' | 'inline'};
+const ICONS: Record<TabName, IconName> = {
+  Today: 'white-balance-sunny',
+  Calendar: 'calendar-month-outline',
+  Clients: 'account-heart-outline',
+  Overview: 'chart-box-outline',
+  Settings: 'cog-outline',
+};
 
-export function TabButtons({state, descriptors, navigation, shape}: Props) {
-  const {colors, tones} = useTheme();
+type Props = {
+  shape: 'stacked' | 'inline';
+  openIndex: number;
+  onOpen: (name: TabName) => void;
+};
+
+export function TabButtons({shape, openIndex, onOpen}: Props) {
+  const {t} = useTranslation('shell');
   const isStacked = shape === 'stacked';
 
-  return state.routes.map((route, index) => {
-    const {title, tabBarIcon} = descriptors[route.key]?.options ?? {};
-    const focused = index === state.index;
-    const color = focused ? tones.accent.text : colors.muted;
-
-    function open() {
-      const event = navigation.emit({
-        type: 'tabPress',
-        target: route.key,
-        canPreventDefault: true,
-      });
-      if (!focused && !event.defaultPrevented) {
-        navigation.navigate(route.name, route.params);
-      }
-    }
-
+  return useTabNames().map((name, index) => {
+    const isOpen = index === openIndex;
+    const tone = isOpen ? 'accent' : 'muted';
     return (
       <Touchable
-        key={route.key}
+        key={name}
         role="tab"
-        aria-selected={focused}
-        onPress={open}
+        aria-selected={isOpen}
+        onPress={() => onOpen(name)}
         style={[styles.tab, styles[shape]]}>
-        {tabBarIcon?.({focused, color, size: 24})}
+        <Icon name={ICONS[name]} tone={tone} size={24} />
         <Text
           variant={isStacked ? 'caption' : 'item'}
+          tone={tone}
           numberOfLines={1}
           maxFontSizeMultiplier={1.15}
-          style={[isStacked && styles.smallLabel, {color}]}>
-          {title}
+          style={isStacked && styles.smallLabel}>
+          {t(`tabs.${name}`)}
         </Text>
       </Touchable>
     );

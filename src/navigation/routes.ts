@@ -18,6 +18,8 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+export type TabName = keyof TabRoutes;
+
 export type SalonRoutes = {
   BookingForm: Optional<
     | 'bookingId'
@@ -70,7 +72,7 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Name
 >;
 
-export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+export type TabScreenProps<Name extends TabName> = CompositeScreenProps<
   BottomTabScreenProps<TabRoutes, Name>,
   NativeStackScreenProps<Routes>
 >;
