@@ -14,6 +14,7 @@ import {Lane, Lanes} from '../components/common/Lanes';
 import {Row} from '../components/common/Row';
 import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
+import {TapShield} from '../components/common/TapShield';
 import {BookingMessages} from '../components/messages/BookingMessages';
 import {holdsSlot, isOpen} from '../domain/bookings/status';
 import {id} from '../domain/model/fields';
@@ -74,6 +75,7 @@ export default function BookingDetailScreen({
             ) : (
               <AfterVisitButtons booking={booking} />
             )}
+            <TapShield arrangement={booking.status} />
           </Row>
         )
       }>

@@ -3,8 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
+import {TapShield} from '../components/common/TapShield';
 import {SetupChecklist} from '../components/setup/SetupChecklist';
 import {ActionDock} from '../components/today/ActionDock';
+import {AddGuestButtons} from '../components/today/AddGuestButtons';
 import {DayBoard} from '../components/today/DayBoard';
 import {DayHead} from '../components/today/DayHead';
 import {EmptyDay} from '../components/today/EmptyDay';
@@ -15,6 +17,7 @@ import {greetingName} from '../domain/diary/greeting';
 import {formatDate} from '../domain/format';
 import {useBooking} from '../hooks/useBookings';
 import {useDayQueue} from '../hooks/useDayQueue';
+import {useLayout} from '../hooks/useLayout';
 import {useToday} from '../hooks/useNow';
 import {useColumns, useMe} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
@@ -30,6 +33,8 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
   const [finishedId, setFinishedId] = useState<string>();
   const {booking: finished} = useBooking(finishedId);
   const isAtTill = finished?.status === 'done' && finished.date === today;
+  const isCrowded = !useLayout().isDesk && isAtTill;
+  const addButtons = <AddGuestButtons staffId={staffId} />;
   const hasVisits = queue.visits.length > 0;
 
   return (
@@ -54,20 +59,27 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
         )
       }
       fab={
-        <ActionDock staffId={staffId}>
-          {isAtTill && (
-            <JustFinishedCard
-              booking={finished}
-              onClose={() => setFinishedId(undefined)}
-            />
-          )}
-        </ActionDock>
+        <>
+          <ActionDock>
+            {isAtTill && (
+              <JustFinishedCard
+                booking={finished}
+                onClose={() => setFinishedId(undefined)}
+              />
+            )}
+            {!isCrowded && addButtons}
+          </ActionDock>
+          <TapShield
+            arrangement={queue.visits.map(({status}) => status).join()}
+          />
+        </>
       }>
       <DayHead queue={queue} />
       {hasVisits && <DayBoard queue={queue} onFinished={setFinishedId} />}
       <SetupChecklist />
       {!hasVisits && <EmptyDay staffId={staffId} />}
       <QueueGroup title={t('group.dropped')} bookings={queue.dropped} />
+      {isCrowded && addButtons}
       {isAtTill && <View style={styles.underTill} />}
     </Screen>
   );

@@ -182,3 +182,23 @@ test('Today gathers requests, late guests and what earlier days left open', asyn
       {status: 'done'},
     ]);
 });
+
+test('the second half of a double tap does not reach what slides under it', async ({
+  app,
+  salon,
+}) => {
+  const {card, group} = diaryOf(app, salon);
+  const booking = await salon.book();
+  await app.signIn(salon.owner);
+
+  // Tapped from within the page, where no round trip can part the two taps.
+  await card(booking)
+    .getByRole('button', {name: 'Megérkezett', exact: true})
+    .evaluate(async button => {
+      const {right, top} = button.getBoundingClientRect();
+      button.click();
+      await new Promise(requestAnimationFrame);
+      document.elementFromPoint(right - 20, top + 20).click();
+    });
+  await expect(group('Megérkezett')).toContainText('Kata N.');
+});

@@ -12,6 +12,7 @@ import {BookingRow} from '../booking/BookingRow';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
+import {TapShield} from '../common/TapShield';
 
 /** "Finish all" covers only those that are listed. */
 const SHOWN_AT_ONCE = 20;
@@ -91,6 +92,7 @@ export function UnfinishedPrompt({bookings}: Props) {
             }}
           />
         ))}
+        <TapShield arrangement={shown.map(({id}) => id).join()} />
       </Sheet>
     </>
   );
