@@ -43,12 +43,12 @@ export const services: DemoService[] = [
     formulas: ['Szőkítőpor + 6% (1:2), 40 perc; árnyalás: 9.16 + 1,9%'],
   },
   {
-    ...terms('gel', 'Gél lakk', 60, 8000),
+    ...terms('gel', 'Géllakk', 60, 8000),
     ...nails,
     formulas: ['Púderrózsaszín 014, fényes fedő', 'Bordó 122, matt fedő'],
   },
   {
-    ...terms('infill', 'Műköröm töltés', 90, 11_500),
+    ...terms('infill', 'Műkörömtöltés', 90, 11_500),
     ...nails,
     formulas: ['Mandula forma, M hossz, tejfehér zselé'],
   },
@@ -56,7 +56,7 @@ export const services: DemoService[] = [
   {...terms('pedicure', 'Pedikűr', 60, 9500), ...nails, cleanupMin: 15},
   {...terms('facial', 'Tisztító arckezelés', 75, 15_000), ...beauty},
   {...terms('brows', 'Szemöldökformázás és -festés', 30, 4500), ...beauty},
-  {...terms('lashes', 'Szempilla-lifting', 60, 11_000), ...beauty},
+  {...terms('lashes', 'Szempillalifting', 60, 11_000), ...beauty},
   {...terms('massage', 'Svédmasszázs', 60, 12_000), ...beauty, cleanupMin: 15},
 ];
 

@@ -22,7 +22,7 @@ import {newId} from '../utils/newId';
 
 const routeParams = z.object({
   bookingId: id.optional().catch(undefined),
-  mode: z.enum(['walkIn', 'move']).optional().catch(undefined),
+  mode: z.enum(['walkIn', 'move', 'tie']).optional().catch(undefined),
   date: localDate.optional().catch(undefined),
   time: clockTime.optional().catch(undefined),
   staffId: id.optional().catch(undefined),
@@ -102,7 +102,7 @@ function ExistingBooking({params, onBack}: Props) {
   // Kept, so that what was typed outlives the booking leaving her view.
   const [booking, setBooking] = useState(live);
   if (live && !booking) setBooking(live);
-  const mode = params.mode === 'move' ? 'move' : 'edit';
+  const mode = params.mode && params.mode !== 'walkIn' ? params.mode : 'edit';
 
   if (booking) {
     return (

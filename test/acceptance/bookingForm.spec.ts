@@ -133,8 +133,8 @@ test('a walk-in takes three taps, goes to a free member and gets a card later', 
     time: expect.stringMatching(/^10:0[789]$/),
   });
 
-  await app.open(`foglalas?bookingId=${walkIn.id}`);
-  await app.tap('Kartonhoz kötés');
+  await app.open(`foglalas-adatai?bookingId=${walkIn.id}`);
+  await app.tap('Kartonhoz kapcsolás');
   await app.tap('Nagy Kata');
   await app.tap('Mentés');
   await expect

@@ -34,7 +34,7 @@ test('a new owner has her link within 12 taps, and serves the guest who books on
 
   await app.tap('Link másolása');
   expect(app.taps).toBeLessThanOrEqual(12);
-  await expect(app.text('A linket kimásoltuk.')).toBeVisible();
+  await expect(app.text('Link kimásolva')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
   expect(link).toBe(`${server.url}/site/gyongy-koromstudio`);
   await expectAccessible(page);
@@ -62,13 +62,11 @@ test('a new owner has her link within 12 taps, and serves the guest who books on
 
   const stored = async () =>
     (await server.db.collectionGroup('bookings').get()).docs[0].data();
-  await expect
-    .poll(stored)
-    .toMatchObject({
-      status: 'done',
-      totalDurationMin: 90,
-      totalPriceHuf: 11000,
-    });
+  await expect.poll(stored).toMatchObject({
+    status: 'done',
+    totalDurationMin: 90,
+    totalPriceHuf: 11000,
+  });
   await page.reload();
   await expect(group('Kész')).toContainText('Éva T.');
 });

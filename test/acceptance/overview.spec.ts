@@ -98,11 +98,11 @@ test('each figure opens the bookings behind it, in any period', async ({
   for (const [button, bookings] of [
     [buttonIn(revenue, 'Bevétel 20 000 Ft'), [byCard, annas]],
     [buttonIn(revenue, 'hétfő: 6000 Ft'), [byCard]],
-    [app.button('Megnézem'), [unclosed]],
+    [app.button('Átnézés'), [unclosed]],
     [buttonIn(figures, '4 Foglalás'), [byCard, annas, unclosed, online]],
     [buttonIn(figures, '6000 Ft Még várható'), [online]],
     [buttonIn(figures, '25% Online foglalás'), [online]],
-    [buttonIn(figures, '1 Nem jött el'), [missed]],
+    [buttonIn(figures, '1 Nem jelent meg'), [missed]],
     [buttonIn(page, 'Hajfestés 1 foglalás'), [annas]],
     [buttonIn(page, 'Szabó Anna 14 000 Ft'), [annas]],
     [buttonIn(page, 'Kártya 6000 Ft'), [byCard]],

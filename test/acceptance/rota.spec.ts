@@ -62,7 +62,7 @@ test('the sick morning: nine bookings are settled in eleven taps, and each guest
   await expect(app.text('9 foglalás vár megoldásra')).toBeVisible();
   await expectAccessible(page);
 
-  await app.tap('6 foglalás átadása kollégának');
+  await app.tap('6 foglalás átadása munkatársnak');
   await answer(app, 'Átadsz 6 foglalást?', 'Átadás');
   await expect(app.text('3 foglalás vár megoldásra')).toBeVisible();
   await app.tap(app.button('Más megoldás').first());

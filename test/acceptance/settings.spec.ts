@@ -122,7 +122,7 @@ test('denied notifications are explained, and the look follows the account', asy
   await page.addInitScript(refuseNotifications);
   await app.signIn(salon.owner);
   await app.tab('Beállítások');
-  await app.tap('Kérek értesítést');
+  await app.tap('Bekapcsolás');
   await expect(app.text('Az értesítések le vannak tiltva')).toBeVisible();
 
   await app.tap(page.getByRole('radio', {name: 'Sötét'}));

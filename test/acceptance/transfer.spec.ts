@@ -46,7 +46,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   await app.tap('Vendégek importálása');
 
   await chooseFile(app, 'Fájl kiválasztása', 'lista.csv', '%PDF-1.7');
-  await expect(app.text('Ez PDF')).toBeVisible();
+  await expect(app.text('PDF-ből nem')).toBeVisible();
   await expectAccessible(page);
 
   await chooseFile(
@@ -74,7 +74,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   );
 
   await app.tap('2 vendég felvétele');
-  await expect(app.text('2 vendég beköltözött')).toBeVisible();
+  await expect(app.text('2 vendég felvéve')).toBeVisible();
   await app.tap('Vendégek megnyitása');
   await expect(app.text('Fűzi Ödön')).toBeVisible();
 
@@ -128,7 +128,7 @@ test('an import that loses an answer shows how far it got, and goes on', async (
   await expectAccessible(page);
 
   await app.tap('Folytatás');
-  await expect(app.text('600 vendég beköltözött')).toBeVisible();
+  await expect(app.text('600 vendég felvéve')).toBeVisible();
   expect(await salon.owner.call('export.clients', {})).toMatchObject({
     count: 600,
     next: null,

@@ -48,7 +48,10 @@ export function AfterVisitButtons({booking, inCard = false}: Props) {
           variant={variant}
           label={t('detail.tie')}
           onPress={() =>
-            navigation.navigate('BookingForm', {bookingId: booking.id})
+            navigation.navigate('BookingForm', {
+              bookingId: booking.id,
+              mode: 'tie',
+            })
           }
         />
       )}

@@ -43,7 +43,10 @@ export function GuestCard({booking}: Props) {
           icon="account-plus-outline"
           label={t('detail.tie')}
           onPress={() =>
-            navigation.navigate('BookingForm', {bookingId: booking.id})
+            navigation.navigate('BookingForm', {
+              bookingId: booking.id,
+              mode: 'tie',
+            })
           }
         />
       )}

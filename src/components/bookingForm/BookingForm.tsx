@@ -15,7 +15,9 @@ import {SeriesScopeSheet} from './SeriesScopeSheet';
 import {ServicesSection} from './ServicesSection';
 import {WhenSection} from './WhenSection';
 
-type Props = BookingFormOptions & {mode: 'create' | 'walkIn' | 'edit' | 'move'};
+type Props = BookingFormOptions & {
+  mode: 'create' | 'walkIn' | 'edit' | 'move' | 'tie';
+};
 
 export function BookingForm({mode, ...options}: Props) {
   const {t} = useTranslation('bookingForm');
@@ -43,7 +45,7 @@ export function BookingForm({mode, ...options}: Props) {
         <TwoColumns
           first={
             <>
-              <ClientSection form={form} />
+              <ClientSection form={form} wantsCard={mode === 'tie'} />
               <ServicesSection form={form} />
             </>
           }

@@ -10,12 +10,21 @@ import {useFormField} from '../common/useFormField';
 import {ChosenClientCard} from './ChosenClientCard';
 import {ClientSearchSection} from './ClientSearchSection';
 
-type Props = {form: BookingFormState};
+type Props = {
+  form: BookingFormState;
+  /** Opens on the search even for a walk-in. */
+  wantsCard: boolean;
+};
 
-export function ClientSection({form: {control, draft, opened}}: Props) {
+export function ClientSection({
+  form: {control, draft, opened},
+  wantsCard,
+}: Props) {
   const {t} = useTranslation(['bookingForm', 'booking']);
   const {value: clientId, onChange, error} = useFormField(control, 'clientId');
-  const [isSearching, setSearching] = useState(!clientId && !draft.walkIn);
+  const [isSearching, setSearching] = useState(
+    !clientId && (wantsCard || !draft.walkIn),
+  );
   const search = () => setSearching(true);
 
   function choose(id: string | null) {

@@ -43,7 +43,8 @@ export function FormFooter({form}: Props) {
     ? visitSpan({time: draft.time, totalDurationMin})
     : undefined;
   const endsTooLate = !!visit && visit.to > MINUTES_IN_DAY;
-  const hasEnd = lines.length > 0 && !endsTooLate;
+  const hasLines = lines.length > 0;
+  const hasEnd = hasLines && !endsTooLate;
   const when = compact([
     formatDate(draft.date, 'day'),
     visit && (hasEnd ? formatSpan(visit) : formatTime(visit.from)),
@@ -69,15 +70,15 @@ export function FormFooter({form}: Props) {
       )}
       <Row gap="md">
         <View role="status" aria-label={t('summary.label')} style={styles.grow}>
-          <Text variant="name">
-            {formatHuf(totalPriceHuf)}
-            {lines.length > 0 && (
+          {hasLines && (
+            <Text variant="name">
+              {formatHuf(totalPriceHuf)}
               <Text
                 variant="strong"
                 tone="muted">{` · ${formatDuration(totalDurationMin)}`}</Text>
-            )}
-          </Text>
-          <Text variant="hint">{when.join(' ')}</Text>
+            </Text>
+          )}
+          <Text variant={hasLines ? 'hint' : 'item'}>{when.join(' ')}</Text>
           {member && team.length > 1 && (
             <Text variant="hint" tone="muted" numberOfLines={1}>
               {member.name}
