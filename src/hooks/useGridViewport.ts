@@ -12,7 +12,7 @@ export type GridViewport = ReturnType<typeof useGridViewport>;
 const NARROWEST_COLUMN = 84;
 const SCROLLING_COLUMN = 102;
 /** Half an hour fits a thumb on a phone, and two lines at a desk. */
-const LEAST_HOUR_HEIGHT = {phone: 88, desk: 68};
+const LEAST_HOUR_HEIGHT = {phone: 92, desk: 68};
 
 type Layout = Pick<Grid, 'columns' | 'hours'> & {size: Size; mustFit: boolean};
 

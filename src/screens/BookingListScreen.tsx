@@ -68,7 +68,7 @@ export default function BookingListScreen({
   return (
     <Screen
       title={t('title')}
-      subtitle={list.cursor ? undefined : total}
+      subtitle={list.cursor || list.bookings.length === 0 ? undefined : total}
       scroll={false}
       onBack={navigation.goBack}
       toolbar={

@@ -65,7 +65,7 @@ export default function CalendarScreen({
         <>
           <MonthButton page={page} onPick={day => show({date: day})} />
           <IconButton
-            icon="format-list-bulleted"
+            icon="text-search"
             label={t('common:bookingList')}
             onPress={() => navigation.navigate('BookingList')}
           />

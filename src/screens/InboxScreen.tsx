@@ -25,7 +25,6 @@ export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {
         hasUnread && (
           <Button
             label={t('markAllRead')}
-            icon="check-all"
             variant="quiet"
             loading={markAll.isBusy}
             onPress={markAll.run}

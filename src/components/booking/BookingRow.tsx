@@ -58,17 +58,23 @@ export const BookingRow = memo(function BookingRow({
           </Text>
         </View>
         <View style={styles.middle}>
-          <Text variant="heading" numberOfLines={2}>
-            {name}
-          </Text>
-          <Text variant="hint" tone="muted" numberOfLines={2}>
-            {serviceNamesOf(booking)}
-          </Text>
+          <Row wrap justify="space-between" style={styles.nameLine}>
+            <Text variant="heading" numberOfLines={2}>
+              {name}
+            </Text>
+            <Tag label={look.label} tone={look.tone} />
+          </Row>
+          <Row align="baseline">
+            <Text
+              variant="hint"
+              tone="muted"
+              numberOfLines={2}
+              style={styles.services}>
+              {serviceNamesOf(booking)}
+            </Text>
+            <Text variant="strong">{formatHuf(booking.totalPriceHuf)}</Text>
+          </Row>
           <MemberLabel staffId={booking.staffId} />
-        </View>
-        <View style={styles.end}>
-          <Tag label={look.label} tone={look.tone} />
-          <Text variant="strong">{formatHuf(booking.totalPriceHuf)}</Text>
         </View>
       </Row>
       <GuestWarning clientId={booking.clientId} />
@@ -79,6 +85,7 @@ export const BookingRow = memo(function BookingRow({
 const styles = StyleSheet.create({
   content: {paddingLeft: spacing.lg},
   times: {minWidth: 46},
-  middle: {flex: 1},
-  end: {alignItems: 'flex-end', gap: spacing.xs},
+  middle: {flex: 1, gap: 2},
+  nameLine: {rowGap: 2},
+  services: {flex: 1},
 });

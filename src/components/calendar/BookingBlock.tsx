@@ -42,15 +42,15 @@ const WARNING_SIGN = {icon: 'alert', tone: 'danger'} as const;
 const linesUnder = (height: number, nameHeight: number, lineHeight: number) =>
   Math.floor((height - nameHeight - spacing.xs) / lineHeight);
 
-/** A narrow block cuts each line short, since wrapping would split its words. */
+/** Single lines, each cut short if need be, since wrapping would split words. */
 function detailsOf(booking: Booking, isNarrow: boolean, lines: number) {
   const [start, services] = [formatTime(booking.time), serviceNamesOf(booking)];
   if (isNarrow) return [start, services];
-  return [
-    lines > 1
-      ? `${formatSpan(visitSpan(booking))}\n${services}`
-      : `${start} ${services}`,
-  ];
+  if (lines <= 1) return [`${start} ${services}`];
+  const span = formatSpan(visitSpan(booking));
+  return booking.services.length < lines
+    ? [span, ...booking.services.map(line => line.nameSnapshot)]
+    : [span, services];
 }
 
 // A page has dozens of these, so it is as few elements as will do.
@@ -138,10 +138,10 @@ export const BookingBlock = memo(function BookingBlock({
         ]}>
         {name}
       </Text>
-      {shown.map(detail => (
+      {shown.map((detail, index) => (
         <Text
-          key={detail}
-          numberOfLines={isNarrow ? 1 : spareLines}
+          key={index}
+          numberOfLines={1}
           maxFontSizeMultiplier={1.2}
           style={[
             styles.detail,

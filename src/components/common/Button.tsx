@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
   compact: {minHeight: sizes.target, gap: 6, paddingHorizontal: spacing.md},
   solid: {boxShadow: shadows.raised},
   outlined: {borderWidth: 1},
-  grow: {flexGrow: 1, flexShrink: 1},
+  grow: {flexGrow: 1, flexShrink: 1, alignSelf: 'stretch'},
   loading: {opacity: 1},
   label: {flexShrink: 1},
 });

@@ -36,7 +36,8 @@ export function SegmentedControl<const Value>({
               <Text
                 variant="strong"
                 tone={isChosen ? 'accent' : 'muted'}
-                align="center">
+                align="center"
+                maxFontSizeMultiplier={1.35}>
                 {option.label}
               </Text>
             </View>
@@ -63,7 +64,8 @@ const useStyles = themedStyles(({colors, tones, scheme}) => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    minWidth: sizes.input,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
   chosen: {

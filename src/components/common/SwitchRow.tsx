@@ -5,6 +5,8 @@ import {Row} from './Row';
 import {RowText} from './RowText';
 
 const THUMB = palettes.light.colors.card;
+/** A switch is lower than a thumb, so the row's target runs on beneath it. */
+const UNDER_SWITCH = 60;
 
 // The browser's switch has no size of its own, and turns teal when on.
 const browserLook = Platform.select({
@@ -55,6 +57,8 @@ const styles = StyleSheet.create({
   text: {
     flex: 1,
     minHeight: sizes.input,
+    marginRight: -UNDER_SWITCH,
+    paddingRight: UNDER_SWITCH,
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -21,9 +21,10 @@ export function RotaLine({lead, children}: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: {padding: spacing.sm},
+  // Leaves each day 44 points on a phone that is 360 wide.
+  line: {paddingVertical: spacing.sm, paddingHorizontal: spacing.xs},
   deskLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   deskLead: {width: 270},
-  days: {flexDirection: 'row', gap: 3},
-  deskDays: {flex: 1, gap: 6},
+  days: {flexDirection: 'row', gap: 2},
+  deskDays: {flex: 1, gap: 6, marginRight: spacing.xs},
 });

@@ -6,7 +6,6 @@ import {formatDuration, formatHuf} from '../../domain/format';
 import type {Service} from '../../domain/model/service';
 import {hasGap} from '../../domain/schedule/footprint';
 import {Row} from '../common/Row';
-import {RowText} from '../common/RowText';
 import {Tag} from '../common/Tag';
 import {Text} from '../common/Text';
 
@@ -18,15 +17,17 @@ export function ServiceSummary({service}: Props) {
   const price = formatHuf(service.priceHuf);
   return (
     <View style={styles.summary}>
-      <Row align="flex-start">
-        <RowText
-          title={name}
-          hint={compact([formatDuration(durationMin), category]).join(' · ')}
-        />
+      <Row wrap justify="space-between" style={styles.nameLine}>
+        <Text variant="item" style={styles.name}>
+          {name}
+        </Text>
         <Text variant="button">
           {priceFrom ? t('priceFrom', {price}) : price}
         </Text>
       </Row>
+      <Text variant="hint" tone="muted">
+        {compact([formatDuration(durationMin), category]).join(' · ')}
+      </Text>
       {(hasGap(service) || !bookableOnline) && (
         <Row wrap gap="xs">
           {hasGap(service) && (
@@ -47,4 +48,6 @@ export function ServiceSummary({service}: Props) {
 
 const styles = StyleSheet.create({
   summary: {gap: spacing.xs},
+  nameLine: {rowGap: 0},
+  name: {flexShrink: 1},
 });

@@ -1,3 +1,4 @@
+import {without} from 'es-toolkit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Role, Staff} from '../../domain/model/staff';
@@ -8,7 +9,7 @@ import {
   FLAGS,
 } from '../../domain/team/access';
 import {useAction, useConfirmedAction} from '../../hooks/useAction';
-import {useMe} from '../../hooks/useTeam';
+import {useMe, useTeam} from '../../hooks/useTeam';
 import {teamActions} from '../../store/teamActions';
 import {askToConfirm} from '../../utils/confirm';
 import {showSaved} from '../../utils/toast';
@@ -60,6 +61,12 @@ function FlagSwitch({member, flag}: Props & {flag: Flag}) {
 /** Her role and her four permissions, each saved as it is changed. */
 export function AccessSections({member}: Props) {
   const {t} = useTranslation('team');
+  // Alone, she has nobody else's bookings to see.
+  const isSolo = useTeam().length === 1;
+  const flags =
+    isSolo && member.permissions.seeAllBookings
+      ? without(FLAGS, 'seeAllBookings')
+      : FLAGS;
   const roleChange = useConfirmedAction<Exclude<Role, 'owner'>>(
     role => ({
       title: t(`role.${role}.question`, {name: member.name}),
@@ -92,7 +99,7 @@ export function AccessSections({member}: Props) {
           member.role === 'owner' ? 'permissions.owners' : 'permissions.hint',
         )}>
         <Card>
-          {FLAGS.map(flag => (
+          {flags.map(flag => (
             <FlagSwitch key={flag} member={member} flag={flag} />
           ))}
         </Card>

@@ -52,7 +52,6 @@ export function ExportCard({
       <Text>{t(`${subject}.text`)}</Text>
       {children}
       <Button
-        tone={tone}
         icon="download"
         label={t(`${subject}.save`)}
         loading={isBusy}
