@@ -1,4 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {useLayout} from '../hooks/useLayout';
 import CalendarScreen from '../screens/CalendarScreen';
 import ClientsScreen from '../screens/ClientsScreen';
 import OverviewScreen from '../screens/OverviewScreen';
@@ -11,9 +12,12 @@ import {useTabNames} from './useTabNames';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 export function Tabs() {
+  const {isDesk} = useLayout();
   const hasOverview = useTabNames().includes('Overview');
   return (
     <Tab.Navigator
+      // A browser's Back retraces her steps, and a phone's leads home.
+      backBehavior={isDesk ? 'fullHistory' : 'firstRoute'}
       tabBar={props => <TabBar {...props} />}
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -98,6 +98,6 @@ export default function ClientCardScreen({navigation, route}: Props) {
 const styles = StyleSheet.create({
   stack: {gap: spacing.md},
   sideBySide: {flexDirection: 'row', gap: spacing.xl},
-  narrow: {flex: 2},
+  narrow: {flex: 2, minWidth: 328},
   wide: {flex: 3},
 });

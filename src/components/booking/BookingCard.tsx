@@ -117,6 +117,5 @@ const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 14},
   // Keeps clear of the status tab.
   when: {marginRight: 100, rowGap: 0},
-
-  fill: {flex: 1},
+  fill: {flex: 1, minWidth: 0},
 });

@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
   times: {minWidth: 46},
   middle: {flex: 1, gap: 2},
   nameLine: {rowGap: 2},
-  services: {flex: 1},
+  services: {flex: 1, minWidth: 0},
 });

@@ -56,7 +56,7 @@ export function GlanceCard({title, icon, tone, range, totals}: Props) {
                 variant={isDesk || figure === 'revenue' ? 'figure' : 'title'}>
                 {value}
               </Text>
-              <Text variant="label" tone="muted">
+              <Text variant={isDesk ? 'label' : 'caption'} tone="muted">
                 {name}
               </Text>
             </Touchable>

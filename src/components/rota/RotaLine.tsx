@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
   // Leaves each day 44 points on a phone that is 360 wide.
   line: {paddingVertical: spacing.sm, paddingHorizontal: spacing.xs},
   deskLine: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  deskLead: {width: 270},
+  deskLead: {width: '27%'},
   days: {flexDirection: 'row', gap: 2},
   deskDays: {flex: 1, gap: 6, marginRight: spacing.xs},
 });
