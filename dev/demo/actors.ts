@@ -36,13 +36,16 @@ export const serverAt = (at: Instant): Context => ({
 const request = (data: unknown, auth?: object) =>
   ({data, auth, rawRequest: {get: () => 'demo'}}) as unknown as Request;
 
+export const lastCodeTo = (contact: string) =>
+  codeIn(sent.filter(({to}) => to === contact).at(-1)?.text ?? '') ?? '';
+
 export async function proveContact(
   at: Instant,
   contact: string,
   slug?: string,
 ) {
   await requestCode(serverAt(at), request({contact, slug}));
-  const code = codeIn(sent.filter(({to}) => to === contact).at(-1)?.text ?? '');
+  const code = lastCodeTo(contact);
   return (await verifyCode(serverAt(at), request({contact, slug, code}))).token;
 }
 
