@@ -8,7 +8,8 @@ test('sign-in survives a typo, a lost connection and a wrong code', async ({
   server,
 }) => {
   const contact = app.field('E-mail-cím vagy mobilszám');
-  await app.open();
+  await app.open('adatvedelem');
+  await app.tap('Vissza');
   await contact.fill('rita@');
   await app.tap('Kód küldése');
   await expect(
