@@ -16,7 +16,7 @@ import type {ScreenProps} from '../navigation/routes';
 function InviteForm({member}: {member?: Staff}) {
   const {t} = useTranslation('team');
   const form = useInviteForm(member);
-  const {control, formState, setFocus, submit} = form;
+  const {control, setFocus, submit} = form;
   const logsIn = useFormField(control, 'logsIn');
   const role = useFormField(control, 'role');
 
