@@ -9,7 +9,7 @@ import {Backdrop} from '../components/common/Backdrop';
 import {Button} from '../components/common/Button';
 import {StepDots} from '../components/common/StepDots';
 import {Text} from '../components/common/Text';
-import {radii, spacing} from '../config/tokens';
+import {radii, scenery, spacing} from '../config/tokens';
 import {useSignIn} from '../hooks/useSignIn';
 import {themedStyles} from '../hooks/useTheme';
 import type {ScreenProps} from '../navigation/routes';
@@ -28,10 +28,10 @@ export default function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}>
           <Mark size={72} />
-          <Text variant="figure" tone="onFill" level={1} style={styles.name}>
+          <Text variant="figure" level={1} style={[styles.onSky, styles.name]}>
             {t('shell:appName')}
           </Text>
-          <Text tone="onFill" align="center">
+          <Text align="center" style={styles.onSky}>
             {t('tagline')}
           </Text>
           <View style={styles.card}>
@@ -67,6 +67,7 @@ const useStyles = themedStyles(({colors}) => ({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  onSky: {color: scenery.onDeepSky},
   name: {fontSize: 30, lineHeight: 36},
   card: {
     width: '100%',
