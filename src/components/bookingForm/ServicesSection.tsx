@@ -1,4 +1,4 @@
-import {xor} from 'es-toolkit';
+import {sortBy, xor} from 'es-toolkit';
 import {Fragment, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -32,7 +32,11 @@ export function ServicesSection({form}: Props) {
   const archivedButKept = useServices({archived: true}).filter(({id}) =>
     opened?.services.some(line => line.serviceId === id),
   );
-  const services = [...useServices(), ...archivedButKept];
+  // In a mixed salon, other trades' services would push hers off the screen.
+  const services = sortBy(
+    [...useServices(), ...archivedButKept],
+    [({id}) => !member?.serviceIds.includes(id)],
+  );
 
   if (services.length === 0) return <NoServices />;
   return (
