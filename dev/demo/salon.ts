@@ -55,7 +55,7 @@ export const services: DemoService[] = [
   {...terms('manicure', 'Manikűr', 30, 5000), ...nails},
   {...terms('pedicure', 'Pedikűr', 60, 9500), ...nails, cleanupMin: 15},
   {...terms('facial', 'Tisztító arckezelés', 75, 15_000), ...beauty},
-  {...terms('brows', 'Szemöldökformázás és -festés', 30, 4500), ...beauty},
+  {...terms('brows', 'Szemöldökfestés', 30, 4500), ...beauty},
   {...terms('lashes', 'Szempillalifting', 60, 11_000), ...beauty},
   {...terms('massage', 'Svédmasszázs', 60, 12_000), ...beauty, cleanupMin: 15},
 ];

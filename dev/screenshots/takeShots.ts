@@ -1,12 +1,16 @@
 import {chromium, type Locator} from '@playwright/test';
 
 import {chromiumLaunchOptions} from '../../scripts/support/chromium';
+import {formatPhone} from '../../src/domain/phones';
 import type {Instant} from '../../src/domain/salonClock';
 import {addressesOf, type Ports} from '../addresses';
+import {demoPhone} from '../demo/guests';
 import {owner, salon} from '../demo/salon';
 
 /** Lets lists measure themselves and the tab bar's pill come to rest. */
 const SETTLE_MS = 2000;
+/** The owner's first guest, who has a colour formula on her card. */
+const REGULAR = formatPhone(demoPhone(100));
 
 export async function takeShots(
   ports: Ports,
@@ -51,7 +55,8 @@ export async function takeShots(
   await page.emulateMedia({colorScheme: 'light'});
 
   await openTab('Vendégek');
-  await page.getByRole('button', {name: 'Jön:'}).first().click();
+  await page.getByRole('searchbox').fill(REGULAR);
+  await page.getByText(REGULAR).click();
   await shootOnceShown(page.getByText('Korábbi kezelések'));
 
   await page.goto(`${functionsUrl}/site/${salon.slug}`);
