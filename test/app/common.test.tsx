@@ -23,6 +23,7 @@ import {Stepper} from '../../src/components/common/Stepper';
 import {Text} from '../../src/components/common/Text';
 import {TimeField} from '../../src/components/common/TimeField';
 import {errorText} from '../../src/i18n/errorText';
+import {provideServices} from '../../src/services';
 import {showToast} from '../../src/utils/toast';
 
 const wrapper = ({children}) => (
@@ -189,6 +190,7 @@ test('a sheet with typed text asks before closing, from inside its modal', async
 
 test('a toast outlives the sheet that raised it, and ends with its action', async () => {
   const onPress = jest.fn();
+  provideServices({device: {}});
   show(<Sheet title="Lemondás" onClose={jest.fn()} />);
   act(() =>
     showToast({text: 'Lemondva', action: {label: 'Visszavonás', onPress}}),
@@ -199,6 +201,16 @@ test('a toast outlives the sheet that raised it, and ends with its action', asyn
   await press('Visszavonás');
   expect(onPress).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Lemondva')).toBeNull();
+});
+
+test('a toast stays as long as her accessibility settings ask', async () => {
+  provideServices({device: {timeToAct: async () => 30_000}});
+  show(<Text>Ma</Text>);
+  await act(async () => showToast({text: 'Elmentve'}));
+  await act(() => jest.advanceTimersByTimeAsync(29_000));
+  expect(screen.getByText('Elmentve')).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.queryByText('Elmentve')).toBeNull();
 });
 
 test('a crashed screen can be tried again', async () => {

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStore} from 'zustand';
 import {palettes, shadows, sizes, spacing} from '../../config/tokens';
 import {SchemeContext} from '../../hooks/useTheme';
+import {device} from '../../services';
 import {dismissToast, toastStore} from '../../utils/toast';
 import {Button} from './Button';
 import {Icon, toneIcons} from './Icon';
@@ -24,11 +25,17 @@ export function ToastHost() {
     }
     const {text, tone = 'accent', action} = toast;
     AccessibilityInfo.announceForAccessibility(text);
-    flash.current?.showMessage({
-      message: text,
-      duration: tone === 'accent' && !action ? GLANCE_MS : READ_MS,
-      onHide: () => dismissToast(toast.id),
-    });
+    const shown = flash.current;
+    const usualMs = tone === 'accent' && !action ? GLANCE_MS : READ_MS;
+    const show = (duration: number) =>
+      shown?.showMessage({
+        message: text,
+        duration,
+        onHide: () => dismissToast(toast.id),
+      });
+    const {timeToAct} = device();
+    if (timeToAct) void timeToAct(usualMs).then(show);
+    else show(usualMs);
   }, [toast]);
 
   // A toast that is sliding out would take its successor with it, so each gets

@@ -56,6 +56,11 @@ export interface DeviceServices {
    * Absent on a phone, where an active gesture does so by itself.
    */
   holdScrolling?: () => () => void;
+  /**
+   * How long her accessibility settings want a passing message to stay.
+   * Absent in a browser, which has no such setting.
+   */
+  timeToAct?: (usualMs: number) => Promise<number>;
   splash: {
     hide(): void;
   };

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import {Linking} from 'react-native';
+import {AccessibilityInfo, Linking} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Share from 'react-native-share';
 import {refuse} from '../../../domain/refusal';
@@ -38,6 +38,7 @@ export function createPhoneDevice(): DeviceServices {
     },
     contact: createContact(openUrl),
     notifications,
+    timeToAct: ms => AccessibilityInfo.getRecommendedTimeoutMillis(ms),
     splash: {hide: () => void BootSplash.hide({fade: true})},
   };
 }
