@@ -55,6 +55,8 @@ export async function startEmulators(
       ...workspace.env,
       // Each simultaneous request starts a process of its own.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
+      // In seconds. The usual ten are too few on a busy machine.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       ...options.env,
     },
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -1,10 +1,17 @@
-import getPort from 'get-port';
+import getPort, {portNumbers} from 'get-port';
 import {SetupError} from './command';
 
 export const LOOPBACK = '127.0.0.1';
 
+const PORTS_PER_PROCESS = 20;
+const FIRST_PORT = 11_000 + (process.pid % 1000) * PORTS_PER_PROCESS;
+
+/**
+ * A port for a program that will listen only seconds later. It lies below
+ * those that the system hands out meanwhile, in a stretch of this process's own.
+ */
 export function freePort(): Promise<number> {
-  return getPort({host: LOOPBACK});
+  return getPort({host: LOOPBACK, port: portNumbers(FIRST_PORT, 32_000)});
 }
 
 /** The port that `variable` names, or else the usual one; it must be free. */

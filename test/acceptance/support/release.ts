@@ -41,8 +41,6 @@ export async function startRelease(variables) {
     authPort: await freePort(),
     firestorePort: await freePort(),
     functions: {dir: DIR, port},
-    // In seconds. The usual ten are too few on a busy machine.
-    env: {FUNCTIONS_DISCOVERY_TIMEOUT: '120'},
     onLine: line => log.push(line),
   });
 
