@@ -7,7 +7,7 @@ test('a booking shows its history, and is cancelled alone or with its series', a
   page,
   salon,
 }) => {
-  const {group, dialog, card, tapIn, stored, holdChanges} = diaryOf(app, salon);
+  const {card, stored, holdChanges} = diaryOf(app, salon);
   const input = await salon.bookingInput({
     serviceIds: ['cut', 'colour'],
     recurrence: {intervalWeeks: 1, count: 3},
@@ -20,7 +20,7 @@ test('a booking shows its history, and is cancelled alone or with its series', a
 
   await expect(app.text('11:00–13:15')).toBeVisible();
   await expect(app.text('20 000 Ft')).toBeVisible();
-  await expect(group('Előzmények')).toContainText(
+  await expect(app.group('Előzmények')).toContainText(
     /Áthelyezve.*szerda 10:00.*Szabó Anna · 2027\. márc\. 3\. 8:0\d.*Beírva.*Kovács Rita/,
   );
   await expectAccessible(page);
@@ -34,10 +34,10 @@ test('a booking shows its history, and is cancelled alone or with its series', a
     await app.tap('Vissza');
   }
 
-  const sheet = dialog('Foglalás lemondása');
+  const sheet = app.dialog('Foglalás lemondása');
   await app.tap('Lemondás');
   await app.tap(page.getByRole('radio', {name: 'A vendég megbetegedett'}));
-  await tapIn(sheet, 'Lemondás');
+  await app.tapIn(sheet, 'Lemondás');
   await expect(app.text('Ok: A vendég megbetegedett')).toBeVisible();
 
   const other = await salon.addClient({fullName: 'Oláh Bea'});
@@ -46,7 +46,7 @@ test('a booking shows its history, and is cancelled alone or with its series', a
   const warning = page.getByRole('dialog').last();
   await expect(warning).toContainText('11:00–11:45');
   await app.tap(warning.getByRole('button').last());
-  await expect(group('Előzmények')).toContainText(
+  await expect(app.group('Előzmények')).toContainText(
     'Visszavonva, újra: visszaigazolva',
   );
 
@@ -55,12 +55,12 @@ test('a booking shows its history, and is cancelled alone or with its series', a
   await app.tap(page.getByRole('radio', {name: 'Ez és a következők'}));
   await app.field('Más ok').fill('Elköltözik');
   const release = await holdChanges();
-  await tapIn(sheet, 'Lemondás');
+  await app.tapIn(sheet, 'Lemondás');
   await salon.update(series[1], {note: 'Fotót hoz'});
   release();
   await app.tap('Újratöltés');
   await expect(page.getByText('Fotót hoz')).toBeAttached();
-  await tapIn(sheet, 'Lemondás');
+  await app.tapIn(sheet, 'Lemondás');
   await expect(app.text('2 alkalom lemondva')).toBeVisible();
   const cancelled = {status: 'cancelled', reason: 'Elköltözik'};
   expect(await Promise.all(series.map(stored))).toMatchObject([

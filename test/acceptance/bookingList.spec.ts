@@ -1,13 +1,14 @@
 import {expectAccessible} from './support/app';
 import {diaryOf} from './support/diary';
 import {expect, test} from './support/fixtures';
+import {answer} from './support/sheets';
 
 test('the list is searched, filtered and paged through years', async ({
   app,
   page,
   salon,
 }) => {
-  const {dialog, row, tapIn} = diaryOf(app, salon);
+  const {row} = diaryOf(app, salon);
   const anna = await salon.addMember();
   const eva = await salon.addClient({
     fullName: 'Török Éva',
@@ -31,7 +32,7 @@ test('the list is searched, filtered and paged through years', async ({
   const search = page.getByRole('searchbox');
   const choose = async (filter, role, name) => {
     await app.tap(page.getByRole('button', {name: `${filter}:`}));
-    await app.tap(dialog(filter).getByRole(role, {name}));
+    await app.tap(app.dialog(filter).getByRole(role, {name}));
   };
 
   await app.signIn(salon.owner);
@@ -51,7 +52,7 @@ test('the list is searched, filtered and paged through years', async ({
   await choose('Munkatárs', 'radio', 'Szabó Anna');
   await expect(app.text('1 foglalás · 14 000 Ft')).toBeVisible();
   await choose('Állapot', 'checkbox', 'Lemondva');
-  await tapIn(dialog('Állapot'), 'Kész');
+  await answer(app, 'Állapot', 'Kész');
   await expect(app.text('Nincs ilyen foglalás')).toBeVisible();
   await app.tap('Szűrők törlése');
 

@@ -3,6 +3,7 @@ import {newPhone} from '../support/apiClient';
 import {FRIDAY, patch} from '../support/guest';
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/guestFixtures';
+import {loseAnswer, onNextCall} from './support/network';
 
 const CONFIRMED = 'Időpontodat visszaigazoltuk';
 
@@ -113,11 +114,7 @@ test('Back, reload and a lost answer lose nothing and book nothing twice', async
   await guest.tap('11:00');
   await guest.tap('Kód kérése');
 
-  const loseAnswer = async route => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route('**/guestApi', loseAnswer, {times: 1});
+  await onNextCall(page, 'guestApi', loseAnswer);
   await guest.enterCode(phone);
   await expect(page.getByRole('alert')).toContainText('Nem értük el');
   await guest.tap('Foglalás');
@@ -177,7 +174,7 @@ test('the keyboard alone books, in the dark, through a mistake in each field', a
     await expect(async () => {
       await keyboard.press('Tab');
       expect(await target.evaluate(node => node.matches(':focus'))).toBe(true);
-    }).toPass({intervals: [0], timeout: 20_000});
+    }).toPass({intervals: [0]});
   }
   await page.emulateMedia({colorScheme: 'dark'});
   await page.setViewportSize({width: 1280, height: 800});

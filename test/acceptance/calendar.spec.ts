@@ -1,19 +1,14 @@
 import {newEmail} from '../support/apiClient';
 import {expectAccessible} from './support/app';
 import {column, pointAt, tapGap} from './support/calendar';
+import {diaryOf} from './support/diary';
 import {centreOf, finger, mouse, swipe} from './support/fingers';
 import {expect, test} from './support/fixtures';
 
 test.use({hasTouch: true});
 
-const radio = (page, name) => page.getByRole('radio', {name, exact: true});
-const block = (page, {id}) => page.getByTestId(`block-${id}`);
 const columns = page => page.getByTestId('calendar-grid').getByRole('group');
 const landing = page => page.getByTestId('calendar-grid').getByRole('status');
-const placeOf = (salon, {id}) =>
-  expect.poll(async () =>
-    (await salon.stored('bookings')).find(each => each.id === id),
-  );
 
 async function hold(page, pointer, point) {
   await pointer.down(point);
@@ -37,7 +32,7 @@ test('check 1: a new salon gives its owner its hours and greys the weekend', asy
 }) => {
   await app.signIn({contact: newEmail()});
   await app.field('A szalon neve').fill('Tincs Szalon');
-  await app.tap(radio(page, 'Fodrászat'));
+  await app.tap(app.radio('Fodrászat'));
   await app.field('Település').fill('Szeged');
   await app.field('A te neved').fill('Kovács Rita');
   await app.tap('Szalon létrehozása');
@@ -63,6 +58,7 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   page,
   salon,
 }) => {
+  const {block} = diaryOf(app, salon);
   const anna = await salon.addMember();
   const others = await salon.book();
   const own = await salon.book({time: '11:00'}, anna);
@@ -74,8 +70,8 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await app.signIn(anna);
   await app.open(`naptar?staffId=${salon.owner.id}&date=tegnap`);
 
-  await expect(block(page, own)).toBeVisible();
-  await expect(block(page, others)).toHaveCount(0);
+  await expect(block(own)).toBeVisible();
+  await expect(block(others)).toHaveCount(0);
   await expect(columns(page)).toHaveCount(1);
 
   const touch = await finger(page);
@@ -83,7 +79,7 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await expect(app.text('Zárva · Leltár')).toBeVisible();
   expect(await greyHours(columns(page))).toBe(11);
   await swipe(touch, {x: 90, y: 600}, {x: 330, y: 610});
-  const onBlock = await centreOf(block(page, own));
+  const onBlock = await centreOf(block(own));
   await swipe(mouse(page), onBlock, {...onBlock, x: 380});
   await expect(page).toHaveURL(/naptar.*date=2027-03-02/);
 
@@ -91,16 +87,16 @@ test('check 8: a member sees only her own column, and swipes through her days', 
     page.getByRole('radiogroup', {name: 'A hét napjai'}),
   );
   await swipe(touch, strip, {...strip, x: 20});
-  await expect(radio(page, '2027. márc. 9., kedd')).toBeChecked();
+  await expect(app.radio('2027. márc. 9., kedd')).toBeChecked();
   await app.tap('Dátum választása');
-  await app.tap(radio(page, '2027. márc. 25., csütörtök'));
-  await app.tap(radio(page, 'Hét'));
+  await app.tap(app.radio('2027. márc. 25., csütörtök'));
+  await app.tap(app.radio('Hét'));
   await page.waitForURL(/view=week/);
   await page.reload();
   await expect(app.text('márc. 22–28.')).toBeVisible();
   await app.tap('Ma');
   await expect(page).not.toHaveURL(/date=/);
-  await block(page, own).tap();
+  await block(own).tap();
   await expect(page).toHaveURL(/foglalas-adatai/);
 });
 
@@ -109,26 +105,28 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
   page,
   salon,
 }) => {
+  const {block, stored} = diaryOf(app, salon);
   for (const name of ['Anna', 'Bea', 'Cili', 'Dia', 'Emma']) {
     await salon.owner.call('staff.add', {id: name, name});
   }
   const booking = await salon.book({time: '09:40'});
+  const saved = () => expect.poll(() => stored(booking));
   await salon.book({staffId: 'Bea', time: '12:00'});
   await app.signIn(salon.owner);
   await app.tab('Naptár');
-  await block(page, booking).waitFor();
+  await block(booking).waitFor();
   await expectAccessible(page);
   const pickUp = async pointer =>
-    hold(page, pointer, await centreOf(block(page, booking)));
+    hold(page, pointer, await centreOf(block(booking)));
 
   await pickUp(mouse(page));
   await mouse(page).moveTo(await pointAt(column(page, 'Anna'), '11:25'));
   await expect(landing(page)).toHaveText('11:00–11:45');
   await mouse(page).up();
-  await placeOf(salon, booking).toMatchObject({staffId: 'Anna', time: '11:00'});
+  await saved().toMatchObject({staffId: 'Anna', time: '11:00'});
   await app.tap('Visszavonás');
   await expect(app.text('Visszakerült a helyére')).toBeVisible();
-  await placeOf(salon, booking).toMatchObject({
+  await saved().toMatchObject({
     staffId: salon.owner.id,
     time: '09:40',
   });
@@ -146,12 +144,12 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
   );
 
   await pickUp(touch);
-  await touch.moveTo({...(await centreOf(block(page, booking))), x: 385});
+  await touch.moveTo({...(await centreOf(block(booking))), x: 385});
   await expect
     .poll(async () => (await column(page, 'Emma').boundingBox()).x)
     .toBeLessThan(300);
   await touch.up();
-  await placeOf(salon, booking).toMatchObject({staffId: 'Emma', time: '09:40'});
+  await saved().toMatchObject({staffId: 'Emma', time: '09:40'});
 
   await test.step('a swipe scrolls the columns, and past the last turns the page', async () => {
     await swipe(touch, {x: 300, y: 640}, {x: 100, y: 640});
@@ -168,10 +166,10 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
     await expect(thursday).toBeInViewport();
     await swipe(
       mouse(page),
-      await centreOf(block(page, booking)),
+      await centreOf(block(booking)),
       await pointAt(thursday, '14:22'),
     );
-    await placeOf(salon, booking).toMatchObject({
+    await saved().toMatchObject({
       staffId: 'Anna',
       date: '2027-03-04',
       time: '14:00',
@@ -186,6 +184,7 @@ test('a developing gap can be booked, time blocked, and no booking goes missing'
   page,
   salon,
 }) => {
+  const {block} = diaryOf(app, salon);
   const {owner} = salon;
   await owner.call('service.create', {
     id: 'roots',
@@ -201,7 +200,7 @@ test('a developing gap can be booked, time blocked, and no booking goes missing'
   await owner.call('staff.remove', {id: 'anna'});
   await app.signIn(owner);
   await app.tab('Naptár');
-  await expect(block(page, leftBehind)).toBeVisible();
+  await expect(block(leftBehind)).toBeVisible();
 
   await tapGap(app, column(page), '10:25');
   await expect(app.button('Kezdés: 10:20')).toBeVisible();

@@ -4,8 +4,7 @@ import {TODAY} from '../fakes/clock';
 import {uploadPhoto} from '../support/images';
 import {driveApp, expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
-
-const figure = (page, name) => page.getByRole('group', {name, exact: true});
+import {loseAnswer, onNextCall} from './support/network';
 
 /** Rows are recycled, so their order in the page is not the one on screen. */
 const readDownwards = rows =>
@@ -40,11 +39,7 @@ test('cards are made, found and edited, and no edit is lost to another', async (
 
   // The card is saved but the answer is lost, and she types on before retrying.
   await app.field('Telefonszám').fill('06 30/123-4567');
-  await page.route(
-    '**/staffApi',
-    route => route.fetch().then(() => route.abort()),
-    {times: 1},
-  );
+  await onNextCall(page, 'staffApi', loseAnswer);
   await app.tap('Mentés');
   await expect(app.text('A mentéshez csatlakozz')).toBeVisible();
   await app.field('Figyelmeztetés').fill('Latexallergia');
@@ -127,11 +122,11 @@ test('a card shows her history, offers free times, books again and is exported',
   await expect(treatments).toHaveCount(10);
   await expect(app.text('szept. 1., szerda 10:00')).toBeVisible();
   await expect(app.text('Kb. 4 hetente jár')).toBeVisible();
-  await expect(figure(page, 'Költés')).toContainText('168 000 Ft');
+  await expect(app.group('Költés')).toContainText('168 000 Ft');
   await salon.update(visits[0], {
     adjustments: [{serviceId: 'colour', priceHuf: 16000}],
   });
-  await expect(figure(page, 'Költés')).toContainText('170 000 Ft');
+  await expect(app.group('Költés')).toContainText('170 000 Ft');
   await app.tap('Régebbi kezelések');
   await expect(treatments).toHaveCount(12);
   await expect(treatments.last()).toContainText('7.1 + 6%');
@@ -198,7 +193,7 @@ test('a merge and a deletion reach the device of a member who sees only her own'
     .getByRole('dialog')
     .getByRole('button', {name: 'Összevonás'})
     .click();
-  await expect(figure(page, 'Költés')).toContainText('12 000 Ft');
+  await expect(app.group('Költés')).toContainText('12 000 Ft');
 
   await expect(herRows).toHaveText([/Nagy Kata/]);
   await hers.text('Nagy Kata').click();

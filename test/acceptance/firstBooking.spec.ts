@@ -49,15 +49,14 @@ test('a new owner has her link within 12 taps, and serves the guest who books on
   await expect(guest.heading('Időpontodat visszaigazoltuk')).toBeVisible();
   await guest.page.close();
 
-  const group = name => page.getByRole('group', {name, exact: true});
-  await expect(group('Következik')).toContainText('Éva T.');
+  await expect(app.group('Következik')).toContainText('Éva T.');
   for (const [step, leadsTo] of [
     ['Megérkezett', 'Megérkezett'],
     ['Kezdés', 'Folyamatban'],
     ['Befejezés', 'Kész'],
   ]) {
     await app.tap(step);
-    await expect(group(leadsTo)).toContainText('Éva T.');
+    await expect(app.group(leadsTo)).toContainText('Éva T.');
   }
 
   const stored = async () =>
@@ -68,5 +67,5 @@ test('a new owner has her link within 12 taps, and serves the guest who books on
     totalPriceHuf: 11000,
   });
   await page.reload();
-  await expect(group('Kész')).toContainText('Éva T.');
+  await expect(app.group('Kész')).toContainText('Éva T.');
 });

@@ -52,7 +52,7 @@ test('with no server and a stale token the diary opens, and later catches up', a
   salon,
   line,
 }) => {
-  const {card, row} = diaryOf(app, salon);
+  const {block, card, row} = diaryOf(app, salon);
   const kata = await salon.addClient({notes: 'Latexallergia'});
   const past = await salon.book({clientId: kata.id, date: '2027-02-10'});
   await salon.setStatus(past, 'done');
@@ -70,7 +70,7 @@ test('with no server and a stale token the diary opens, and later catches up', a
   await app.open();
   await expect(card(booking)).toContainText('10:00');
   await app.tab('Naptár');
-  await expect(page.getByTestId(`block-${booking.id}`)).toBeVisible();
+  await expect(block(booking)).toBeVisible();
   await app.tab('Vendégek');
   await expect(page.getByTestId(`client-${bea.id}`)).toBeVisible();
   await app.tap(page.getByTestId(`client-${kata.id}`));
@@ -93,19 +93,22 @@ test('a connection that hangs holds up neither the start nor a save', async ({
   salon,
   line,
 }) => {
-  const {card, group, tapIn, stored} = diaryOf(app, salon);
+  const {card, stored} = diaryOf(app, salon);
   const booking = await salon.book();
   await app.signIn(salon.owner);
   await expect.poll(() => storedText(page)).toContain(booking.id);
 
   line.hang();
   await page.reload();
-  await tapIn(card(booking), 'Megérkezett');
-  await expect(group('Megérkezett')).toBeVisible();
-  await page.waitForTimeout(1000);
-  expect(await storedText(page)).not.toContain('"arrived"');
-  await expect(app.text(CONNECT_TO_SAVE)).toBeVisible();
-  await expect(group('Megérkezett')).toBeHidden();
+  await app.tapIn(card(booking), 'Megérkezett');
+  await expect(app.group('Megérkezett')).toBeVisible();
+  const storedMeanwhile = [];
+  await expect(async () => {
+    storedMeanwhile.push(await storedText(page));
+    expect(await app.text(CONNECT_TO_SAVE).isVisible()).toBe(true);
+  }).toPass();
+  expect(storedMeanwhile.join()).not.toContain('"arrived"');
+  await expect(app.group('Megérkezett')).toBeHidden();
   await expect(app.text(BANNER)).toBeVisible();
 
   await salon.update(booking, {time: '14:00'});
@@ -130,7 +133,7 @@ test.describe('at the desk', () => {
 
     await page.context().setOffline(true);
     await app.open('naptar');
-    await expect(page.getByTestId(`block-${booking.id}`)).toBeVisible();
+    await expect(diaryOf(app, salon).block(booking)).toBeVisible();
     await expect(app.text(BANNER)).toBeVisible();
     await page.context().setOffline(false);
     await expect(app.text(BANNER)).toBeHidden();

@@ -3,6 +3,7 @@ import {FRIDAY, verifiedGuest} from '../support/guest';
 import {expectAccessible} from './support/app';
 import {diaryOf} from './support/diary';
 import {expect, test} from './support/fixtures';
+import {isCallOf, onOperation} from './support/network';
 
 const priced = priceHuf => ({adjustments: [{serviceId: 'cut', priceHuf}]});
 const finish = async (salon, fields) =>
@@ -12,7 +13,7 @@ const buttonIn = (part, name) => part.getByRole('button', {name});
 function watchRequests(page) {
   const asked = [];
   page.on('request', request => {
-    if (request.postData()?.includes('overview.get')) asked.push(request);
+    if (isCallOf(request, 'overview.get')) asked.push(request);
   });
   return asked;
 }
@@ -22,7 +23,7 @@ test('check 12: two bookings done today make 15 000 Ft, and the figures follow',
   page,
   salon,
 }) => {
-  const today = diaryOf(app, salon).group('Ma');
+  const today = app.group('Ma');
   const asked = watchRequests(page);
   await app.signIn(salon.owner);
   await app.tab('Áttekintés');
@@ -32,7 +33,7 @@ test('check 12: two bookings done today make 15 000 Ft, and the figures follow',
   await app.tab('Ma');
   const first = await finish(salon, priced(10000));
   await finish(salon, {...priced(5000), time: '11:00'});
-  await expect(diaryOf(app, salon).group('Kész')).toContainText(/^Kész2/);
+  await expect(app.group('Kész')).toContainText(/^Kész2/);
   expect(asked).toHaveLength(1);
 
   await app.tab('Áttekintés');
@@ -60,7 +61,7 @@ test('each figure opens the bookings behind it, in any period', async ({
   salon,
   server,
 }) => {
-  const {group, row} = diaryOf(app, salon);
+  const {row} = diaryOf(app, salon);
   const anna = await salon.addMember();
   await finish(salon, {...priced(10000), date: '2027-02-23'});
   const byCard = await salon.update(await finish(salon, {date: '2027-03-01'}), {
@@ -75,13 +76,11 @@ test('each figure opens the bookings behind it, in any period', async ({
   const online = {id: 'online'};
   await (await verifiedGuest(server, salon)).book({...online, date: FRIDAY});
   await app.signIn(salon.owner);
-  await page.route('**/staffApi', route =>
-    route.request().postData()?.includes('overview.get')
-      ? route.fulfill({
-          status: 409,
-          json: {error: {status: 'ABORTED', details: {code: 'busy'}}},
-        })
-      : route.continue(),
+  await onOperation(page, 'overview.get', route =>
+    route.fulfill({
+      status: 409,
+      json: {error: {status: 'ABORTED', details: {code: 'busy'}}},
+    }),
   );
   await app.tab('Áttekintés');
   await expect(app.text('A számokat nem sikerült betölteni')).toBeVisible();
@@ -94,7 +93,7 @@ test('each figure opens the bookings behind it, in any period', async ({
   await app.tap(page.getByRole('radio', {name: 'márc. 1., hétfő: 6000 Ft'}));
   await expectAccessible(page);
 
-  const figures = group('Az időszak számai');
+  const figures = app.group('Az időszak számai');
   for (const [button, bookings] of [
     [buttonIn(revenue, 'Bevétel 20 000 Ft'), [byCard, annas]],
     [buttonIn(revenue, 'hétfő: 6000 Ft'), [byCard]],

@@ -7,6 +7,7 @@ import {
 } from '../support/images';
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
+import {onNextCall} from './support/network';
 
 const TEN_MB = 10 * 1024 * 1024;
 
@@ -53,7 +54,7 @@ test('photos are added, retried, viewed, captioned and deleted', async ({
   await expect(thumbnails).toHaveCount(1);
 
   const stalled = new Promise(resolve =>
-    page.route('**/uploadPhoto', resolve, {times: 1}),
+    onNextCall(page, 'uploadPhoto', resolve),
   );
   await add('Fotó készítése', await fromCamera());
   await expect(

@@ -5,6 +5,7 @@ import {sentByJob} from '../support/messages';
 import {expectAccessible} from './support/app';
 import {driveBookingPage} from './support/bookingPage';
 import {expect, test} from './support/fixtures';
+import {loseCall, onNextCall} from './support/network';
 import {answer, openSetting, row, typeTime} from './support/sheets';
 
 test('check 7: a manager closes next Monday, so it has no slots and the calendar says why', async ({
@@ -125,7 +126,7 @@ test('shorter hours list a booking of any date, and a lost connection loses none
   await app.tap('Mentés');
   await expect(app.text('2 foglalás vár megoldásra')).toBeVisible();
 
-  await page.route('**/staffApi', route => route.abort(), {times: 1});
+  await onNextCall(page, 'staffApi', loseCall);
   for (const result of ['csatlakozz az internethez', 'Nem kap SMS-t, szólj']) {
     await app.tap('Mind lemondása');
     await answer(app, 'Lemondasz 2 foglalást?', 'Lemondás');

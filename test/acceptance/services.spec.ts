@@ -3,6 +3,7 @@ import {expectAccessible} from './support/app';
 import {driveBookingPage} from './support/bookingPage';
 import {centreOf, finger, mouse} from './support/fingers';
 import {expect, test} from './support/fixtures';
+import {loseCall, onNextCall} from './support/network';
 import {answer, openSetting, row} from './support/sheets';
 
 test.use({hasTouch: true});
@@ -63,7 +64,7 @@ test('check 6: a service dragged to the top comes first in New booking and on th
   const order = ['Szárítás', 'Hajvágás', 'Hajfestés'];
   await expectOrder(...order);
 
-  await page.route('**/staffApi', route => route.abort(), {times: 1});
+  await onNextCall(page, 'staffApi', loseCall);
   await dragOver(page, mouse(page), 'Hajfestés', 'Szárítás');
   await expect(app.text('A mentéshez csatlakozz az internethez')).toBeVisible();
   await expectOrder(...order);

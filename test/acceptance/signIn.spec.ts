@@ -1,5 +1,6 @@
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
+import {loseCall, onNextCall} from './support/network';
 
 test('sign-in survives a typo, a lost connection and a wrong code', async ({
   app,
@@ -17,7 +18,7 @@ test('sign-in survives a typo, a lost connection and a wrong code', async ({
   ).toBeVisible();
   await expectAccessible(page);
 
-  await page.route('**/requestCode', route => route.abort(), {times: 1});
+  await onNextCall(page, 'requestCode', loseCall);
   await contact.fill(salon.owner.contact.toUpperCase());
   await contact.press('Enter');
   await expect(app.text('Nem értük el a szervert')).toBeVisible();

@@ -3,6 +3,7 @@ import {verifiedGuest} from '../support/guest';
 import {driveApp, expectAccessible} from './support/app';
 import {diaryOf} from './support/diary';
 import {expect, test} from './support/fixtures';
+import {answer} from './support/sheets';
 
 test('an online booking appears on Today, is served, paid and booked again', async ({
   app,
@@ -10,33 +11,35 @@ test('an online booking appears on Today, is served, paid and booked again', asy
   salon,
   server,
 }) => {
-  const {group, dialog, tapIn, stored} = diaryOf(app, salon);
+  const {stored} = diaryOf(app, salon);
   const taken = await salon.book({date: '2027-03-24', time: '14:00'});
   await app.signIn(salon.owner);
   await expect(app.text('Szia, Rita!')).toBeVisible();
   await expect(app.text('Mára nincs foglalás')).toBeVisible();
-  await expect(group('A következő vendég')).toContainText('márc. 24.');
-  await expect(group('Munkatárs')).toBeHidden();
+  await expect(app.group('A következő vendég')).toContainText('márc. 24.');
+  await expect(app.group('Munkatárs')).toBeHidden();
 
   const guest = await verifiedGuest(server, salon);
   await guest.book({date: TODAY, time: '14:00', serviceIds: ['cut', 'colour']});
-  await expect(group('Következik')).toContainText(/14:00–16:15.*Éva T\./);
+  await expect(app.group('Következik')).toContainText(/14:00–16:15.*Éva T\./);
   const visit = (await salon.stored('bookings')).find(
     ({id}) => id !== taken.id,
   );
 
   app.taps = 0;
-  await tapIn(group('Következik'), 'Megérkezett');
+  await app.tapIn(app.group('Következik'), 'Megérkezett');
   await expect.poll(() => stored(visit)).toMatchObject({status: 'arrived'});
   expect(app.taps).toBe(1);
-  await tapIn(group('Megérkezett'), 'Kezdés');
+  await app.tapIn(app.group('Megérkezett'), 'Kezdés');
 
   app.taps = 0;
-  const till = group('Most végzett');
-  await tapIn(group('Folyamatban'), 'Befejezés');
-  await tapIn(till, 'Újrafoglalás');
+  const till = app.group('Most végzett');
+  await app.tapIn(app.group('Folyamatban'), 'Befejezés');
+  await app.tapIn(till, 'Újrafoglalás');
   const inWeeks = weeks =>
-    dialog('Újrafoglalás').getByRole('button', {name: `${weeks} hét múlva`});
+    app
+      .dialog('Újrafoglalás')
+      .getByRole('button', {name: `${weeks} hét múlva`});
   await expect(inWeeks(3)).toContainText('Nagy Kata');
   await expectAccessible(page);
   await app.tap(inWeeks(4));
@@ -49,7 +52,7 @@ test('an online booking appears on Today, is served, paid and booked again', asy
   ]);
 
   await app.tap(till.getByRole('radio', {name: 'Kártya'}));
-  await tapIn(till, 'Ár, recept');
+  await app.tapIn(till, 'Ár, recept');
   await app.field('Hajfestés ára').fill('sok');
   await app.field('Recept').fill('7.1 + 6%, 35 perc');
   await app.tap('Mentés');
@@ -58,9 +61,9 @@ test('an online booking appears on Today, is served, paid and booked again', asy
 
   await expect.poll(() => stored(visit)).toMatchObject({payment: 'card'});
   await salon.update(await stored(visit), {payment: 'cash'});
-  await tapIn(dialog('Ár, fizetés, recept'), 'Újratöltés');
+  await answer(app, 'Ár, fizetés, recept', 'Újratöltés');
   await app.tap('Mentés');
-  await expect(group('Kész')).toContainText(/Készpénz.*21\s500\sFt/);
+  await expect(app.group('Kész')).toContainText(/Készpénz.*21\s500\sFt/);
   expect(await stored(visit)).toMatchObject({
     status: 'done',
     formula: '7.1 + 6%, 35 perc',
@@ -71,29 +74,29 @@ test('a status shows at once, waits its turn, and is taken back when refused', a
   app,
   salon,
 }) => {
-  const {group, card, tapIn, stored, holdChanges} = diaryOf(app, salon);
+  const {card, stored, holdChanges} = diaryOf(app, salon);
   const booking = await salon.book();
   await app.signIn(salon.owner);
   await card(booking).waitFor();
 
   let release = await holdChanges();
-  await tapIn(card(booking), 'Megérkezett');
-  await tapIn(group('Megérkezett'), 'Kezdés');
-  await expect(group('Folyamatban')).toContainText('Kata N.');
+  await app.tapIn(card(booking), 'Megérkezett');
+  await app.tapIn(app.group('Megérkezett'), 'Kezdés');
+  await expect(app.group('Folyamatban')).toContainText('Kata N.');
   await salon.update(booking, {time: '11:00'});
   release();
   await expect(
     app.text('A foglalás közben megváltozott. Töltsd újra.'),
   ).toBeVisible();
   await app.tap('Újratöltés');
-  await expect(group('Következik')).toContainText('11:00–11:45');
+  await expect(app.group('Következik')).toContainText('11:00–11:45');
 
   release = await holdChanges();
   for (const step of ['Megérkezett', 'Kezdés', 'Befejezés']) {
-    await tapIn(card(booking), step);
+    await app.tapIn(card(booking), step);
   }
   await app.tap('Visszavonás');
-  await expect(group('Folyamatban')).toContainText('Kata N.');
+  await expect(app.group('Folyamatban')).toContainText('Kata N.');
   release();
   await expect(app.text('Visszavonva')).toBeVisible();
   expect(
@@ -101,12 +104,12 @@ test('a status shows at once, waits its turn, and is taken back when refused', a
   ).toEqual(['arrived', 'in_progress', 'done', 'in_progress']);
 
   release = await holdChanges(route => route.abort());
-  await tapIn(card(booking), 'Befejezés');
-  await expect(group('Most végzett')).toBeVisible();
+  await app.tapIn(card(booking), 'Befejezés');
+  await expect(app.group('Most végzett')).toBeVisible();
   release();
   await expect(app.text('A mentéshez csatlakozz az internethez')).toBeVisible();
-  await expect(group('Folyamatban')).toContainText('Kata N.');
-  await expect(group('Most végzett')).toBeHidden();
+  await expect(app.group('Folyamatban')).toContainText('Kata N.');
+  await expect(app.group('Most végzett')).toBeHidden();
 });
 
 test('Today gathers requests, late guests and what earlier days left open', async ({
@@ -142,13 +145,13 @@ test('Today gathers requests, late guests and what earlier days left open', asyn
 
   server.clock.set(TODAY, '10:12');
   const app = await driveApp(page, server);
-  const {group, dialog, card, row, tapIn, stored} = diaryOf(app, salon);
+  const {card, row, stored} = diaryOf(app, salon);
   await app.signIn(salon.owner);
   await expect(card(late)).toContainText(
     /1\d perc késés.*Kata N\. 67.*PPD-allergia/,
   );
   await expect(card(namesake)).toContainText('Kata N. 89');
-  await expect(group('Foglalási kérelmek')).toContainText(
+  await expect(app.group('Foglalási kérelmek')).toContainText(
     /márc\. 5\..*okt\. 6\./,
   );
   await expect(app.text('2 korábbi foglalás nincs lezárva')).toBeVisible();
@@ -159,20 +162,20 @@ test('Today gathers requests, late guests and what earlier days left open', asyn
   await expect(card(namesake)).toContainText('Kata N. 89');
   await app.tap(page.getByRole('radio', {name: 'Mindenki'}));
 
-  await tapIn(card(far), 'Jóváhagyás');
-  await tapIn(card(near), 'Elutasítás');
+  await app.tapIn(card(far), 'Jóváhagyás');
+  await app.tapIn(card(near), 'Elutasítás');
   await app.tap(page.getByRole('radio', {name: 'Előbb egyeztetni kell'}));
-  await tapIn(dialog('Kérelem elutasítása'), 'Elutasítás');
-  await expect(group('Foglalási kérelmek')).toBeHidden();
+  await answer(app, 'Kérelem elutasítása', 'Elutasítás');
+  await expect(app.group('Foglalási kérelmek')).toBeHidden();
 
-  await tapIn(card(late), 'Nem jött el');
-  await expect(group('Elmaradt')).toContainText('Nem jelent meg');
+  await app.tapIn(card(late), 'Nem jött el');
+  await expect(app.group('Elmaradt')).toContainText('Nem jelent meg');
 
   await app.tap('Lezárás');
-  await tapIn(row(yesterdays), 'Nem jött el');
+  await app.tapIn(row(yesterdays), 'Nem jött el');
   await app.tap('Mind kész (1)');
-  await tapIn(dialog('Mindegyiket késznek jelölöd?'), 'Befejezés');
-  await expect(dialog('Lezáratlan foglalások')).toBeHidden();
+  await answer(app, 'Mindegyiket késznek jelölöd?', 'Befejezés');
+  await expect(app.dialog('Lezáratlan foglalások')).toBeHidden();
   await expect
     .poll(() => Promise.all([far, near, yesterdays, lastYears].map(stored)))
     .toMatchObject([
@@ -187,7 +190,7 @@ test('the second half of a double tap does not reach what slides under it', asyn
   app,
   salon,
 }) => {
-  const {card, group} = diaryOf(app, salon);
+  const {card} = diaryOf(app, salon);
   const booking = await salon.book();
   await app.signIn(salon.owner);
 
@@ -200,5 +203,5 @@ test('the second half of a double tap does not reach what slides under it', asyn
       await new Promise(requestAnimationFrame);
       document.elementFromPoint(right - 20, top + 20).click();
     });
-  await expect(group('Megérkezett')).toContainText('Kata N.');
+  await expect(app.group('Megérkezett')).toContainText('Kata N.');
 });

@@ -3,6 +3,7 @@ import iconv from 'iconv-lite';
 import {guestList, recordsIn} from '../support/files';
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
+import {loseAnswer, onOperation} from './support/network';
 
 async function chooseFile(app, button, name, content) {
   const chooser = app.page.waitForEvent('filechooser');
@@ -115,10 +116,8 @@ test('an import that loses an answer shows how far it got, and goes on', async (
   await expectAccessible(page);
 
   let chunks = 0;
-  await page.route('**/staffApi', route =>
-    route.request().postData()?.includes('"client.import"') && ++chunks === 2
-      ? route.fetch().then(() => route.abort())
-      : route.continue(),
+  await onOperation(page, 'client.import', route =>
+    ++chunks === 2 ? loseAnswer(route) : route.continue(),
   );
   await app.tap('600 vendég felvétele');
   await expect(app.text('Az importálás megszakadt')).toBeVisible();

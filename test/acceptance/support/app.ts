@@ -1,5 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
+import {readFileSync} from 'node:fs';
 import {expect} from '@playwright/test';
+
+const AXE = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 
 export function addressesOf(server) {
   const [host, port] = process.env.FIRESTORE_EMULATOR_HOST.split(':');
@@ -25,7 +27,11 @@ function shiftDate(offset) {
 }
 
 export async function expectAccessible(page) {
-  const {violations} = await new AxeBuilder({page}).analyze();
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
+  const violations = await page.evaluate(
+    async () =>
+      (await window.axe.run({resultTypes: ['violations']})).violations,
+  );
   expect(
     violations.map(({id, nodes}) => [id, ...nodes.map(node => node.html)]),
   ).toEqual([]);
@@ -37,9 +43,12 @@ export async function driveApp(page, server, addresses = addressesOf(server)) {
   await page.addInitScript(shiftDate, server.clock.now() - Date.now());
 
   // Screens that lie under the one in front stay in the page, out of reach.
-  const inFront = page.locator(
-    ':not([aria-hidden="true"] [role="main"] *):visible',
-  );
+  const inFront = found =>
+    found
+      .filter({visible: true})
+      .locator(
+        'xpath=self::*[not(ancestor::*[@role="main"]/ancestor::*[@aria-hidden="true"])]',
+      );
 
   const app = {
     page,
@@ -47,14 +56,20 @@ export async function driveApp(page, server, addresses = addressesOf(server)) {
     taps: 0,
 
     button: name => page.getByRole('button', {name, exact: true}),
-    field: label => page.getByLabel(label, {exact: true}).and(inFront),
-    text: text => page.getByText(text).and(inFront),
+    radio: name => page.getByRole('radio', {name, exact: true}),
+    group: name => page.getByRole('group', {name, exact: true}),
+    dialog: name => page.getByRole('dialog', {name, exact: true}),
+    field: label => inFront(page.getByLabel(label, {exact: true})),
+    text: text => inFront(page.getByText(text)),
 
     /** Taps a locator, or the button of that name. */
     async tap(target, options?) {
       app.taps += 1;
       await (target.click ? target : app.button(target)).click(options);
     },
+
+    tapIn: (part, name) =>
+      app.tap(part.getByRole('button', {name, exact: true})),
 
     tab: name => app.tap(page.getByRole('tab', {name, exact: true})),
 

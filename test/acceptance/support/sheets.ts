@@ -4,11 +4,7 @@ export const row = (within, start) =>
 
 /** Taps a button of the sheet or question with that title. */
 export const answer = (app, title, name) =>
-  app.tap(
-    app.page
-      .getByRole('dialog', {name: title})
-      .getByRole('button', {name, exact: true}),
-  );
+  app.tapIn(app.page.getByRole('dialog', {name: title}), name);
 
 export async function typeTime(app, label, time) {
   await app.tap(row(app.page, label));
