@@ -12,6 +12,13 @@ import {runners, type Runner, type Tally} from './test/runners';
 
 const REPORT_FILE = fromRoot('.cache/test-report.json');
 
+/** In so short a run, the JVM would spend most on compiling and logging. */
+const JAVA_OPTIONS = [
+  '-Dgoogle.cloud_firestore.debug_log_level=WARNING',
+  '-XX:TieredStopAtLevel=1',
+  '-XX:+UseSerialGC',
+];
+
 /** `npm test -- slots` runs the files whose path has that word. */
 const pathFilters = process.argv.slice(2);
 
@@ -46,6 +53,7 @@ async function run(
 runCommand(async () => {
   findChromium();
   await mkdir(fromRoot('.cache'), {recursive: true});
+  process.env._JAVA_OPTIONS ??= JAVA_OPTIONS.join(' ');
   const stop = stopSignal();
   const emulators = await startEmulators({
     authPort: await freePort(),

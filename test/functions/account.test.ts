@@ -3,6 +3,7 @@ import {newEmail, outcome} from '../support/apiClient';
 import {verifiedGuest} from '../support/guest';
 import {sentByJob} from '../support/messages';
 import {openSalon} from '../support/salon';
+import {everyDocument} from '../support/storedDatabase';
 import {withServer} from '../support/withServer';
 
 const server = withServer();
@@ -19,18 +20,10 @@ const deleteAccount = (user, confirmation = null) =>
   outcome(user.call('account.delete', {confirmation}));
 
 /** The path of every document, at any depth, that holds the text. */
-async function tracesOf(text, parent = server.db) {
-  const collections = await parent.listCollections();
-  const refs = await Promise.all(collections.map(each => each.listDocuments()));
-  const found = await Promise.all(
-    refs.flat().map(async ref => {
-      const stored = JSON.stringify([ref.path, (await ref.get()).data()]);
-      const own = stored.includes(text) ? [ref.path] : [];
-      return [...own, ...(await tracesOf(text, ref))];
-    }),
-  );
-  return found.flat();
-}
+const tracesOf = async text =>
+  (await everyDocument(server.db))
+    .filter(line => line.includes(text))
+    .map(line => line.split(' ')[0]);
 
 test('a member can leave, and her bookings stay; the owner cannot', async () => {
   const leave = user =>

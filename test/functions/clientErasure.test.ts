@@ -3,6 +3,7 @@ import {outcome} from '../support/apiClient';
 import {FRIDAY, verifiedGuest} from '../support/guest';
 import {uploadPhoto} from '../support/images';
 import {openSalon} from '../support/salon';
+import {everyDocument} from '../support/storedDatabase';
 import {withServer} from '../support/withServer';
 
 const server = withServer();
@@ -12,27 +13,13 @@ beforeEach(async () => {
   ({owner} = salon);
 });
 
-async function everyDocument(parent = server.db) {
-  const collections = await parent.listCollections();
-  const refs = await Promise.all(collections.map(each => each.listDocuments()));
-  const found = await Promise.all(
-    refs
-      .flat()
-      .map(async ref => [
-        `${ref.path} ${JSON.stringify((await ref.get()).data())}`,
-        ...(await everyDocument(ref)),
-      ]),
-  );
-  return found.flat();
-}
-
 async function tracesOf(...cards) {
   const numbers = cards.map(({phone}) => phone.slice(3)).join('|');
   const trace = new RegExp(
     `Zsuzsanna|Xantus|titok|photo(s|Files)/|${numbers}`,
     'i',
   );
-  return (await everyDocument()).filter(text => trace.test(text));
+  return (await everyDocument(server.db)).filter(text => trace.test(text));
 }
 
 /** Someone written about in every place that takes text. */

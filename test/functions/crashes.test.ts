@@ -16,7 +16,6 @@ const server = withServer();
 // The emulator keeps a dead process's locks for a minute, so a death in an open
 // transaction is left to the long run.
 const MOMENTS = IS_LONG_RUN ? ['afterCommit', 'beforeCommit'] : ['afterCommit'];
-jest.setTimeout(3 * MINUTE_MS);
 
 const YEAR = {date: FRIDAY, recurrence: {intervalWeeks: 1, count: 52}};
 

@@ -211,4 +211,4 @@ test('50 simultaneous requests for one slot leave exactly one booking', async ()
   expect(countBy(outcomes, code => code)).toEqual({ok: 1, slot_taken: 49});
   expect(await salon.stored('bookings')).toHaveLength(1);
   expect(await salon.stored('clients')).toHaveLength(1);
-}, 120_000);
+});

@@ -1,8 +1,10 @@
 import {randomInt, randomUUID} from 'node:crypto';
 
+let lastNumber = randomInt(2_000_000, 9_000_000);
+
 // All tests share the Auth emulator, so no two may use the same contact.
 export const newEmail = () => `${randomUUID()}@example.com`;
-export const newPhone = () => `+3630${randomInt(2_000_000, 9_999_999)}`;
+export const newPhone = () => `+3630${++lastNumber}`;
 
 async function post(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -17,6 +19,8 @@ async function idTokenFor(token, host) {
   const {idToken} = await post(
     `http://${host}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=any`,
     {token, returnSecureToken: true},
+    // The emulator may close a kept connection just as it is used again.
+    {connection: 'close'},
   );
   return idToken;
 }

@@ -22,6 +22,11 @@ function mount(app, {site, sendMessages, ...callables}) {
       verify: (request, _, body) => Object.assign(request, {rawBody: body}),
     }),
   );
+  // Compressing the app's 3 MB would cost each page half a second.
+  app.use('/site/app/assets', (request, _, next) => {
+    delete request.headers['accept-encoding'];
+    next();
+  });
   app.use('/site', site);
   for (const [name, handler] of Object.entries(callables)) {
     app.all(`/${name}`, handler);
@@ -38,6 +43,8 @@ export async function startServer({settings = {}, ...replaced} = {}) {
   const ownProject = initializeApp({projectId}, projectId);
   const app = express();
   const listener = app.listen(0, '127.0.0.1');
+  // Closing an idle connection can meet a busy client's reuse of it.
+  listener.keepAliveTimeout = 0;
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
 

@@ -15,3 +15,18 @@ export function loadDatabase(db, documents) {
   }
   return batch.commit();
 }
+
+/** Each document at any depth as one line: its path, then its fields. */
+export async function everyDocument(parent) {
+  const collections = await parent.listCollections();
+  const refs = await Promise.all(collections.map(each => each.listDocuments()));
+  const found = await Promise.all(
+    refs
+      .flat()
+      .map(async ref => [
+        `${ref.path} ${JSON.stringify((await ref.get()).data())}`,
+        ...(await everyDocument(ref)),
+      ]),
+  );
+  return found.flat();
+}

@@ -53,4 +53,5 @@ http('all', async (request, response) => {
 const listener = getTestServer('all').listen(0, LOOPBACK, () =>
   tell(listener.address().port),
 );
+listener.keepAliveTimeout = 0;
 process.on('disconnect', () => process.exit());
