@@ -16,8 +16,8 @@ const jest: Runner = {
   command: reportFile => [
     require.resolve('jest/bin/jest'),
     '--passWithNoTests',
-    // The tests mostly wait for the emulators, so no core is left idle.
-    '--maxWorkers=100%',
+    // More than two cores' worth, since tests wait on the emulator's locks.
+    '--maxWorkers=3',
     '--json',
     `--outputFile=${reportFile}`,
   ],

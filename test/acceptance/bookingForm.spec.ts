@@ -186,7 +186,7 @@ test('lost replies and a conflict neither double a booking nor lose a word', asy
 
   await app.open(`foglalas?clientId=${id}&serviceIds=cut&time=10:00`);
   await summary(page).waitFor();
-  await onNextCall(page, 'staffApi', loseAnswer);
+  await onNextCall(page, 'booking.create', loseAnswer);
   await app.tap('Mentés');
   await expect(offline).toBeVisible();
   await app.tap('Mentés');
@@ -195,7 +195,7 @@ test('lost replies and a conflict neither double a booking nor lose a word', asy
 
   await app.open(`foglalas?clientId=${id}&serviceIds=cut&time=12:00`);
   await summary(page).waitFor();
-  await onNextCall(page, 'staffApi', loseAnswer);
+  await onNextCall(page, 'booking.create', loseAnswer);
   await app.tap('Mentés');
   await expect(offline).toBeVisible();
   await app.field('Megjegyzés').fill('Rövidre');

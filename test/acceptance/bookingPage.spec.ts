@@ -114,7 +114,7 @@ test('Back, reload and a lost answer lose nothing and book nothing twice', async
   await guest.tap('11:00');
   await guest.tap('Kód kérése');
 
-  await onNextCall(page, 'guestApi', loseAnswer);
+  await onNextCall(page, 'booking.create', loseAnswer);
   await guest.enterCode(phone);
   await expect(page.getByRole('alert')).toContainText('Nem értük el');
   await guest.tap('Foglalás');

@@ -2,8 +2,8 @@ import {newEmail} from '../support/apiClient';
 import {expectAccessible} from './support/app';
 import {column, pointAt, tapGap} from './support/calendar';
 import {diaryOf} from './support/diary';
-import {centreOf, finger, mouse, swipe} from './support/fingers';
 import {expect, test} from './support/fixtures';
+import {centreOf, pointersOf} from './support/pointers';
 
 test.use({hasTouch: true});
 
@@ -74,19 +74,19 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await expect(block(others)).toHaveCount(0);
   await expect(columns(page)).toHaveCount(1);
 
-  const touch = await finger(page);
-  await swipe(touch, {x: 330, y: 600}, {x: 90, y: 610});
+  const {finger, mouse} = await pointersOf(page);
+  await finger.swipe({x: 330, y: 600}, {x: 90, y: 610});
   await expect(app.text('Zárva · Leltár')).toBeVisible();
   expect(await greyHours(columns(page))).toBe(11);
-  await swipe(touch, {x: 90, y: 600}, {x: 330, y: 610});
+  await finger.swipe({x: 90, y: 600}, {x: 330, y: 610});
   const onBlock = await centreOf(block(own));
-  await swipe(mouse(page), onBlock, {...onBlock, x: 380});
+  await mouse.swipe(onBlock, {...onBlock, x: 380});
   await expect(page).toHaveURL(/naptar.*date=2027-03-02/);
 
   const strip = await centreOf(
     page.getByRole('radiogroup', {name: 'A hét napjai'}),
   );
-  await swipe(touch, strip, {...strip, x: 20});
+  await finger.swipe(strip, {...strip, x: 20});
   await expect(app.radio('2027. márc. 9., kedd')).toBeChecked();
   await app.tap('Dátum választása');
   await app.tap(app.radio('2027. márc. 25., csütörtök'));
@@ -116,13 +116,14 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
   await app.tab('Naptár');
   await block(booking).waitFor();
   await expectAccessible(page);
+  const {finger, mouse} = await pointersOf(page);
   const pickUp = async pointer =>
     hold(page, pointer, await centreOf(block(booking)));
 
-  await pickUp(mouse(page));
-  await mouse(page).moveTo(await pointAt(column(page, 'Anna'), '11:25'));
+  await pickUp(mouse);
+  await mouse.moveTo(await pointAt(column(page, 'Anna'), '11:25'));
   await expect(landing(page)).toHaveText('11:00–11:45');
-  await mouse(page).up();
+  await mouse.up();
   await saved().toMatchObject({staffId: 'Anna', time: '11:00'});
   await app.tap('Visszavonás');
   await expect(app.text('Visszakerült a helyére')).toBeVisible();
@@ -131,30 +132,30 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
     time: '09:40',
   });
 
-  const touch = await finger(page);
-  await pickUp(touch);
-  await touch.moveTo(await pointAt(column(page, 'Bea'), '12:40'));
-  await touch.up();
+  await pickUp(finger);
+  await finger.moveTo(await pointAt(column(page, 'Bea'), '12:40'));
+  await finger.up();
   await expect(page.getByRole('dialog')).toContainText(
     'Nagy Kata (12:00–12:45)',
   );
   await app.tap('Mégse');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(column(page).getByRole('button')).toHaveAccessibleName(
     /9:40–10:25/,
   );
 
-  await pickUp(touch);
-  await touch.moveTo({...(await centreOf(block(booking))), x: 385});
+  await pickUp(finger);
+  await finger.moveTo({...(await centreOf(block(booking))), x: 385});
   await expect
     .poll(async () => (await column(page, 'Emma').boundingBox()).x)
     .toBeLessThan(300);
-  await touch.up();
+  await finger.up();
   await saved().toMatchObject({staffId: 'Emma', time: '09:40'});
 
   await test.step('a swipe scrolls the columns, and past the last turns the page', async () => {
-    await swipe(touch, {x: 300, y: 640}, {x: 100, y: 640});
+    await finger.swipe({x: 300, y: 640}, {x: 100, y: 640});
     await expect(page).toHaveURL(/date=2027-03-04/);
-    await swipe(touch, {x: 60, y: 640}, {x: 380, y: 640});
+    await finger.swipe({x: 60, y: 640}, {x: 380, y: 640});
     await expect(app.button('Kovács Rita')).toBeInViewport();
     await expect(page).toHaveURL(/date=2027-03-04/);
   });
@@ -164,8 +165,7 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
     await app.open('naptar?view=week');
     const thursday = column(page, 'Anna', 'márc. 4., csütörtök');
     await expect(thursday).toBeInViewport();
-    await swipe(
-      mouse(page),
+    await mouse.swipe(
       await centreOf(block(booking)),
       await pointAt(thursday, '14:22'),
     );
@@ -174,6 +174,7 @@ test('bookings are dragged by mouse and by touch, warned about and put back', as
       date: '2027-03-04',
       time: '14:00',
     });
+    await block(booking).hover();
     await page.mouse.wheel(-2000, 0);
     await expect(page).toHaveURL(/date=2027-03-0[12]/);
   });
@@ -206,10 +207,10 @@ test('a developing gap can be booked, time blocked, and no booking goes missing'
   await expect(app.button('Kezdés: 10:20')).toBeVisible();
   await app.tap('Vissza');
 
-  const touch = await finger(page);
-  await hold(page, touch, await pointAt(column(page), '12:05'));
-  await touch.moveTo(await pointAt(column(page), '13:20'));
-  await touch.up();
+  const {finger} = await pointersOf(page);
+  await hold(page, finger, await pointAt(column(page), '12:05'));
+  await finger.moveTo(await pointAt(column(page), '13:20'));
+  await finger.up();
   await app.tap('Mentés');
   await app.tap('Elfoglalt, 12:00–13:30');
   await expect(page.getByRole('dialog', {name: 'Távollét'})).toContainText(

@@ -39,7 +39,7 @@ test('cards are made, found and edited, and no edit is lost to another', async (
 
   // The card is saved but the answer is lost, and she types on before retrying.
   await app.field('Telefonszám').fill('06 30/123-4567');
-  await onNextCall(page, 'staffApi', loseAnswer);
+  await onNextCall(page, 'client.create', loseAnswer);
   await app.tap('Mentés');
   await expect(app.text('A mentéshez csatlakozz')).toBeVisible();
   await app.field('Figyelmeztetés').fill('Latexallergia');
@@ -137,7 +137,7 @@ test('a card shows her history, offers free times, books again and is exported',
 
   await app.tap('Szabad időpontok');
   await app.tap('Másolás');
-  await expect(app.text('a vágólapra került')).toBeVisible();
+  await expect(app.text('Üzenet kimásolva')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Szia! A legközelebbi szabad időpontjaim: ma 9:45, 13:00 vagy 16:00; holnap 9:00, 13:00 vagy 16:00; márc. 5., péntek 9:00, 13:00 vagy 16:00. Melyik lenne jó neked?',
   );

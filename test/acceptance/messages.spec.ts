@@ -47,7 +47,7 @@ test('check 4: a request waits, the staff hear of it, and confirming it texts th
   await expect(bookingTexts(page).first()).toContainText('Elküldve');
   await guest.page.goto(text.text.split(' ').at(-1));
   await expect(guest.heading('Időpontodat visszaigazoltuk')).toBeVisible();
-  expect(await salon.stored('inbox')).toMatchObject([{read: true}]);
+  await expect.poll(() => salon.stored('inbox')).toMatchObject([{read: true}]);
 });
 
 test('check 5: a booking three hours ahead gets only the two-hour reminder', async ({

@@ -3,7 +3,7 @@ import {FRIDAY, verifiedGuest} from '../support/guest';
 import {expectAccessible} from './support/app';
 import {diaryOf} from './support/diary';
 import {expect, test} from './support/fixtures';
-import {isCallOf, onOperation} from './support/network';
+import {isCallOf, onEachCall} from './support/network';
 
 const priced = priceHuf => ({adjustments: [{serviceId: 'cut', priceHuf}]});
 const finish = async (salon, fields) =>
@@ -76,7 +76,7 @@ test('each figure opens the bookings behind it, in any period', async ({
   const online = {id: 'online'};
   await (await verifiedGuest(server, salon)).book({...online, date: FRIDAY});
   await app.signIn(salon.owner);
-  await onOperation(page, 'overview.get', route =>
+  await onEachCall(page, 'overview.get', route =>
     route.fulfill({
       status: 409,
       json: {error: {status: 'ABORTED', details: {code: 'busy'}}},

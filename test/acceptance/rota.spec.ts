@@ -126,7 +126,7 @@ test('shorter hours list a booking of any date, and a lost connection loses none
   await app.tap('Mentés');
   await expect(app.text('2 foglalás vár megoldásra')).toBeVisible();
 
-  await onNextCall(page, 'staffApi', loseCall);
+  await onNextCall(page, 'booking.setStatus', loseCall);
   for (const result of ['csatlakozz az internethez', 'Nem kap SMS-t, szólj']) {
     await app.tap('Mind lemondása');
     await answer(app, 'Lemondasz 2 foglalást?', 'Lemondás');

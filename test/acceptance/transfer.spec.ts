@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import {guestList, recordsIn} from '../support/files';
 import {expectAccessible} from './support/app';
 import {expect, test} from './support/fixtures';
-import {loseAnswer, onOperation} from './support/network';
+import {loseAnswer, onEachCall} from './support/network';
 
 async function chooseFile(app, button, name, content) {
   const chooser = app.page.waitForEvent('filechooser');
@@ -116,7 +116,7 @@ test('an import that loses an answer shows how far it got, and goes on', async (
   await expectAccessible(page);
 
   let chunks = 0;
-  await onOperation(page, 'client.import', route =>
+  await onEachCall(page, 'client.import', route =>
     ++chunks === 2 ? loseAnswer(route) : route.continue(),
   );
   await app.tap('600 vendég felvétele');

@@ -1,6 +1,5 @@
 import {omit, range, sortBy} from 'es-toolkit';
 import {newClient} from '../../src/domain/clients/cards';
-import {DEFAULT_SETTINGS} from '../../src/domain/model/salon';
 import {windowAround} from '../../src/domain/syncWindow';
 import {addDays} from '../../src/domain/time';
 import {provideServices} from '../../src/services';
@@ -8,6 +7,7 @@ import {mirror} from '../../src/services/storage/mirror';
 import {receive, useSalonStore} from '../../src/store/salonStore';
 import {TODAY} from '../fakes/clock';
 import {sampleBooking} from '../fakes/sampleBooking';
+import {sampleSalon} from '../fakes/sampleSalon';
 
 const RITA = {uid: 'rita', membership: {salonId: 'salon', staffId: 'rita'}};
 
@@ -16,24 +16,7 @@ const card = number =>
 
 const copyWith = (clients, bookings = []) => ({
   owner: RITA,
-  salon: {
-    id: 'salon',
-    formatVersion: 1,
-    name: 'Tincs Szalon',
-    type: 'hair',
-    city: 'Szeged',
-    address: '',
-    phone: null,
-    houseRules: '',
-    slug: 'tincs',
-    timezone: 'Europe/Budapest',
-    currency: 'HUF',
-    hours: [],
-    settings: DEFAULT_SETTINGS,
-    setupSteps: [],
-    createdAt: 1,
-    updatedAt: 1,
-  },
+  salon: sampleSalon,
   publicUrl: '',
   window: windowAround(TODAY),
   view: '',

@@ -10,8 +10,8 @@ const now = at(TODAY, '08:00');
 const stored = {salonId: 'salon', createdAt: now, updatedAt: now};
 
 export const sampleSalon = {
-  ...stored,
   id: 'salon',
+  formatVersion: 1,
   name: 'Tincs Szalon',
   type: 'hair',
   city: 'Szeged',
@@ -19,9 +19,13 @@ export const sampleSalon = {
   phone: null,
   houseRules: '',
   slug: 'tincs',
+  timezone: 'Europe/Budapest',
+  currency: 'HUF',
   hours: USUAL_OPENING_HOURS,
   settings: DEFAULT_SETTINGS,
   setupSteps: [],
+  createdAt: now,
+  updatedAt: now,
 };
 
 const member = (id, name, role) => ({

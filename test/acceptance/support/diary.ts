@@ -1,4 +1,4 @@
-import {onOperation} from './network';
+import {onEachCall} from './network';
 
 /** Ways to reach bookings, on the screen and in the database. */
 export function diaryOf(app, salon) {
@@ -16,7 +16,7 @@ export function diaryOf(app, salon) {
     async holdChanges(answer = route => route.continue()) {
       let release;
       const released = new Promise(resolve => (release = resolve));
-      await onOperation(page, 'booking.setStatus', route =>
+      await onEachCall(page, 'booking.setStatus', route =>
         released.then(() => answer(route)),
       );
       return release;
