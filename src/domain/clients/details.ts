@@ -102,12 +102,10 @@ export const withBothTexts = (
   stored: CardDetails,
   typed: CardDetails,
 ) =>
-  fields
-    .filter(isCardText)
-    .reduce(
-      (both, field) => ({
-        ...both,
-        [field]: joinedText(field, stored[field], typed[field]),
-      }),
-      typed,
-    );
+  fields.filter(isCardText).reduce(
+    (both, field) => ({
+      ...both,
+      [field]: joinedText(field, stored[field], typed[field]),
+    }),
+    typed,
+  );
