@@ -14,7 +14,7 @@ export function useBookings(range: DateRange) {
     ({window}) =>
       !!window && isWithin(range.from, window) && isWithin(range.to, window),
   );
-  const {isLoading, failure, reload} = useServerData(
+  const {isLoading, failure, retry} = useServerData(
     ['bookings', range],
     async () => {
       await receiveFetched(bookingsApi.between(me, range));
@@ -32,7 +32,7 @@ export function useBookings(range: DateRange) {
       ),
     ),
   );
-  return {bookings, isLoading, failure, reload};
+  return {bookings, isLoading, failure, retry};
 }
 
 /** One booking, live, of whatever date. */
@@ -41,7 +41,7 @@ export function useBooking(id: string | undefined) {
   const booking = useSalonStore(({bookings}) =>
     id ? bookings.get(id) : undefined,
   );
-  const {isLoading, failure, reload} = useServerData(
+  const {isLoading, failure, retry} = useServerData(
     ['booking', id],
     async () => {
       if (!id) return null;
@@ -52,5 +52,5 @@ export function useBooking(id: string | undefined) {
     },
     {enabled: !!id && !booking},
   );
-  return {booking, isLoading, failure, reload};
+  return {booking, isLoading, failure, retry};
 }

@@ -2,18 +2,12 @@ import {pick} from 'es-toolkit';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
-import {
-  cardDetails,
-  type CardDetails,
-  editBetween,
-} from '../domain/clients/details';
+import {cardDetails, type CardDetails} from '../domain/clients/details';
 import {likelyDuplicates} from '../domain/clients/search';
-import {strictestRules} from '../domain/clients/sharedNumber';
-import {type Client, client as storedClient} from '../domain/model/client';
+import {client as storedClient} from '../domain/model/client';
 import {formatPhone} from '../domain/phones';
 import {isRefusal} from '../domain/refusal';
-import {clientsApi} from '../services/api/clientsApi';
-import {receive, useSalonStore} from '../store/salonStore';
+import {clientActions} from '../store/clientActions';
 import {askToConfirm} from '../utils/confirm';
 import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
@@ -65,12 +59,10 @@ export function useClientForm({clientId, initial, onSaved}: Options) {
   const seen = useRef(initial);
   const [collision, setCollision] = useState<Collision>();
   const isMeantAsNew = useDuplicateQuestion();
-  const keep = ({client}: {client: Client}) => receive('clients', [client]);
 
   async function update(typed: CardDetails) {
-    const edit = editBetween(seen.current, typed);
     try {
-      if (edit) keep(await clientsApi.update({id, ...edit}));
+      await clientActions.update(id, seen.current, typed);
       onSaved(id);
     } catch (error) {
       if (!isRefusal(error, 'card_changed')) throw error;
@@ -78,20 +70,10 @@ export function useClientForm({clientId, initial, onSaved}: Options) {
     }
   }
 
-  /** An earlier try may have saved the card without its answer arriving. */
-  function savedEarlier(error: unknown) {
-    const client = useSalonStore.getState().clients.get(id);
-    if (client && isRefusal(error, 'already_saved')) return {client};
-    throw error;
-  }
-
   async function create(typed: CardDetails) {
     if (!(await isMeantAsNew(id, typed))) return;
-    const created = await clientsApi.create({id, ...typed}).catch(savedEarlier);
-    keep(created);
-    // Whatever she has typed since such a try goes as an edit.
-    seen.current = created.client;
-    await update({...typed, ...strictestRules([typed, created.client])});
+    await clientActions.create({id, ...typed});
+    onSaved(id);
   }
 
   const form = useCheckedForm(

@@ -2,8 +2,7 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {detailsFromSearch} from '../domain/clients/details';
 import {clientOperations} from '../domain/operations/clients';
-import {clientsApi} from '../services/api/clientsApi';
-import {receive} from '../store/salonStore';
+import {clientActions} from '../store/clientActions';
 import {newId} from '../utils/newId';
 import {useCheckedForm} from './useCheckedForm';
 import {useLikelyDuplicates} from './useClientSearch';
@@ -19,9 +18,8 @@ export function useQuickClient(
     clientOperations['client.create'].input,
     {id, fullName: searched.fullName, phone: searched.phone ?? ''},
     async input => {
-      const {client} = await clientsApi.create(input);
-      receive('clients', [client]);
-      onCreated(client.id);
+      await clientActions.create(input);
+      onCreated(id);
     },
   );
   const [fullName, phone] = useWatch({

@@ -38,14 +38,12 @@ export function useServerData<Data>(
   });
   const whileOffline = data === undefined ? 'needs_connection' : null;
   const problem = isOffline ? whileOffline : error;
-  const reload = () => void refetch();
   return {
     data,
     isLoading: isLoading && isAsking,
     /** A sentence to show, if it could not be loaded. */
     failure: enabled && problem ? failureText(problem) : null,
-    reload,
-    /** `reload`, but absent while there is no point in offering it. */
-    retry: isOffline ? undefined : reload,
+    /** Absent offline, when there is no point in offering it. */
+    retry: isOffline ? undefined : () => void refetch(),
   };
 }

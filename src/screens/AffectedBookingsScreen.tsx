@@ -22,7 +22,7 @@ export default function AffectedBookingsScreen({
   route,
 }: ScreenProps<'AffectedBookings'>) {
   const {t} = useTranslation(['rota', 'common']);
-  const {remedies, settled, isLoading, failure, reload} = useRemedies(
+  const {remedies, settled, isLoading, failure, retry} = useRemedies(
     scopeParams.parse(route.params),
   );
   const {settleOne, settleAll, progress} = useSettling();
@@ -55,7 +55,7 @@ export default function AffectedBookingsScreen({
           <LoadFailure
             title={t('affected.incomplete')}
             failure={failure}
-            retry={reload}
+            retry={retry}
           />
         )
       }

@@ -30,7 +30,7 @@ export default function BookingDetailScreen({
 }: ScreenProps<'BookingDetail'>) {
   const {t} = useTranslation(['booking', 'common']);
   const {bookingId} = parameters.parse(route.params);
-  const {booking, isLoading, failure, reload} = useBooking(bookingId);
+  const {booking, isLoading, failure, retry} = useBooking(bookingId);
   const card = useClient(booking?.clientId);
   const header = {title: t('detail.title'), onBack: navigation.goBack};
 
@@ -38,7 +38,7 @@ export default function BookingDetailScreen({
     return (
       <Screen {...header}>
         {isLoading && <Skeleton />}
-        {failure ? <ErrorState hint={failure} onRetry={reload} /> : null}
+        {failure ? <ErrorState hint={failure} onRetry={retry} /> : null}
         {!isLoading && !failure && (
           <EmptyState
             icon="calendar-question"

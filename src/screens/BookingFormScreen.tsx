@@ -97,7 +97,7 @@ function ExistingBooking({params, onBack}: Props) {
     booking: live,
     isLoading,
     failure,
-    reload,
+    retry,
   } = useBooking(params.bookingId);
   // Kept, so that what was typed outlives the booking leaving her view.
   const [booking, setBooking] = useState(live);
@@ -116,7 +116,7 @@ function ExistingBooking({params, onBack}: Props) {
       ) : (
         <ErrorState
           hint={failure ?? errorText('booking_not_found')}
-          onRetry={reload}
+          onRetry={retry}
         />
       )}
     </Screen>

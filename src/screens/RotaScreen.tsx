@@ -31,7 +31,7 @@ export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {
   const columns = useColumns();
   const [week, setWeek] = useState(() => weekAround(today));
   const [isAdding, setAdding] = useState(false);
-  const {bookings, isLoading, failure, reload} = useBookings(week);
+  const {bookings, isLoading, failure, retry} = useBookings(week);
   const exceptions = exceptionRuns(
     useSchedule().exceptionDays.filter(({date}) => isWithin(date, week)),
   );
@@ -59,7 +59,7 @@ export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {
       <LoadFailure
         title={t('week.bookingsUnknown')}
         failure={failure}
-        retry={reload}
+        retry={retry}
       />
       {exceptions.map(run => (
         <Banner

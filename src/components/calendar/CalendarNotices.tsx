@@ -11,7 +11,7 @@ type Props = {page: CalendarPage};
 /** Why the page is grey, or why it may not be whole. */
 export function CalendarNotices({page}: Props) {
   const {t} = useTranslation(['calendar', 'common']);
-  const {exceptionDays, view, isLoading, failure, reload} = page;
+  const {exceptionDays, view, isLoading, failure, retry} = page;
   const describe = ({date, from, to, reason}: ExceptionDay) =>
     compact([
       view === 'week' && formatDate(date, 'day'),
@@ -33,7 +33,7 @@ export function CalendarNotices({page}: Props) {
       {isLoading && (
         <Banner flush icon="cloud-download-outline" title={t('loading')} />
       )}
-      <LoadFailure flush title={t('failed')} failure={failure} retry={reload} />
+      <LoadFailure flush title={t('failed')} failure={failure} retry={retry} />
     </>
   );
 }

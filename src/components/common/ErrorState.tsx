@@ -7,7 +7,8 @@ type Props = {
   title?: string;
   hint?: string;
   icon?: IconName;
-  onRetry: () => void;
+  /** Absent where trying again cannot help, as offline. */
+  onRetry?: () => void;
 };
 
 export function ErrorState({
@@ -24,7 +25,9 @@ export function ErrorState({
         tone="warning"
         title={title ?? t('failed.title')}
         hint={hint ?? t('failed.hint')}
-        action={{label: t('retry'), icon: 'refresh', onPress: onRetry}}
+        action={
+          onRetry && {label: t('retry'), icon: 'refresh', onPress: onRetry}
+        }
       />
     </View>
   );
