@@ -41,10 +41,16 @@ async function run(
       cwd: fromRoot(),
       env: {...process.env, ...env, ...runner.env?.(REPORT_FILE)},
       stdio: 'inherit',
+      // Jest leaves its workers behind unless their whole group is signalled.
+      detached: true,
     },
   );
-  stop.addEventListener('abort', () => child.kill('SIGINT'));
+  function interrupt() {
+    if (child.pid) process.kill(-child.pid, 'SIGINT');
+  }
+  stop.addEventListener('abort', interrupt);
   await once(child, 'exit');
+  stop.removeEventListener('abort', interrupt);
   const {passed, failed} = await readTally(runner);
   // A runner can fail outside any test, for example in its set-up.
   return {passed, failed: child.exitCode === 0 ? failed : Math.max(failed, 1)};

@@ -48,17 +48,11 @@ test("denied notifications lead to the phone's settings, and the banner goes on 
   );
 
   await userEvent.press(
-    await screen.findByRole(
-      'button',
-      {name: 'Telefon beállításai'},
-      {timeout: 20_000},
-    ),
+    await screen.findByRole('button', {name: 'Telefon beállításai'}),
   );
   act(() => returnListeners.forEach(listener => listener()));
-  await waitFor(
-    () =>
-      expect(screen.queryByText('Az értesítések le vannak tiltva')).toBeNull(),
-    {timeout: 20_000},
+  await waitFor(() =>
+    expect(screen.queryByText('Az értesítések le vannak tiltva')).toBeNull(),
   );
 
   screen.unmount();

@@ -1,4 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
+import {configure} from '@testing-library/react-native';
+
+// The usual second is too little on a busy machine.
+configure({asyncUtilTimeout: 45_000});
 
 jest.mock(
   'react-native-safe-area-context',
