@@ -1,6 +1,6 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SalonShell} from '../components/shell/SalonShell';
-import {useMe} from '../hooks/useTeam';
+import {useMe} from '../hooks/team/useTeam';
 import AboutScreen from '../screens/AboutScreen';
 import CreateSalonScreen from '../screens/CreateSalonScreen';
 import HelpScreen from '../screens/HelpScreen';

@@ -1,4 +1,4 @@
-import {useCan} from '../hooks/useTeam';
+import {useCan} from '../hooks/team/useTeam';
 import type {TabName} from './routes';
 
 const TABS = ['Today', 'Calendar', 'Clients', 'Overview', 'Settings'] as const;

@@ -6,8 +6,12 @@ import {Screen} from '../components/common/Screen';
 import {Section} from '../components/common/Section';
 import {SettingsRow} from '../components/common/SettingsRow';
 import {can} from '../domain/permissions';
-import {useDeleteAccount, useLeaveSalon, useSignOut} from '../hooks/useAccount';
-import {useMe} from '../hooks/useTeam';
+import {
+  useDeleteAccount,
+  useLeaveSalon,
+  useSignOut,
+} from '../hooks/account/useAccount';
+import {useMe} from '../hooks/team/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function AccountScreen({navigation}: ScreenProps<'Account'>) {

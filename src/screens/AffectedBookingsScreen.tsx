@@ -8,8 +8,8 @@ import {Skeleton} from '../components/common/Skeleton';
 import {AffectedList} from '../components/rota/AffectedList';
 import {SettleAllBar} from '../components/rota/SettleAllBar';
 import {id, localDate} from '../domain/model/fields';
-import {useRemedies} from '../hooks/useRemedies';
-import {useSettling} from '../hooks/useSettling';
+import {useRemedies} from '../hooks/team/useRemedies';
+import {useSettling} from '../hooks/team/useSettling';
 import type {ScreenProps} from '../navigation/routes';
 
 const scopeParams = z

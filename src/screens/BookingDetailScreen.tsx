@@ -18,8 +18,8 @@ import {TapShield} from '../components/common/TapShield';
 import {BookingMessages} from '../components/messages/BookingMessages';
 import {holdsSlot, isOpen} from '../domain/bookings/status';
 import {id} from '../domain/model/fields';
-import {useBooking} from '../hooks/useBookings';
-import {useClient} from '../hooks/useClient';
+import {useBooking} from '../hooks/booking/useBookings';
+import {useClient} from '../hooks/clients/useClient';
 import type {ScreenProps} from '../navigation/routes';
 
 const parameters = z.object({bookingId: id.optional()}).catch({});

@@ -11,9 +11,9 @@ import {priceOf} from '../domain/diary/describe';
 import {filterOf} from '../domain/diary/listFilter';
 import {directionOf} from '../domain/diary/listPaging';
 import {formatHuf} from '../domain/format';
-import {useBookingList} from '../hooks/useBookingList';
+import {useBookingList} from '../hooks/booking/useBookingList';
+import {useCan} from '../hooks/team/useTeam';
 import {useToday} from '../hooks/useNow';
-import {useCan} from '../hooks/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function BookingListScreen({

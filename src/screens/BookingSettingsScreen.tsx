@@ -19,8 +19,8 @@ import {ReminderField} from '../components/settings/ReminderField';
 import {formatDate} from '../domain/format';
 import {settingsInput} from '../domain/operations/settings';
 import {addDays} from '../domain/time';
+import {useSalon} from '../hooks/salon/useSalon';
 import {useToday} from '../hooks/useNow';
-import {useSalon} from '../hooks/useSalon';
 import {useScreenForm} from '../hooks/useScreenForm';
 import {settingsApi} from '../services/api/settingsApi';
 

@@ -14,10 +14,10 @@ import {describeDates} from '../components/rota/describe';
 import {formatDate} from '../domain/format';
 import {preferredMember} from '../domain/team/members';
 import {addDays} from '../domain/time';
-import {type CalendarParams, useCalendar} from '../hooks/useCalendar';
-import {useCalendarActions} from '../hooks/useCalendarActions';
+import {type CalendarParams, useCalendar} from '../hooks/calendar/useCalendar';
+import {useCalendarActions} from '../hooks/calendar/useCalendarActions';
+import {useMe} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
-import {useMe} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
 
 export default function CalendarScreen({

@@ -12,10 +12,10 @@ import {Screen} from '../components/common/Screen';
 import {SettingsRow} from '../components/common/SettingsRow';
 import {spacing} from '../config/tokens';
 import type {Client} from '../domain/model/client';
-import {useClient} from '../hooks/useClient';
-import {useClientHistory} from '../hooks/useClientHistory';
+import {useClient} from '../hooks/clients/useClient';
+import {useClientHistory} from '../hooks/clients/useClientHistory';
+import {useCan} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
-import {useCan} from '../hooks/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 import {cardParams} from '../utils/cardParams';
 

@@ -1,8 +1,8 @@
 import {ChooseFileStep} from '../components/transfer/ChooseFileStep';
 import {PreviewStep} from '../components/transfer/PreviewStep';
 import {ProgressStep} from '../components/transfer/ProgressStep';
-import {useImportFile} from '../hooks/useImportFile';
-import {useImportRun} from '../hooks/useImportRun';
+import {useImportFile} from '../hooks/transfer/useImportFile';
+import {useImportRun} from '../hooks/transfer/useImportRun';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function ClientImportScreen({

@@ -7,8 +7,8 @@ import {Button} from '../components/common/Button';
 import {Screen} from '../components/common/Screen';
 import {SearchField} from '../components/common/SearchField';
 import {Skeleton} from '../components/common/Skeleton';
-import {useClient} from '../hooks/useClient';
-import {useMergeClients} from '../hooks/useMergeClients';
+import {useClient} from '../hooks/clients/useClient';
+import {useMergeClients} from '../hooks/clients/useMergeClients';
 import type {ScreenProps} from '../navigation/routes';
 import {cardParams} from '../utils/cardParams';
 

@@ -11,9 +11,9 @@ import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
 import {type Segment, SEGMENT_NAMES} from '../domain/clients/segments';
 import type {Client} from '../domain/model/client';
-import {useClientList} from '../hooks/useClientList';
+import {useClientList} from '../hooks/clients/useClientList';
+import {useCan} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
-import {useCan} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
 
 const renderCall = (client: Client) => <CallButton client={client} />;

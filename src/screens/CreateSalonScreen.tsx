@@ -11,8 +11,8 @@ import {OpeningHoursGrid} from '../components/salon/OpeningHoursGrid';
 import {SalonTypeField} from '../components/salon/SalonTypeField';
 import {SlugField} from '../components/salon/SlugField';
 import {SetupIntro} from '../components/setup/SetupIntro';
-import {useDeleteAccount, useSignOut} from '../hooks/useAccount';
-import {useCreateSalon} from '../hooks/useCreateSalon';
+import {useDeleteAccount, useSignOut} from '../hooks/account/useAccount';
+import {useCreateSalon} from '../hooks/salon/useCreateSalon';
 import {useSessionStore} from '../store/sessionStore';
 
 export default function CreateSalonScreen() {

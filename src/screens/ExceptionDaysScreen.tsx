@@ -12,8 +12,8 @@ import {
   type ExceptionRun,
   exceptionRuns,
 } from '../domain/schedule/exceptionRuns';
+import {useSchedule} from '../hooks/salon/useSalon';
 import {useToday} from '../hooks/useNow';
-import {useSchedule} from '../hooks/useSalon';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function ExceptionDaysScreen({

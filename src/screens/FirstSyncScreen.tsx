@@ -4,7 +4,7 @@ import {Button} from '../components/common/Button';
 import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
 import {Skeleton} from '../components/common/Skeleton';
-import {useSignOut} from '../hooks/useAccount';
+import {useSignOut} from '../hooks/account/useAccount';
 import {useConnectionStore} from '../store/connectionStore';
 
 /** Shown until this device has its first copy of the salon. */

@@ -4,9 +4,9 @@ import {Button} from '../components/common/Button';
 import {EmptyState} from '../components/common/EmptyState';
 import {Screen} from '../components/common/Screen';
 import {InboxCard} from '../components/messages/InboxCard';
+import {markRead, useInbox} from '../hooks/messages/useInbox';
 import {useAction} from '../hooks/useAction';
 import {useContentPadding} from '../hooks/useContentPadding';
-import {markRead, useInbox} from '../hooks/useInbox';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function InboxScreen({navigation}: ScreenProps<'Inbox'>) {

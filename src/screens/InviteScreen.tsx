@@ -10,7 +10,7 @@ import {useFormField} from '../components/common/useFormField';
 import {MemberGate} from '../components/team/MemberGate';
 import {RoleChoice} from '../components/team/RoleChoice';
 import type {Staff} from '../domain/model/staff';
-import {useInviteForm} from '../hooks/useInviteForm';
+import {useInviteForm} from '../hooks/team/useInviteForm';
 import type {ScreenProps} from '../navigation/routes';
 
 function InviteForm({member}: {member?: Staff}) {

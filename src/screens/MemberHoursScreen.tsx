@@ -7,7 +7,7 @@ import {SwitchRow} from '../components/common/SwitchRow';
 import {MemberGate} from '../components/team/MemberGate';
 import {WeekEditor} from '../components/team/WeekEditor';
 import type {Staff} from '../domain/model/staff';
-import {useWeeksDraft, WEEK_LETTERS} from '../hooks/useWeeksDraft';
+import {useWeeksDraft, WEEK_LETTERS} from '../hooks/team/useWeeksDraft';
 
 function HoursForm({member}: {member: Staff}) {
   const {t} = useTranslation('rota');

@@ -11,8 +11,8 @@ import {MemberProfile} from '../components/team/MemberProfile';
 import {MemberWork} from '../components/team/MemberWork';
 import type {Staff} from '../domain/model/staff';
 import {canEditMember} from '../domain/team/access';
-import {useMemberRemoval} from '../hooks/useMemberRemoval';
-import {useMe} from '../hooks/useTeam';
+import {useMemberRemoval} from '../hooks/team/useMemberRemoval';
+import {useMe} from '../hooks/team/useTeam';
 
 function MemberPage({member}: {member: Staff}) {
   const {t} = useTranslation('team');

@@ -11,8 +11,8 @@ import type {Service} from '../domain/model/service';
 import type {Staff} from '../domain/model/staff';
 import {teamOperations} from '../domain/operations/team';
 import {type Offer, offerOf} from '../domain/team/changes';
+import {useServices} from '../hooks/services/useServices';
 import {useScreenForm} from '../hooks/useScreenForm';
-import {useServices} from '../hooks/useServices';
 import {teamActions} from '../store/teamActions';
 
 function OffersForm({member}: {member: Staff}) {

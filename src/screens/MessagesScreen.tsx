@@ -8,9 +8,9 @@ import {SwitchRow} from '../components/common/SwitchRow';
 import {TextPreviewCard} from '../components/messages/TextPreviewCard';
 import {UsageCard} from '../components/messages/UsageCard';
 import {GUEST_MESSAGE_KINDS} from '../domain/model/notification';
+import {useSmsUsage} from '../hooks/messages/useMessages';
+import {useSalon} from '../hooks/salon/useSalon';
 import {useAction} from '../hooks/useAction';
-import {useSmsUsage} from '../hooks/useMessages';
-import {useSalon} from '../hooks/useSalon';
 import type {ScreenProps} from '../navigation/routes';
 import {settingsApi} from '../services/api/settingsApi';
 

@@ -5,10 +5,10 @@ import {Text} from '../components/common/Text';
 import {useFormField} from '../components/common/useFormField';
 import {OpeningHoursGrid} from '../components/salon/OpeningHoursGrid';
 import {salonOperations} from '../domain/operations/salon';
-import {useSalon} from '../hooks/useSalon';
-import {useScheduleChange} from '../hooks/useScheduleChange';
+import {useSalon} from '../hooks/salon/useSalon';
+import {useScheduleChange} from '../hooks/team/useScheduleChange';
+import {useCan, useTeam} from '../hooks/team/useTeam';
 import {useScreenForm} from '../hooks/useScreenForm';
-import {useCan, useTeam} from '../hooks/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 import {salonApi} from '../services/api/salonApi';
 

@@ -7,9 +7,9 @@ import {PeriodPicker} from '../components/overview/PeriodPicker';
 import {PeriodReport} from '../components/overview/PeriodReport';
 import {periodAround, type PeriodKind} from '../domain/overview/periods';
 import {isWithin, type LocalDate} from '../domain/time';
+import {useOverview} from '../hooks/overview/useOverview';
+import {useCan} from '../hooks/team/useTeam';
 import {useToday} from '../hooks/useNow';
-import {useOverview} from '../hooks/useOverview';
-import {useCan} from '../hooks/useTeam';
 
 export default function OverviewScreen() {
   const {t} = useTranslation('overview');

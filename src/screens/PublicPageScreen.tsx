@@ -8,9 +8,9 @@ import {BookingLinks} from '../components/salon/BookingLinks';
 import {SlugSheet} from '../components/salon/SlugSheet';
 import {NotificationPrompt} from '../components/settings/NotificationPrompt';
 import {SetupIntro} from '../components/setup/SetupIntro';
-import {useSalon} from '../hooks/useSalon';
-import {useServices} from '../hooks/useServices';
-import {useCan} from '../hooks/useTeam';
+import {useSalon} from '../hooks/salon/useSalon';
+import {useServices} from '../hooks/services/useServices';
+import {useCan} from '../hooks/team/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function PublicPageScreen({

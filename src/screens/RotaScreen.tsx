@@ -17,10 +17,10 @@ import {exceptionRuns} from '../domain/schedule/exceptionRuns';
 import {holdOf, occupancyOf} from '../domain/schedule/occupancy';
 import {canManageAbsences} from '../domain/team/access';
 import {isWithin, weekAround} from '../domain/time';
-import {useBookings} from '../hooks/useBookings';
+import {useBookings} from '../hooks/booking/useBookings';
+import {useSchedule} from '../hooks/salon/useSalon';
+import {useColumns, useMe, useTeam} from '../hooks/team/useTeam';
 import {useToday} from '../hooks/useNow';
-import {useSchedule} from '../hooks/useSalon';
-import {useColumns, useMe, useTeam} from '../hooks/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function RotaScreen({navigation}: ScreenProps<'Rota'>) {

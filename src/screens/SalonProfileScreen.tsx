@@ -8,7 +8,7 @@ import {useFormField} from '../components/common/useFormField';
 import {SalonTypeField} from '../components/salon/SalonTypeField';
 import {salonOperations} from '../domain/operations/salon';
 import {formatPhone} from '../domain/phones';
-import {useSalon} from '../hooks/useSalon';
+import {useSalon} from '../hooks/salon/useSalon';
 import {useScreenForm} from '../hooks/useScreenForm';
 import {salonApi} from '../services/api/salonApi';
 

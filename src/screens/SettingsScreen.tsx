@@ -13,8 +13,8 @@ import {SettingsGroup} from '../components/settings/SettingsGroup';
 import {ThemeSwitch} from '../components/settings/ThemeSwitch';
 import {spacing} from '../config/tokens';
 import {formatOpeningWeek} from '../domain/setup/openingWeek';
-import {useSalon} from '../hooks/useSalon';
-import {useTeam} from '../hooks/useTeam';
+import {useSalon} from '../hooks/salon/useSalon';
+import {useTeam} from '../hooks/team/useTeam';
 
 export default function SettingsScreen() {
   const {t} = useTranslation('settings');

@@ -10,7 +10,7 @@ import {Button} from '../components/common/Button';
 import {StepDots} from '../components/common/StepDots';
 import {Text} from '../components/common/Text';
 import {radii, scenery, spacing} from '../config/tokens';
-import {useSignIn} from '../hooks/useSignIn';
+import {useSignIn} from '../hooks/account/useSignIn';
 import {themedStyles} from '../hooks/useTheme';
 import type {ScreenProps} from '../navigation/routes';
 

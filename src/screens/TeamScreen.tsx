@@ -5,7 +5,7 @@ import {Fab} from '../components/common/Fab';
 import {Screen} from '../components/common/Screen';
 import {AffectedBanner} from '../components/rota/AffectedBanner';
 import {MemberCard} from '../components/team/MemberCard';
-import {useTeam} from '../hooks/useTeam';
+import {useTeam} from '../hooks/team/useTeam';
 import type {ScreenProps} from '../navigation/routes';
 
 export default function TeamScreen({navigation}: ScreenProps<'Team'>) {

@@ -15,11 +15,11 @@ import {MemberChips} from '../components/today/MemberChips';
 import {QueueGroup} from '../components/today/QueueGroup';
 import {greetingName} from '../domain/diary/greeting';
 import {formatDate} from '../domain/format';
-import {useBooking} from '../hooks/useBookings';
-import {useDayQueue} from '../hooks/useDayQueue';
+import {useBooking} from '../hooks/booking/useBookings';
+import {useDayQueue} from '../hooks/booking/useDayQueue';
+import {useColumns, useMe} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
 import {useToday} from '../hooks/useNow';
-import {useColumns, useMe} from '../hooks/useTeam';
 import type {TabScreenProps} from '../navigation/routes';
 
 export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {

@@ -1,7 +1,7 @@
 import {QueryClientProvider} from '@tanstack/react-query';
 import {act, renderHook, waitFor} from '@testing-library/react-native';
 import {noop} from 'es-toolkit';
-import {usePushRegistration} from '../../src/hooks/usePushRegistration';
+import {usePushRegistration} from '../../src/hooks/messages/usePushRegistration';
 import {provideServices} from '../../src/services';
 import {messagesApi} from '../../src/services/api/messagesApi';
 import {useConnectionStore} from '../../src/store/connectionStore';

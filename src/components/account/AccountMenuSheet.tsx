@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useSignOut} from '../../hooks/useAccount';
+import {useSignOut} from '../../hooks/account/useAccount';
 import {Divider} from '../common/Divider';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';

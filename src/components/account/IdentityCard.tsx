@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatPhone} from '../../domain/phones';
-import {useSalon} from '../../hooks/useSalon';
-import {useMe} from '../../hooks/useTeam';
+import {useSalon} from '../../hooks/salon/useSalon';
+import {useMe} from '../../hooks/team/useTeam';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {Row} from '../common/Row';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {type Contact, isEmail} from '../../domain/contacts';
 import {formatPhone} from '../../domain/phones';
 import {Refusal} from '../../domain/refusal';
-import type {SignIn} from '../../hooks/useSignIn';
+import type {SignIn} from '../../hooks/account/useSignIn';
 import {errorText} from '../../i18n/errorText';
 import {Button} from '../common/Button';
 import {CodeInput} from '../common/CodeInput';

@@ -1,8 +1,8 @@
 import {noop} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {authOperations} from '../../domain/operations/auth';
+import type {SignIn} from '../../hooks/account/useSignIn';
 import {useCheckedForm} from '../../hooks/useCheckedForm';
-import type {SignIn} from '../../hooks/useSignIn';
 import {Button} from '../common/Button';
 import {FormTextField} from '../common/FormTextField';
 import {Text} from '../common/Text';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
-import {useClient} from '../../hooks/useClient';
+import {useClient} from '../../hooks/clients/useClient';
 import {Button} from '../common/Button';
 import {RebookSheet} from './RebookSheet';
 import {WrapUpSheet} from './WrapUpSheet';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatMoment, formatStart} from '../../domain/diary/describe';
 import type {Booking, HistoryEntry} from '../../domain/model/booking';
-import {useMember} from '../../hooks/useTeam';
+import {useMember} from '../../hooks/team/useTeam';
 import type {IconName} from '../../types/icon';
 import {Card} from '../common/Card';
 import {IconDisc} from '../common/IconDisc';

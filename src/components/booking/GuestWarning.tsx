@@ -1,4 +1,4 @@
-import {useClient} from '../../hooks/useClient';
+import {useClient} from '../../hooks/clients/useClient';
 import {IconLine} from '../common/IconLine';
 
 type Props = {clientId: string | null};

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {memberTone, radii} from '../../config/tokens';
 import {guessShortName} from '../../domain/names';
-import {useColumns, useMember} from '../../hooks/useTeam';
+import {useColumns, useMember} from '../../hooks/team/useTeam';
 import {useTheme} from '../../hooks/useTheme';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {canBecome, isOpen, statusAfterUndo} from '../../domain/bookings/status';
 import {likelySteps} from '../../domain/diary/steps';
 import type {Booking} from '../../domain/model/booking';
-import {useBookingStatus} from '../../hooks/useBookingStatus';
+import {useBookingStatus} from '../../hooks/booking/useBookingStatus';
 import {useNow} from '../../hooks/useNow';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isFarOff, likelySteps, type Step} from '../../domain/diary/steps';
 import type {Booking} from '../../domain/model/booking';
-import {useBookingStatus} from '../../hooks/useBookingStatus';
+import {useBookingStatus} from '../../hooks/booking/useBookingStatus';
 import {useNow} from '../../hooks/useNow';
 import {Button} from '../common/Button';
 import {CancelSheet} from './CancelSheet';

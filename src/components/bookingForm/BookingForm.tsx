@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {
   type BookingFormOptions,
   useBookingForm,
-} from '../../hooks/useBookingForm';
+} from '../../hooks/bookingForm/useBookingForm';
 import {Screen} from '../common/Screen';
 import {TwoColumns} from '../common/TwoColumns';
 import {ClientSection} from './ClientSection';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import {useClient} from '../../hooks/useClient';
+import {useClient} from '../../hooks/clients/useClient';
 import {clientFacts} from '../clients/ClientChoiceRow';
 import {Avatar} from '../common/Avatar';
 import {Banner} from '../common/Banner';

@@ -2,7 +2,7 @@ import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {findClients, recentClients} from '../../domain/clients/search';
-import {useClientDirectory} from '../../hooks/useClientSearch';
+import {useClientDirectory} from '../../hooks/clients/useClientSearch';
 import {ClientChoiceRow} from '../clients/ClientChoiceRow';
 import {Card} from '../common/Card';
 import {Chip} from '../common/Chip';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {Button} from '../common/Button';
 import {FormTextField} from '../common/FormTextField';
 import {Section} from '../common/Section';

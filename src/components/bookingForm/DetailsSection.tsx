@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {FormTextField} from '../common/FormTextField';

@@ -12,7 +12,7 @@ import {
 } from '../../domain/format';
 import {visitSpan} from '../../domain/schedule/footprint';
 import {MINUTES_IN_DAY} from '../../domain/time';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {errorText} from '../../i18n/errorText';
 import {clashText} from '../../store/clashWarning';
 import {useSalonStore} from '../../store/salonStore';

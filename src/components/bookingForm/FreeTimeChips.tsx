@@ -8,8 +8,8 @@ import {
   type LocalDate,
   toClockTime,
 } from '../../domain/time';
-import type {BookingFormState} from '../../hooks/useBookingForm';
-import {useFreeTimes} from '../../hooks/useFreeTimes';
+import {useFreeTimes} from '../../hooks/booking/useFreeTimes';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {useToday} from '../../hooks/useNow';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 import {IconLine} from '../common/IconLine';

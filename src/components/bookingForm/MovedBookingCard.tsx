@@ -2,7 +2,7 @@ import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatDate, formatSpan} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {visitSpan} from '../../domain/schedule/footprint';
-import {useGuestName} from '../../hooks/useGuestName';
+import {useGuestName} from '../../hooks/booking/useGuestName';
 import {Card} from '../common/Card';
 import {Text} from '../common/Text';
 

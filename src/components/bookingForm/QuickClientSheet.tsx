@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useQuickClient} from '../../hooks/useQuickClient';
+import {useQuickClient} from '../../hooks/bookingForm/useQuickClient';
 import {DuplicateNotice} from '../clients/DuplicateNotice';
 import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';

@@ -6,7 +6,7 @@ import {
 } from '../../domain/bookings/recurrence';
 import {formatDate} from '../../domain/format';
 import type {LocalDate} from '../../domain/time';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {useToday} from '../../hooks/useNow';
 import {errorText} from '../../i18n/errorText';
 import {Banner} from '../common/Banner';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import type {SeriesScope} from '../../hooks/useSaveBooking';
+import type {SeriesScope} from '../../hooks/bookingForm/useSaveBooking';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';
 

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import type {BookingFormState} from '../../hooks/useBookingForm';
+import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {useToday} from '../../hooks/useNow';
 import {Card} from '../common/Card';
 import {DateField} from '../common/DateField';

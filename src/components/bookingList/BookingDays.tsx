@@ -7,7 +7,7 @@ import {type Direction, rowsOf} from '../../domain/diary/listPaging';
 import {formatDate} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import type {LocalDate} from '../../domain/time';
-import type {useBookingList} from '../../hooks/useBookingList';
+import type {useBookingList} from '../../hooks/booking/useBookingList';
 import {useContentPadding} from '../../hooks/useContentPadding';
 import {useToday} from '../../hooks/useNow';
 import {BookingRow} from '../booking/BookingRow';

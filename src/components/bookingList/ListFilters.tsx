@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {ListFilter} from '../../domain/diary/listFilter';
-import {useColumns, useMember} from '../../hooks/useTeam';
+import {useColumns, useMember} from '../../hooks/team/useTeam';
 import type {SalonRoutes} from '../../navigation/routes';
 import {useSalonStore} from '../../store/salonStore';
 import {Chip} from '../common/Chip';

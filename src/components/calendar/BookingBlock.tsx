@@ -7,7 +7,7 @@ import {serviceNamesOf} from '../../domain/diary/describe';
 import {formatSpan, formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {visitSpan} from '../../domain/schedule/footprint';
-import {selectShortName} from '../../hooks/useGuestName';
+import {selectShortName} from '../../hooks/booking/useGuestName';
 import {useTheme} from '../../hooks/useTheme';
 import {i18n} from '../../i18n';
 import {useSalonStore} from '../../store/salonStore';

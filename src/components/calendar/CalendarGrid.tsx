@@ -5,15 +5,18 @@ import useLatestCallback from 'use-latest-callback';
 import type {Column} from '../../domain/calendar/columns';
 import type {Booking} from '../../domain/model/booking';
 import type {Absence} from '../../domain/model/schedule';
-import type {CalendarPage, CalendarParams} from '../../hooks/useCalendar';
-import type {CalendarActions} from '../../hooks/useCalendarActions';
-import {useGridGestures} from '../../hooks/useGridGestures';
-import {useGridPosition} from '../../hooks/useGridPosition';
+import type {
+  CalendarPage,
+  CalendarParams,
+} from '../../hooks/calendar/useCalendar';
+import type {CalendarActions} from '../../hooks/calendar/useCalendarActions';
+import {useGridGestures} from '../../hooks/calendar/useGridGestures';
+import {useGridPosition} from '../../hooks/calendar/useGridPosition';
 import {
   type GridViewport,
   type Size,
   useGridViewport,
-} from '../../hooks/useGridViewport';
+} from '../../hooks/calendar/useGridViewport';
 import {themedStyles} from '../../hooks/useTheme';
 import {ColumnHeads} from './ColumnHeads';
 import {ColumnSheet} from './ColumnSheet';

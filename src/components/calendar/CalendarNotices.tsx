@@ -2,7 +2,7 @@ import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {formatDate, formatSpan} from '../../domain/format';
 import type {ExceptionDay} from '../../domain/model/schedule';
-import type {CalendarPage} from '../../hooks/useCalendar';
+import type {CalendarPage} from '../../hooks/calendar/useCalendar';
 import {Banner} from '../common/Banner';
 import {LoadFailure} from '../common/LoadFailure';
 

@@ -2,7 +2,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {spacing} from '../../config/tokens';
-import type {CalendarPage, CalendarParams} from '../../hooks/useCalendar';
+import type {
+  CalendarPage,
+  CalendarParams,
+} from '../../hooks/calendar/useCalendar';
 import {useLayout} from '../../hooks/useLayout';
 import {themedStyles} from '../../hooks/useTheme';
 import {Button} from '../common/Button';

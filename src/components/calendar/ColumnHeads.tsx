@@ -8,7 +8,7 @@ import {formatDate} from '../../domain/format';
 import {guessShortName} from '../../domain/names';
 import {takesBookings} from '../../domain/team/members';
 import {calendarDay, type LocalDate} from '../../domain/time';
-import type {GridViewport} from '../../hooks/useGridViewport';
+import type {GridViewport} from '../../hooks/calendar/useGridViewport';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import {i18n} from '../../i18n';
 import {Avatar} from '../common/Avatar';

@@ -5,7 +5,7 @@ import {View} from 'react-native';
 import type {Shade} from '../../domain/calendar/layout';
 import {formatSpan} from '../../domain/format';
 import type {Absence} from '../../domain/model/schedule';
-import {useAbsenceReasons} from '../../hooks/useSalon';
+import {useAbsenceReasons} from '../../hooks/salon/useSalon';
 import {themedStyles} from '../../hooks/useTheme';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {radii, shadows, spacing} from '../../config/tokens';
 import {type Grid, isClear, type Landing} from '../../domain/calendar/grid';
 import {formatSpan} from '../../domain/format';
-import {selectShortName} from '../../hooks/useGuestName';
+import {selectShortName} from '../../hooks/booking/useGuestName';
 import {useTheme} from '../../hooks/useTheme';
 import {useSalonStore} from '../../store/salonStore';
 import {Text} from '../common/Text';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {radii, spacing} from '../../config/tokens';
-import type {CalendarPage} from '../../hooks/useCalendar';
+import type {CalendarPage} from '../../hooks/calendar/useCalendar';
 import {themedStyles} from '../../hooks/useTheme';
 import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';

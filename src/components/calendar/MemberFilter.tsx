@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {radii, sizes} from '../../config/tokens';
-import type {CalendarPage} from '../../hooks/useCalendar';
+import type {CalendarPage} from '../../hooks/calendar/useCalendar';
 import {Avatar} from '../common/Avatar';
 import {Icon} from '../common/Icon';
 import {IconDisc} from '../common/IconDisc';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {LocalDate} from '../../domain/time';
-import {useIsBooked} from '../../hooks/useIsBooked';
-import type {CalendarPage} from '../../hooks/useCalendar';
+import {useIsBooked} from '../../hooks/booking/useIsBooked';
+import type {CalendarPage} from '../../hooks/calendar/useCalendar';
 import {IconButton} from '../common/IconButton';
 import {MonthPicker} from '../common/MonthPicker';
 import {Sheet} from '../common/Sheet';

@@ -5,7 +5,7 @@ import {radii} from '../../config/tokens';
 import type {Grid} from '../../domain/calendar/grid';
 import {formatTime} from '../../domain/format';
 import type {Span} from '../../domain/schedule/spans';
-import type {ScrollAxis} from '../../hooks/useScrollAxis';
+import type {ScrollAxis} from '../../hooks/calendar/useScrollAxis';
 import {themedStyles} from '../../hooks/useTheme';
 import {Text} from '../common/Text';
 import {useNowOnGrid} from './NowLine';

@@ -3,8 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
 import {formatWeekday} from '../../domain/format';
 import {addDays, type LocalDate, mondayOf, WEEKDAYS} from '../../domain/time';
-import {useIsBooked} from '../../hooks/useIsBooked';
-import type {CalendarPage} from '../../hooks/useCalendar';
+import {useIsBooked} from '../../hooks/booking/useIsBooked';
+import type {CalendarPage} from '../../hooks/calendar/useCalendar';
 import {DayButton} from '../common/DayButton';
 import {Text} from '../common/Text';
 

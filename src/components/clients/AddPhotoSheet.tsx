@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
+import {useAddPhoto} from '../../hooks/clients/usePhotos';
 import {useToday} from '../../hooks/useNow';
-import {useAddPhoto} from '../../hooks/usePhotos';
 import {Button} from '../common/Button';
 import {Sheet} from '../common/Sheet';
 import {TreatmentField} from './TreatmentField';

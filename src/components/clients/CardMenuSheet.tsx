@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Client} from '../../domain/model/client';
-import {useDeleteClient} from '../../hooks/useDeleteClient';
-import {useExportClient} from '../../hooks/useExportClient';
-import {useCan} from '../../hooks/useTeam';
+import {useDeleteClient} from '../../hooks/clients/useDeleteClient';
+import {useExportClient} from '../../hooks/clients/useExportClient';
+import {useCan} from '../../hooks/team/useTeam';
 import {Banner} from '../common/Banner';
 import {ListRow} from '../common/ListRow';
 import {Sheet} from '../common/Sheet';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {type CardDetails, withBothTexts} from '../../domain/clients/details';
-import type {Collision} from '../../hooks/useClientForm';
+import type {Collision} from '../../hooks/clients/useClientForm';
 import {detailText} from '../../utils/cardTexts';
 import {Button} from '../common/Button';
 import {CheckRow} from '../common/CheckRow';

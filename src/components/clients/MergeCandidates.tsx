@@ -2,7 +2,10 @@ import {union} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {likelyDuplicates} from '../../domain/clients/search';
 import type {Client} from '../../domain/model/client';
-import {useClientDirectory, useClientSearch} from '../../hooks/useClientSearch';
+import {
+  useClientDirectory,
+  useClientSearch,
+} from '../../hooks/clients/useClientSearch';
 import {EmptyState} from '../common/EmptyState';
 import {Tag} from '../common/Tag';
 import {ClientList} from './ClientList';

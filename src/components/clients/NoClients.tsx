@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Segment} from '../../domain/clients/segments';
-import {useCan} from '../../hooks/useTeam';
+import {useCan} from '../../hooks/team/useTeam';
 import {Button} from '../common/Button';
 import {EmptyState} from '../common/EmptyState';
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {sizes, spacing} from '../../config/tokens';
 import type {ClientPhoto} from '../../domain/model/client';
-import {useLargePhoto} from '../../hooks/usePhotos';
+import {useLargePhoto} from '../../hooks/clients/usePhotos';
 import {useTheme} from '../../hooks/useTheme';
 import {imageUri} from '../../utils/imageUri';
 import {LoadFailure} from '../common/LoadFailure';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {ClientPhoto} from '../../domain/model/client';
-import type {ClientHistory} from '../../hooks/useClientHistory';
-import {useCan} from '../../hooks/useTeam';
+import type {ClientHistory} from '../../hooks/clients/useClientHistory';
+import {useCan} from '../../hooks/team/useTeam';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';

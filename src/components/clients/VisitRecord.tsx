@@ -3,9 +3,9 @@ import type {Client} from '../../domain/model/client';
 import {
   type ClientHistory,
   useOpenBookings,
-} from '../../hooks/useClientHistory';
+} from '../../hooks/clients/useClientHistory';
+import {useGallery} from '../../hooks/clients/usePhotos';
 import {useToday} from '../../hooks/useNow';
-import {useGallery} from '../../hooks/usePhotos';
 import {OpenBookings} from './OpenBookings';
 import {PhotoGallery} from './PhotoGallery';
 import {PhotoViewerModal} from './PhotoViewerModal';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Booking} from '../../domain/model/booking';
-import {useBookingMessages} from '../../hooks/useMessages';
+import {useBookingMessages} from '../../hooks/messages/useMessages';
 import {Card} from '../common/Card';
 import {LoadFailure} from '../common/LoadFailure';
 import {Section} from '../common/Section';

@@ -4,7 +4,7 @@ import {spacing, type ToneName} from '../../config/tokens';
 import {outlookOf} from '../../domain/messages/outlook';
 import type {Booking} from '../../domain/model/booking';
 import type {BookingMessage} from '../../domain/operations/messages';
-import {useClient} from '../../hooks/useClient';
+import {useClient} from '../../hooks/clients/useClient';
 import {useNow} from '../../hooks/useNow';
 import type {IconName} from '../../types/icon';
 import {Row} from '../common/Row';

@@ -6,7 +6,7 @@ import {formatDate, formatHuf} from '../../domain/format';
 import {periodAround} from '../../domain/overview/periods';
 import type {Overview, OverviewDay} from '../../domain/overview/summary';
 import {addDays, WEEKDAYS} from '../../domain/time';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {Divider} from '../common/Divider';
 import {IconButton} from '../common/IconButton';
 import {ListRow} from '../common/ListRow';

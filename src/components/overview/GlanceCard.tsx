@@ -4,7 +4,7 @@ import {radii, sizes, spacing, type ToneName} from '../../config/tokens';
 import {formatHuf} from '../../domain/format';
 import type {Totals} from '../../domain/overview/tally';
 import type {DateRange} from '../../domain/time';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {useLayout} from '../../hooks/useLayout';
 import type {IconName} from '../../types/icon';
 import {Card} from '../common/Card';

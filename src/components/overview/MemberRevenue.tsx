@@ -4,7 +4,7 @@ import {memberTone} from '../../config/tokens';
 import {formatHuf} from '../../domain/format';
 import type {Overview} from '../../domain/overview/summary';
 import {percentOf} from '../../domain/overview/tally';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {useTheme} from '../../hooks/useTheme';
 import {useSalonStore} from '../../store/salonStore';
 import {Avatar} from '../common/Avatar';

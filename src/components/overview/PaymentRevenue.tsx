@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {NO_PAYMENT} from '../../domain/diary/listFilter';
 import {formatHuf} from '../../domain/format';
 import type {Overview} from '../../domain/overview/summary';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {IconDisc} from '../common/IconDisc';
 import {Ranking} from './Ranking';
 

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {formatHuf, formatNumber} from '../../domain/format';
 import type {Overview} from '../../domain/overview/summary';
 import {percentOf} from '../../domain/overview/tally';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {FigureGrid} from '../common/FigureGrid';
 import {FigureTile} from '../common/FigureTile';
 

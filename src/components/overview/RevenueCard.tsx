@@ -4,7 +4,7 @@ import {radii} from '../../config/tokens';
 import {formatHuf, formatTime} from '../../domain/format';
 import type {PeriodPart} from '../../domain/overview/periods';
 import type {Overview} from '../../domain/overview/summary';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {Card} from '../common/Card';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {formatHuf} from '../../domain/format';
 import type {Overview} from '../../domain/overview/summary';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {useSalonStore} from '../../store/salonStore';
 import {Text} from '../common/Text';
 import {Ranking} from './Ranking';

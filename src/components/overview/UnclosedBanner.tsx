@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {formatHuf} from '../../domain/format';
 import type {Overview} from '../../domain/overview/summary';
 import {addDays} from '../../domain/time';
-import {useBookingsBehind} from '../../hooks/useBookingsBehind';
+import {useBookingsBehind} from '../../hooks/overview/useBookingsBehind';
 import {Banner} from '../common/Banner';
 
 type Props = {overview: Overview};

@@ -6,8 +6,8 @@ import {
 } from '../../domain/schedule/absenceDraft';
 import {canManageAbsences} from '../../domain/team/access';
 import type {ClockTime} from '../../domain/time';
-import {useAbsenceForm} from '../../hooks/useAbsenceForm';
-import {useMe, useMember, useTeam} from '../../hooks/useTeam';
+import {useAbsenceForm} from '../../hooks/team/useAbsenceForm';
+import {useMe, useMember, useTeam} from '../../hooks/team/useTeam';
 import {FormSheet} from '../common/FormSheet';
 import {FormTextField} from '../common/FormTextField';
 import {SegmentedControl} from '../common/SegmentedControl';

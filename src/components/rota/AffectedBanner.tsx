@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useAffectedBookings} from '../../hooks/useAffectedBookings';
+import {useAffectedBookings} from '../../hooks/team/useAffectedBookings';
 import {Banner} from '../common/Banner';
 
 /** The way back to bookings that were left for later. */

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {formatDate, formatTime} from '../../domain/format';
 import {guessShortName} from '../../domain/names';
 import type {Remedy} from '../../domain/schedule/remedies';
-import {type Settle, WAY_ICONS} from '../../hooks/useSettling';
+import {type Settle, WAY_ICONS} from '../../hooks/team/useSettling';
 import {BookingRow} from '../booking/BookingRow';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';

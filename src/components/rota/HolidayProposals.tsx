@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {type Holiday, proposedHolidays} from '../../domain/schedule/holidays';
+import {useSchedule} from '../../hooks/salon/useSalon';
+import {useExceptionDays} from '../../hooks/team/useExceptionDays';
+import {useTeam} from '../../hooks/team/useTeam';
 import {useAction} from '../../hooks/useAction';
-import {useExceptionDays} from '../../hooks/useExceptionDays';
 import {useToday} from '../../hooks/useNow';
-import {useSchedule} from '../../hooks/useSalon';
-import {useTeam} from '../../hooks/useTeam';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';

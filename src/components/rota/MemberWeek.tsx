@@ -7,7 +7,7 @@ import type {Staff} from '../../domain/model/staff';
 import type {Occupancy} from '../../domain/schedule/occupancy';
 import {rotaWeek} from '../../domain/schedule/rotaWeek';
 import type {DateRange, LocalDate} from '../../domain/time';
-import {useSchedule} from '../../hooks/useSalon';
+import {useSchedule} from '../../hooks/salon/useSalon';
 import {Avatar} from '../common/Avatar';
 import {Row} from '../common/Row';
 import {RowText} from '../common/RowText';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Remedy} from '../../domain/schedule/remedies';
-import {canGo, type Way, WAY_ICONS} from '../../hooks/useSettling';
+import {canGo, type Way, WAY_ICONS} from '../../hooks/team/useSettling';
 import {Button} from '../common/Button';
 import {Row} from '../common/Row';
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {wouldText} from '../../domain/messages/wouldText';
 import type {BookingChange} from '../../domain/model/booking';
-import {useClient} from '../../hooks/useClient';
+import {useClient} from '../../hooks/clients/useClient';
 import {reachOut} from '../../store/reachOut';
 import {BookingRow} from '../booking/BookingRow';
 import {Button} from '../common/Button';

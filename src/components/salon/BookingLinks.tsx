@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {can} from '../../domain/permissions';
-import {useColumns, useMe, useTeam} from '../../hooks/useTeam';
+import {useColumns, useMe, useTeam} from '../../hooks/team/useTeam';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 import {SharePanel} from './SharePanel';

@@ -1,8 +1,8 @@
 import {compact} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useBookingLink} from '../../hooks/useBookingLink';
-import {useSalon} from '../../hooks/useSalon';
+import {useBookingLink} from '../../hooks/salon/useBookingLink';
+import {useSalon} from '../../hooks/salon/useSalon';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';
 import {IconDisc} from '../common/IconDisc';

@@ -1,6 +1,6 @@
 import {type FieldValues, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {useSlugCheck} from '../../hooks/useSlugCheck';
+import {useSlugCheck} from '../../hooks/salon/useSlugCheck';
 import {errorText, isRefusalCode} from '../../i18n/errorText';
 import {FormTextField} from '../common/FormTextField';
 import type {FormBinding} from '../common/useFormField';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {Service} from '../../domain/model/service';
+import {useServiceArchive} from '../../hooks/services/useServiceArchive';
 import {useAction} from '../../hooks/useAction';
-import {useServiceArchive} from '../../hooks/useServiceArchive';
 import {Button} from '../common/Button';
 
 type Props = {service: Service; onArchived: () => void};

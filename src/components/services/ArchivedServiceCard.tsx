@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {formatDuration} from '../../domain/format';
 import type {Service} from '../../domain/model/service';
+import {useServiceArchive} from '../../hooks/services/useServiceArchive';
 import {useAction} from '../../hooks/useAction';
-import {useServiceArchive} from '../../hooks/useServiceArchive';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {ListRow} from '../common/ListRow';

@@ -1,7 +1,7 @@
 import {compact, uniq} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
-import type {ServiceFormState} from '../../hooks/useServiceForm';
-import {useServices} from '../../hooks/useServices';
+import type {ServiceFormState} from '../../hooks/services/useServiceForm';
+import {useServices} from '../../hooks/services/useServices';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 import {FormTextField} from '../common/FormTextField';

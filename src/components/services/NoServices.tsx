@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useCan} from '../../hooks/useTeam';
+import {useCan} from '../../hooks/team/useTeam';
 import {EmptyState} from '../common/EmptyState';
 
 export function NoServices() {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Service} from '../../domain/model/service';
-import {useServiceForm} from '../../hooks/useServiceForm';
+import {useServiceForm} from '../../hooks/services/useServiceForm';
 import {Card} from '../common/Card';
 import {FormNumberField} from '../common/FormNumberField';
 import {FormScreen} from '../common/FormScreen';

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatDuration} from '../../domain/format';
 import {MAX_EXTRA_MIN, proposeGap} from '../../domain/operations/services';
-import type {ServiceFormState} from '../../hooks/useServiceForm';
+import type {ServiceFormState} from '../../hooks/services/useServiceForm';
 import {Card} from '../common/Card';
 import {Divider} from '../common/Divider';
 import {FormNumberField} from '../common/FormNumberField';

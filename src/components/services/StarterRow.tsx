@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {formatDuration, formatHuf} from '../../domain/format';
 import {priceHuf} from '../../domain/model/fields';
-import type {StarterDraft} from '../../hooks/useStarterList';
+import type {StarterDraft} from '../../hooks/services/useStarterList';
 import {errorText} from '../../i18n/errorText';
 import {CheckRow} from '../common/CheckRow';
 import {Field} from '../common/Field';

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useNotificationPermission} from '../../hooks/useNotificationPermission';
+import {useNotificationPermission} from '../../hooks/messages/useNotificationPermission';
 import {device} from '../../services';
 import {showFailure} from '../../utils/toast';
 import {Banner} from '../common/Banner';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useNotificationPermission} from '../../hooks/useNotificationPermission';
+import {useNotificationPermission} from '../../hooks/messages/useNotificationPermission';
 import {device} from '../../services';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ToneName} from '../../config/tokens';
-import {useMe} from '../../hooks/useTeam';
+import {useMe} from '../../hooks/team/useTeam';
 import type texts from '../../i18n/locales/hu/settings.json';
 import {canOpen} from '../../navigation/routes';
 import type {IconName} from '../../types/icon';

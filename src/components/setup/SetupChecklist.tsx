@@ -6,10 +6,10 @@ import {
   hasMark,
   type SetupStep,
 } from '../../domain/setup/checklist';
+import {useSalon} from '../../hooks/salon/useSalon';
+import {useServices} from '../../hooks/services/useServices';
+import {useCan} from '../../hooks/team/useTeam';
 import {useAction} from '../../hooks/useAction';
-import {useSalon} from '../../hooks/useSalon';
-import {useServices} from '../../hooks/useServices';
-import {useCan} from '../../hooks/useTeam';
 import type {SalonRoutes} from '../../navigation/routes';
 import {salonApi} from '../../services/api/salonApi';
 import type {IconName} from '../../types/icon';

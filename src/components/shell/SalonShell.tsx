@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {usePushRegistration} from '../../hooks/usePushRegistration';
+import {usePushRegistration} from '../../hooks/messages/usePushRegistration';
 import {ScreenSlots} from '../common/Screen';
 import {AccountControls} from './AccountControls';
 import {OfflineBanner} from './OfflineBanner';

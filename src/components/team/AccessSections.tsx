@@ -8,8 +8,8 @@ import {
   type Flag,
   FLAGS,
 } from '../../domain/team/access';
+import {useMe, useTeam} from '../../hooks/team/useTeam';
 import {useAction, useConfirmedAction} from '../../hooks/useAction';
-import {useMe, useTeam} from '../../hooks/useTeam';
 import {teamActions} from '../../store/teamActions';
 import {askToConfirm} from '../../utils/confirm';
 import {showSaved} from '../../utils/toast';

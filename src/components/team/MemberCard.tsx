@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Staff} from '../../domain/model/staff';
-import {useMe} from '../../hooks/useTeam';
+import {useMe} from '../../hooks/team/useTeam';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {Icon} from '../common/Icon';

@@ -5,7 +5,7 @@ import {z} from 'zod';
 import {id} from '../../domain/model/fields';
 import type {Staff} from '../../domain/model/staff';
 import {canEditMember} from '../../domain/team/access';
-import {useMe, useTeam} from '../../hooks/useTeam';
+import {useMe, useTeam} from '../../hooks/team/useTeam';
 import {EmptyState} from '../common/EmptyState';
 import {Screen} from '../common/Screen';
 

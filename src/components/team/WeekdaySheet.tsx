@@ -6,7 +6,7 @@ import type {WorkingHours} from '../../domain/model/staff';
 import {firstProblem} from '../../domain/schedule/shifts';
 import {hoursFollowing} from '../../domain/team/members';
 import {WEEKDAYS} from '../../domain/time';
-import {useSalon} from '../../hooks/useSalon';
+import {useSalon} from '../../hooks/salon/useSalon';
 import {Button} from '../common/Button';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';

@@ -1,7 +1,7 @@
 import {sum} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {guessShortName} from '../../domain/names';
-import {useColumns} from '../../hooks/useTeam';
+import {useColumns} from '../../hooks/team/useTeam';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
 

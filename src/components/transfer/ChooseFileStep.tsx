@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/tokens';
 import {formatNumber} from '../../domain/format';
 import {IMPORT_LIMITS} from '../../domain/transfer/table';
-import type {FileReading} from '../../hooks/useImportFile';
+import type {FileReading} from '../../hooks/transfer/useImportFile';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';
 import {IconDisc} from '../common/IconDisc';

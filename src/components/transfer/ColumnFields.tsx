@@ -9,7 +9,7 @@ import {
   type Table,
   withRole,
 } from '../../domain/transfer/table';
-import type {ImportFile} from '../../hooks/useImportFile';
+import type {ImportFile} from '../../hooks/transfer/useImportFile';
 import {i18n} from '../../i18n';
 import {SelectField} from '../common/SelectField';
 

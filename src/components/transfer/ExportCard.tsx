@@ -2,8 +2,11 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ToneName} from '../../config/tokens';
 import {formatNumber} from '../../domain/format';
-import {type FetchExport, useDataExport} from '../../hooks/useDataExport';
-import {useSalon} from '../../hooks/useSalon';
+import {useSalon} from '../../hooks/salon/useSalon';
+import {
+  type FetchExport,
+  useDataExport,
+} from '../../hooks/transfer/useDataExport';
 import type {IconName} from '../../types/icon';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';

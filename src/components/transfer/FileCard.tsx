@@ -2,7 +2,7 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {formatNumber} from '../../domain/format';
 import {columnsOf} from '../../domain/transfer/table';
-import type {FileReading, ImportFile} from '../../hooks/useImportFile';
+import type {FileReading, ImportFile} from '../../hooks/transfer/useImportFile';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/tokens';
 import {formatNumber} from '../../domain/format';
-import type {ImportRun} from '../../hooks/useImportRun';
+import type {ImportRun} from '../../hooks/transfer/useImportRun';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';

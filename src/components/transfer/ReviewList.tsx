@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {ImportPreview} from '../../domain/operations/transfer';
 import type {ReviewLists} from '../../domain/transfer/review';
-import type {ImportReview} from '../../hooks/useImportReview';
+import type {ImportReview} from '../../hooks/transfer/useImportReview';
 import {CheckRow} from '../common/CheckRow';
 import {Chip} from '../common/Chip';
 import {ChipRow} from '../common/ChipRow';
