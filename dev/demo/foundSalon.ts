@@ -23,8 +23,9 @@ export async function foundSalon(at: Instant) {
   await asOwner(at, 'service.createMany', {
     services: services.map(service => omit(service, ['formulas'])),
   });
-  for (const colleague of colleagues) {
-    await asOwner(at, 'staff.invite', omit(colleague, ['visits']));
+  // One after another, since the calendar's columns go by who came first.
+  for (const [index, colleague] of colleagues.entries()) {
+    await asOwner(at + index + 1, 'staff.invite', omit(colleague, ['visits']));
   }
   for (const member of team) {
     const hers = new Set<string>(member.visits.flat());
