@@ -19,7 +19,11 @@ body {
   background: var(--page);
   color: var(--text);
   font:
-    0.9375rem/1.4 system-ui,
+    0.9375rem/1.4 -apple-system,
+    BlinkMacSystemFont,
+    'Segoe UI',
+    Roboto,
+    Arial,
     sans-serif;
   overflow-wrap: break-word;
   touch-action: manipulation;
