@@ -6,6 +6,8 @@ const compiling = packages => [`/node_modules/(?!(${packages.join('|')}))`];
 // Looking up a global is slow in Jest's sandbox, and these are in hot loops.
 const sandboxInjectedGlobals = ['Array', 'Math', 'Number', 'Object', 'String'];
 
+const shortStacks = '<rootDir>/test/support/shortStacks.ts';
+
 const swc = [
   '@swc/jest',
   {jsc: {target: 'es2022', transform: {react: {runtime: 'automatic'}}}},
@@ -25,6 +27,7 @@ const nodeProject = name => ({
   roots: ['<rootDir>/test'],
   testMatch: [`<rootDir>/test/${name}/**/*.test.{ts,tsx}`],
   testEnvironment: 'node',
+  setupFilesAfterEnv: [shortStacks],
   sandboxInjectedGlobals,
   transform: {'\\.(m?js|tsx?)$': swc},
   transformIgnorePatterns: compiling(['iconv-lite', 'get-port']),
@@ -38,7 +41,7 @@ const appProject = platform => ({
   sandboxInjectedGlobals,
   haste: {...reactNative.haste, defaultPlatform: platform},
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+  setupFilesAfterEnv: [shortStacks, '<rootDir>/test/app/setup.ts'],
   transform: {
     [`/node_modules/(${PLAIN_MODULES.join('|')})/.*\\.m?js$`]: swc,
     '\\.(m?js|tsx?)$': '<rootDir>/test/support/sharedBabel.js',
@@ -49,6 +52,7 @@ const appProject = platform => ({
 
 module.exports = {
   testTimeout: 180_000,
+  testSequencer: '<rootDir>/test/support/sequencer.js',
   projects: [
     ...['domain', 'functions', 'rules'].map(nodeProject),
     ...['ios', 'android'].map(appProject),

@@ -60,6 +60,8 @@ runCommand(async () => {
   findChromium();
   await mkdir(fromRoot('.cache'), {recursive: true});
   process.env._JAVA_OPTIONS ??= JAVA_OPTIONS.join(' ');
+  // Fewer garbage collections in the emulators and the workers.
+  process.env.NODE_OPTIONS ??= '--max-semi-space-size=64';
   const stop = stopSignal();
   const emulators = await startEmulators({
     authPort: await freePort(),

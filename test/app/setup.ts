@@ -4,6 +4,11 @@ import {configure} from '@testing-library/react-native';
 // The usual second is too little on a busy machine.
 configure({asyncUtilTimeout: 45_000});
 
+// Reanimated warns of its own libraries' ways, and of views that Jest lacks.
+const {warn} = console;
+console.warn = (message, ...rest) =>
+  String(message).startsWith('[Reanimated]') || warn(message, ...rest);
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
