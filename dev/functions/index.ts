@@ -18,6 +18,7 @@ export const {
   uploadPhoto,
   site,
   sendMessages,
+  finishLongJobs,
 } = createFunctions({...devContext, ...standInSenders(addToOutbox)});
 
 const tools = express()
@@ -32,7 +33,9 @@ const tools = express()
   })
   // The emulator never fires a schedule.
   .post('/tick', async (_, response) => {
-    await sendMessages.run({scheduleTime: new Date().toISOString()});
+    const event = {scheduleTime: new Date().toISOString()};
+    await sendMessages.run(event);
+    await finishLongJobs.run(event);
     response.sendStatus(204);
   });
 

@@ -10,6 +10,7 @@ import {isImport} from './gate/requestLimits';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
 import {requestCode, verifyCode} from './handlers/signIn';
 import {sendDueMessages} from './messaging/job/sendDueMessages';
+import {resumeSweeps} from './messaging/queueing/reminderSweep';
 import {createSite} from './site/createSite';
 
 /** What needs no account. The site serves these calls on its own host too. */
@@ -39,8 +40,13 @@ export const createFunctions = (context: Context) => ({
   }),
   sendMessages: onSchedule(
     {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},
+    () => sendDueMessages(context),
+  ),
+  // Seldom has anything to do, and each look is billed.
+  finishLongJobs: onSchedule(
+    {region: REGION, schedule: 'every 5 minutes', timeoutSeconds: 300},
     async () => {
-      await Promise.all([sendDueMessages(context), finishErasures(context)]);
+      await Promise.all([resumeSweeps(context), finishErasures(context)]);
     },
   ),
 });

@@ -24,6 +24,7 @@ export const {
   uploadPhoto,
   site,
   sendMessages,
+  finishLongJobs,
 } = createFunctions({
   db: getFirestore(),
   auth: getAuth(),

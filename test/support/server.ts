@@ -15,7 +15,7 @@ import {apiClient} from './apiClient';
 import {auditDatabase} from './audit';
 
 /** Hands requests over as the Cloud Functions runtime does. */
-function mount(app, {site, sendMessages, ...callables}) {
+function mount(app, {site, sendMessages, finishLongJobs, ...callables}) {
   app.use(
     express.json({
       limit: '32mb',
@@ -79,6 +79,7 @@ export async function startServer({settings = {}, ...replaced} = {}) {
     outbox,
     pushTokens,
     runSender: () => functions.sendMessages.run({}),
+    finishLongJobs: () => functions.finishLongJobs.run({}),
     async stop() {
       listener.close().closeAllConnections();
       await deleteApp(ownProject);

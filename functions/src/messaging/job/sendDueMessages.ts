@@ -7,7 +7,6 @@ import {logFault} from '../../logFault';
 import {warnOfAllowance} from '../limits/limitWarnings';
 import {reserveSms} from '../limits/smsLimits';
 import {type Outgoing, transmit} from '../outgoing';
-import {resumeSweeps} from '../queueing/reminderSweep';
 import {guestTextWriter} from '../writing/guestTexts';
 import {writeToMember} from '../writing/memberMessages';
 import {lapseRequests} from './lapseRequests';
@@ -17,9 +16,8 @@ import {type Lease, leaseDue, settle} from './leases';
 const BATCH_SIZE = 100;
 const MAX_IN_FLIGHT = 50;
 
-/** These leave time to finish within the function's five minutes. */
+/** Leaves time to finish within the function's five minutes. */
 const SENDING_MS = 3 * MINUTE_MS;
-const SWEEPING_MS = MINUTE_MS / 2;
 
 /** A message that cannot be written is left out until its lease runs out. */
 async function write(context: Context, leases: readonly Lease[]) {
@@ -105,5 +103,4 @@ export async function sendDueMessages(context: Context) {
     id => warnOfAllowance(salonScope(context, id)).catch(logFault),
     {concurrency: MAX_IN_FLIGHT},
   );
-  await resumeSweeps(context, context.clock() + SWEEPING_MS);
 }

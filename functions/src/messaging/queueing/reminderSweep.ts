@@ -4,6 +4,7 @@ import {FieldPath} from 'firebase-admin/firestore';
 import {remindersOf} from '../../../../src/domain/messages/plan';
 import type {BookingSettings} from '../../../../src/domain/model/salon';
 import type {Instant} from '../../../../src/domain/salonClock';
+import {MINUTE_MS} from '../../../../src/domain/time';
 import type {Context} from '../../context';
 import {serverOnly} from '../../data/converter';
 import {
@@ -17,6 +18,7 @@ import {enqueueReminder} from './queue';
 
 const COLLECTION = 'reminderSweeps';
 const BOOKINGS_PER_STEP = 90;
+const RESUMING_MS = 3 * MINUTE_MS;
 
 /** How far the bookings have been brought in line with new reminder times. */
 type Sweep = {salonId: string; after: [start: string, bookingId?: string]};
@@ -89,7 +91,8 @@ export async function sweepReminders(scope: SalonScope, deadline: Instant) {
   }
 }
 
-export async function resumeSweeps(context: Context, deadline: Instant) {
+export async function resumeSweeps(context: Context) {
+  const deadline = context.clock() + RESUMING_MS;
   const {docs} = await context.db
     .collectionGroup(COLLECTION)
     .withConverter(serverOnly<Sweep>())
