@@ -3,7 +3,7 @@ import {
   type NavigationState,
   useNavigation,
 } from '@react-navigation/native';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -36,7 +36,7 @@ export function RailLayout({state, children}: Props) {
   );
 }
 
-function Rail({openIndex}: {openIndex: number}) {
+const Rail = memo(function Rail({openIndex}: {openIndex: number}) {
   const {t} = useTranslation('shell');
   const styles = useStyles();
   const navigation = useNavigation();
@@ -63,7 +63,7 @@ function Rail({openIndex}: {openIndex: number}) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({colors}) => ({
   layout: {flex: 1, flexDirection: 'row'},

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ClientList} from '../components/clients/ClientList';
@@ -8,34 +9,25 @@ import {Chip} from '../components/common/Chip';
 import {ChipRow} from '../components/common/ChipRow';
 import {Fab} from '../components/common/Fab';
 import {IconButton} from '../components/common/IconButton';
-import {Screen} from '../components/common/Screen';
+import {ScreenBody} from '../components/common/ScreenBody';
+import {ScreenFrame} from '../components/common/ScreenFrame';
 import {type Segment, SEGMENT_NAMES} from '../domain/clients/segments';
 import type {Client} from '../domain/model/client';
 import {useClientList} from '../hooks/clients/useClientList';
 import {useCan} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
 import type {TabScreenProps} from '../navigation/routes';
+import {useSalonStore} from '../store/salonStore';
 
 const renderCall = (client: Client) => <CallButton client={client} />;
 
 export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
   const {t} = useTranslation('clients');
-  const {isDesk} = useLayout();
   const canImport = useCan('manageClients');
-  const [query, setQuery] = useState('');
-  const [segment, setSegment] = useState<Segment>('all');
-  const {clients, counts, hasAny} = useClientList(query, segment);
-  const onlyMatch = clients.length === 1 ? clients[0] : undefined;
-  const open = useCallback(
-    ({id}: Client) => navigation.navigate('ClientCard', {clientId: id}),
-    [navigation],
-  );
-
+  const hasAny = useSalonStore(({clients}) => clients.size > 0);
   return (
-    <Screen
+    <ScreenFrame
       title={t('list.title')}
-      width="wide"
-      scroll={false}
       actions={
         hasAny &&
         canImport && (
@@ -45,7 +37,29 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
             onPress={() => navigation.navigate('ClientImport')}
           />
         )
-      }
+      }>
+      <Directory hasAny={hasAny} />
+    </ScreenFrame>
+  );
+}
+
+function Directory({hasAny}: {hasAny: boolean}) {
+  const {t} = useTranslation('clients');
+  const navigation = useNavigation();
+  const {isDesk} = useLayout();
+  const [query, setQuery] = useState('');
+  const [segment, setSegment] = useState<Segment>('all');
+  const {clients, counts} = useClientList(query, segment);
+  const onlyMatch = clients.length === 1 ? clients[0] : undefined;
+  const open = useCallback(
+    ({id}: Client) => navigation.navigate('ClientCard', {clientId: id}),
+    [navigation],
+  );
+
+  return (
+    <ScreenBody
+      width="wide"
+      scroll={false}
       toolbar={
         hasAny && (
           <>
@@ -97,6 +111,6 @@ export default function ClientsScreen({navigation}: TabScreenProps<'Clients'>) {
         onPress={open}
         renderEnd={renderCall}
       />
-    </Screen>
+    </ScreenBody>
   );
 }

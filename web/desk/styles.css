@@ -28,7 +28,16 @@ body {
  */
 [aria-hidden='true']:has([role='main']) {
   display: flex !important;
+}
+
+[aria-hidden='true'] [role='main'] {
   content-visibility: hidden;
+}
+
+/* Were these to change as it is uncovered, all of it would be styled afresh. */
+[role='main'] {
+  contain: strict;
+  pointer-events: auto;
 }
 
 * {

@@ -1,10 +1,11 @@
+import {memo} from 'react';
 import Svg, {Path, Rect} from 'react-native-svg';
 import {markShapes, markTile} from '../../config/mark';
 
 type MarkProps = {size: number};
 
 /** Decorative: the product's name belongs beside it as text. */
-export function Mark({size}: MarkProps) {
+export const Mark = memo(function Mark({size}: MarkProps) {
   return (
     <Svg
       aria-hidden
@@ -22,4 +23,4 @@ export function Mark({size}: MarkProps) {
       ))}
     </Svg>
   );
-}
+});

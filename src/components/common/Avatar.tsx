@@ -1,4 +1,5 @@
 import {sumBy} from 'es-toolkit';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {memberTone, radii} from '../../config/tokens';
 import {initialsOf} from '../../domain/initials';
@@ -13,7 +14,11 @@ type Props = {
   size?: number;
 };
 
-export function Avatar({name, colorIndex, size = 40}: Props) {
+export const Avatar = memo(function Avatar({
+  name,
+  colorIndex,
+  size = 40,
+}: Props) {
   const initials = initialsOf(name);
   const {tint, text} = memberTone(
     useTheme(),
@@ -38,7 +43,7 @@ export function Avatar({name, colorIndex, size = 40}: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   avatar: {

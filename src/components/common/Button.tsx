@@ -14,7 +14,8 @@ import {
 import {useTheme} from '../../hooks/useTheme';
 import type {IconName} from '../../types/icon';
 import {Icon} from './Icon';
-import {inkOf, Text} from './Text';
+import {memoControl} from './memoControl';
+import {Text, useInks} from './Text';
 import {Touchable} from './Touchable';
 
 export type Action = {label: string; icon?: IconName; onPress: () => void};
@@ -31,7 +32,7 @@ type Props = Action & {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({
+export const Button = memoControl(function Button({
   label,
   icon,
   onPress,
@@ -44,8 +45,8 @@ export function Button({
   'aria-label': name = label,
   style,
 }: Props) {
-  const theme = useTheme();
-  const {fill, tint, line} = theme.tones[tone];
+  const inks = useInks();
+  const {fill, tint, line} = useTheme().tones[tone];
   const grounds = {
     primary: fill,
     danger: fill,
@@ -71,7 +72,7 @@ export function Button({
         style,
       ]}>
       {loading ? (
-        <ActivityIndicator aria-hidden color={inkOf(theme, ink)} />
+        <ActivityIndicator aria-hidden color={inks[ink].color} />
       ) : (
         icon && <Icon name={icon} tone={ink} />
       )}
@@ -80,7 +81,7 @@ export function Button({
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {type StyleProp, View, type ViewStyle} from 'react-native';
 import {
   radii,
@@ -43,7 +43,7 @@ export function Card({
   testID,
 }: Props) {
   const styles = useStyles();
-  const {vivid, wash} = useTheme().tones[tone];
+  const {wash} = useTheme().tones[tone];
   const bodyStyle = [styles.body, compact && styles.compactBody, contentStyle];
   return (
     <View
@@ -54,9 +54,7 @@ export function Card({
         {backgroundColor: wash},
         style,
       ]}>
-      <View style={styles.sheen} />
-      <View style={[styles.oval, {backgroundColor: vivid}]} />
-      {stripe && <View style={[styles.stripe, {backgroundColor: vivid}]} />}
+      <Shapes tone={tone} stripe={stripe} />
       {onPress ? (
         <Touchable aria-label={name} onPress={onPress} style={bodyStyle}>
           {children}
@@ -69,6 +67,24 @@ export function Card({
     </View>
   );
 }
+
+const Shapes = memo(function Shapes({
+  tone,
+  stripe,
+}: {
+  tone: ToneName;
+  stripe?: boolean;
+}) {
+  const styles = useStyles();
+  const paint = {backgroundColor: useTheme().tones[tone].vivid};
+  return (
+    <>
+      <View style={styles.sheen} />
+      <View style={[styles.oval, paint]} />
+      {stripe && <View style={[styles.stripe, paint]} />}
+    </>
+  );
+});
 
 // The shapes stay within the card's box: a browser would scroll a clipped
 // overflow into view when something near the edge takes focus.

@@ -3,6 +3,7 @@ import {memberTone, radii, sizes, spacing} from '../../config/tokens';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import type {Action} from './Button';
 import {Icon} from './Icon';
+import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -20,7 +21,7 @@ type Props = Action & {
   grow?: boolean;
 };
 
-export function Chip({
+export const Chip = memoControl(function Chip({
   label,
   icon,
   selected,
@@ -73,7 +74,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(({colors, tones}) => ({
   target: {

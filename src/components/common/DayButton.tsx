@@ -4,6 +4,7 @@ import {radii, sizes} from '../../config/tokens';
 import {formatDate} from '../../domain/format';
 import {calendarDay, type LocalDate} from '../../domain/time';
 import {themedStyles} from '../../hooks/useTheme';
+import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
@@ -16,7 +17,13 @@ type Props = {
   onPress: () => void;
 };
 
-export function DayButton({date, selected, isToday, marked, ...rest}: Props) {
+export const DayButton = memoControl(function DayButton({
+  date,
+  selected,
+  isToday,
+  marked,
+  ...rest
+}: Props) {
   const {t} = useTranslation();
   const styles = useStyles();
   const name = formatDate(date);
@@ -37,7 +44,7 @@ export function DayButton({date, selected, isToday, marked, ...rest}: Props) {
       {marked && <View style={[styles.dot, selected && styles.selectedDot]} />}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(({colors, tones}) => ({
   day: {

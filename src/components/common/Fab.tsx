@@ -3,12 +3,18 @@ import {useBottomInset} from '../../hooks/useContentPadding';
 import {themedStyles} from '../../hooks/useTheme';
 import type {Action} from './Button';
 import {Icon} from './Icon';
+import {memoControl} from './memoControl';
 import {Text} from './Text';
 import {Touchable} from './Touchable';
 
 type Props = Action & {iconOnly?: boolean};
 
-export function Fab({label, icon = 'plus', iconOnly, onPress}: Props) {
+export const Fab = memoControl(function Fab({
+  label,
+  icon = 'plus',
+  iconOnly,
+  onPress,
+}: Props) {
   const styles = useStyles();
   const bottom = useBottomInset() + spacing.lg;
   return (
@@ -28,7 +34,7 @@ export function Fab({label, icon = 'plus', iconOnly, onPress}: Props) {
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles(({tones}) => ({
   fab: {

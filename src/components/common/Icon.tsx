@@ -1,8 +1,8 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import type {ToneName} from '../../config/tokens';
-import {useTheme} from '../../hooks/useTheme';
 import type {IconName} from '../../types/icon';
-import {inkOf, type TextTone} from './Text';
+import {type TextTone, useInks} from './Text';
 
 /** The sign that goes with each tone, so that colour never speaks alone. */
 export const toneIcons: Record<ToneName, IconName> = {
@@ -16,14 +16,19 @@ export const toneIcons: Record<ToneName, IconName> = {
 
 type Props = {name: IconName; size?: number; tone?: TextTone; color?: string};
 
-export function Icon({name, size = 20, tone = 'default', color}: Props) {
-  const theme = useTheme();
+export const Icon = memo(function Icon({
+  name,
+  size = 20,
+  tone = 'default',
+  color,
+}: Props) {
+  const inks = useInks();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
-      color={color ?? inkOf(theme, tone)}
+      color={color ?? inks[tone].color}
     />
   );
-}
+});

@@ -4,6 +4,7 @@ import {useTheme} from '../../hooks/useTheme';
 import type {IconName} from '../../types/icon';
 import {Badge} from './Badge';
 import {Icon} from './Icon';
+import {memoControl} from './memoControl';
 import {Touchable} from './Touchable';
 
 type Props = {
@@ -17,7 +18,13 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({icon, label, tone, badge = 0, ...rest}: Props) {
+export const IconButton = memoControl(function IconButton({
+  icon,
+  label,
+  tone,
+  badge = 0,
+  ...rest
+}: Props) {
   const {tones} = useTheme();
   return (
     <Touchable
@@ -28,7 +35,7 @@ export function IconButton({icon, label, tone, badge = 0, ...rest}: Props) {
       {badge > 0 && <Badge count={badge} style={styles.badge} />}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -3,18 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Calendar, type DateData} from 'react-native-calendars';
 import {spacing} from '../../config/tokens';
-import {formatDate, formatWeekday} from '../../domain/format';
-import {
-  addMonths,
-  isWithin,
-  monthOf,
-  WEEKDAYS,
-  type LocalDate,
-} from '../../domain/time';
+import {formatDate} from '../../domain/format';
+import {addMonths, isWithin, monthOf, type LocalDate} from '../../domain/time';
 import {DayButton} from './DayButton';
 import {IconButton} from './IconButton';
 import {Row} from './Row';
 import {Text} from './Text';
+import {Weekdays} from './Weekdays';
 
 export type MonthPickerProps = {
   value: LocalDate | undefined;
@@ -64,7 +59,7 @@ export function MonthPicker(props: MonthPickerProps) {
           initialDate={shown}
           firstDay={1}
           hideExtraDays
-          customHeader={Weekdays}
+          customHeader={Head}
           dayComponent={Day}
           theme={GRID_THEME}
           style={styles.grid}
@@ -74,22 +69,7 @@ export function MonthPicker(props: MonthPickerProps) {
   );
 }
 
-function Weekdays() {
-  return (
-    <View aria-hidden style={styles.weekdays}>
-      {WEEKDAYS.map(weekday => (
-        <Text
-          key={weekday}
-          variant="label"
-          tone="muted"
-          align="center"
-          style={styles.weekday}>
-          {formatWeekday(weekday, 'weekdayShort')}
-        </Text>
-      ))}
-    </View>
-  );
-}
+const Head = () => <Weekdays variant="label" style={styles.head} />;
 
 function Day({date: day}: {date?: DateData}) {
   const picker = useContext(PickerContext);
@@ -114,6 +94,5 @@ const styles = StyleSheet.create({
   month: {flex: 1, paddingLeft: spacing.md},
   // Room for six weeks, so the arrows stay under the thumb from month to month.
   grid: {minHeight: 308, paddingLeft: 0, paddingRight: 0},
-  weekdays: {flexDirection: 'row', paddingVertical: spacing.sm},
-  weekday: {flex: 1},
+  head: {paddingVertical: spacing.sm},
 });

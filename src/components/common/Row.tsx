@@ -1,10 +1,11 @@
-import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
+import {mapValues} from 'es-toolkit';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {spacing} from '../../config/tokens';
 
 type Props = ViewProps & {
-  gap?: keyof typeof spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  gap?: keyof typeof gaps;
+  align?: keyof typeof across;
+  justify?: keyof typeof along;
   wrap?: boolean;
 };
 
@@ -16,17 +17,37 @@ export function Row({
   style,
   ...rest
 }: Props) {
-  const layout = {
-    gap: spacing[gap],
-    alignItems: align,
-    justifyContent: justify,
-  };
   return (
-    <View style={[styles.row, wrap && styles.wrap, layout, style]} {...rest} />
+    <View
+      style={[
+        styles.row,
+        gaps[gap],
+        across[align],
+        justify && along[justify],
+        wrap && styles.wrap,
+        style,
+      ]}
+      {...rest}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   wrap: {flexWrap: 'wrap'},
+});
+
+const gaps = StyleSheet.create(mapValues(spacing, gap => ({gap})));
+
+const across = StyleSheet.create({
+  baseline: {alignItems: 'baseline'},
+  center: {alignItems: 'center'},
+  'flex-start': {alignItems: 'flex-start'},
+  stretch: {alignItems: 'stretch'},
+});
+
+const along = StyleSheet.create({
+  center: {justifyContent: 'center'},
+  'flex-end': {justifyContent: 'flex-end'},
+  'space-between': {justifyContent: 'space-between'},
 });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text, type TextTone} from './Text';
 
@@ -9,7 +10,12 @@ type Props = {
 };
 
 /** The title and hint that fill the middle of a row. */
-export function RowText({title, hint, variant = 'item', tone}: Props) {
+export const RowText = memo(function RowText({
+  title,
+  hint,
+  variant = 'item',
+  tone,
+}: Props) {
   return (
     <View style={styles.text}>
       <Text variant={variant} tone={tone}>
@@ -22,7 +28,7 @@ export function RowText({title, hint, variant = 'item', tone}: Props) {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   text: {flex: 1, gap: 2},

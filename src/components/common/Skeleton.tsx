@@ -28,6 +28,7 @@ export function Skeleton({rows = 3}: Props) {
     <Animated.View
       accessible
       role="progressbar"
+      aria-busy
       aria-label={t('loading')}
       style={[styles.list, pulse]}>
       {range(rows).map(row => (

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {type StyleProp, StyleSheet, type ViewStyle} from 'react-native';
 import {radii, spacing, type ToneName} from '../../config/tokens';
 import {useTheme} from '../../hooks/useTheme';
@@ -14,7 +15,13 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Tag({label, tone = 'neutral', icon, solid, style}: Props) {
+export const Tag = memo(function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  solid,
+  style,
+}: Props) {
   const {fill, tint} = useTheme().tones[tone];
   const ink = solid ? 'onFill' : tone;
   return (
@@ -27,7 +34,7 @@ export function Tag({label, tone = 'neutral', icon, solid, style}: Props) {
       </Text>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,6 +1,8 @@
+import {mapValues} from 'es-toolkit';
+import {memo} from 'react';
 import {StyleSheet, Text as NativeText, type TextProps} from 'react-native';
 import {typeScale, type ToneName} from '../../config/tokens';
-import {useTheme, type Theme} from '../../hooks/useTheme';
+import {themedStyles} from '../../hooks/useTheme';
 
 export type TextTone = ToneName | 'default' | 'muted' | 'onFill';
 
@@ -12,7 +14,7 @@ type Props = TextProps & {
   level?: 1 | 2 | 3;
 };
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'default',
   align,
@@ -20,27 +22,26 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const color = inkOf(useTheme(), tone);
+  const inks = useInks();
   return (
     <NativeText
       role={level && 'heading'}
       aria-level={level}
-      style={[styles[variant], {color, textAlign: align}, style]}
+      style={[styles[variant], inks[tone], align && styles[align], style]}
       {...rest}
     />
   );
-}
+});
 
-export function inkOf({colors, tones}: Theme, tone: TextTone) {
-  switch (tone) {
-    case 'default':
-      return colors.text;
-    case 'muted':
-    case 'onFill':
-      return colors[tone];
-    default:
-      return tones[tone].text;
-  }
-}
+export const useInks = themedStyles(({colors, tones}) => ({
+  ...mapValues(tones, ({text}) => ({color: text})),
+  default: {color: colors.text},
+  muted: {color: colors.muted},
+  onFill: {color: colors.onFill},
+}));
 
-const styles = StyleSheet.create(typeScale);
+const styles = StyleSheet.create({
+  ...typeScale,
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {periodAround} from '../../domain/overview/periods';
 import type {Overview} from '../../domain/overview/summary';
@@ -9,7 +10,7 @@ import {GlanceCard} from './GlanceCard';
 type Props = {week: Overview};
 
 /** Today and this week, whichever period is open below. */
-export function Glance({week}: Props) {
+export const Glance = memo(function Glance({week}: Props) {
   const {t} = useTranslation('overview');
   const {isDesk} = useLayout();
   const today = useToday();
@@ -34,4 +35,4 @@ export function Glance({week}: Props) {
       />
     </Row>
   );
-}
+});

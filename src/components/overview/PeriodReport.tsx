@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Overview} from '../../domain/overview/summary';
 import {useLayout} from '../../hooks/useLayout';
@@ -13,7 +14,7 @@ import {UnclosedBanner} from './UnclosedBanner';
 
 type Props = {overview: Overview};
 
-export function PeriodReport({overview}: Props) {
+export const PeriodReport = memo(function PeriodReport({overview}: Props) {
   const {isDesk} = useLayout();
   const {bookingCount, noShows, load} = overview;
   // A request is in no count yet, but already takes up time.
@@ -40,7 +41,7 @@ export function PeriodReport({overview}: Props) {
       }
     />
   );
-}
+});
 
 function NoBookings({overview: {from, to, today}}: Props) {
   const {t} = useTranslation('overview');

@@ -1,6 +1,6 @@
 import type {ReactNode} from 'react';
 import {usePushRegistration} from '../../hooks/messages/usePushRegistration';
-import {ScreenSlots} from '../common/Screen';
+import {ScreenSlots} from '../common/ScreenFrame';
 import {AccountControls} from './AccountControls';
 import {OfflineBanner} from './OfflineBanner';
 

@@ -20,5 +20,5 @@ export function useClientList(query: string, segment: Segment) {
         : found.filter(client => segmentsOf(client).includes(segment)),
     [found, segmentsOf, segment],
   );
-  return {clients, counts, hasAny: everyone.length > 0};
+  return {clients, counts};
 }
