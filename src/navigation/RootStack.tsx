@@ -10,6 +10,7 @@ import {useSessionStore} from '../store/sessionStore';
 import {RailLayout} from './RailLayout';
 import {canOpen, type Routes, type SalonRoutes} from './routes';
 import {salonScreens} from './salonScreens';
+import {withScreenFeed} from './ScreenFeed';
 import {Tabs} from './Tabs';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -39,6 +40,7 @@ function SalonStack() {
     <SalonShell>
       <Stack.Navigator
         layout={props => <RailLayout {...props} />}
+        screenLayout={withScreenFeed}
         screenOptions={screenOptions}>
         <Stack.Screen name="Tabs" component={Tabs} />
         {salonRoutes.filter(name => canOpen(me, name)).map(salonScreen)}

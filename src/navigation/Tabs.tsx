@@ -6,6 +6,7 @@ import OverviewScreen from '../screens/OverviewScreen';
 import SettingsScreen from '../screens/SettingsScreen';
 import TodayScreen from '../screens/TodayScreen';
 import type {TabRoutes} from './routes';
+import {withScreenFeed} from './ScreenFeed';
 import {TabBar} from './TabBar';
 import {useTabNames} from './useTabNames';
 
@@ -19,6 +20,7 @@ export function Tabs() {
       // A browser's Back retraces her steps, and a phone's leads home.
       backBehavior={isDesk ? 'fullHistory' : 'firstRoute'}
       tabBar={props => <TabBar {...props} />}
+      screenLayout={withScreenFeed}
       screenOptions={{headerShown: false}}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Calendar" component={CalendarScreen} />

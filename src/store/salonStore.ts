@@ -1,4 +1,5 @@
-import {create} from 'zustand';
+import {createContext, useContext} from 'react';
+import {createStore, useStore} from 'zustand';
 import type {Booking} from '../domain/model/booking';
 import {isLive, type Tombstone, type Versioned} from '../domain/model/record';
 import type {Salon} from '../domain/model/salon';
@@ -20,7 +21,7 @@ export type SalonState = Collections & {
   isReady: boolean;
 };
 
-export const useSalonStore = create<SalonState>(() => ({
+const store = createStore<SalonState>(() => ({
   staff: new Map(),
   services: new Map(),
   exceptionDays: new Map(),
@@ -35,6 +36,15 @@ export const useSalonStore = create<SalonState>(() => ({
   view: '',
   isReady: false,
 }));
+
+/** Where a part of the app hears of the store's changes. */
+export const SalonFeed = createContext(store);
+
+function useSelected<Selected>(select: (state: SalonState) => Selected) {
+  return useStore(useContext(SalonFeed), select);
+}
+
+export const useSalonStore = Object.assign(useSelected, store);
 
 /** The version at which each record was deleted, so a late answer cannot revive it. */
 const deletions = new Map<string, number>();

@@ -1,4 +1,5 @@
-import {compact, sortBy} from 'es-toolkit';
+import {compact, pickBy, sortBy} from 'es-toolkit';
+import {useMemo} from 'react';
 import {useShallow} from 'zustand/react/shallow';
 import {type DateRange, isWithin} from '../../domain/time';
 import {bookingsApi} from '../../services/api/bookingsApi';
@@ -7,8 +8,20 @@ import {receiveFetched, useSalonStore} from '../../store/salonStore';
 import {useMe} from '../team/useTeam';
 import {useServerData} from '../useServerData';
 
-/** In time order and live. Dates outside the synced window are fetched once. */
-export function useBookings(range: DateRange) {
+/** Those that the device holds, in time order and live. */
+export function useHeldBookings(range: DateRange) {
+  const days = useSalonStore(
+    useShallow(state =>
+      Object.values(
+        pickBy(bookingsByDate(state), (_, date) => isWithin(date, range)),
+      ),
+    ),
+  );
+  return useMemo(() => sortBy(compact(days).flat(), ['start', 'id']), [days]);
+}
+
+/** Fetches dates outside the synced window, once. */
+export function useFetchedDates(range: DateRange) {
   const me = useMe();
   const isHeld = useSalonStore(
     ({window}) =>
@@ -22,18 +35,13 @@ export function useBookings(range: DateRange) {
     },
     {enabled: !isHeld, staleTime: Infinity},
   );
-  const bookings = useSalonStore(
-    useShallow(state =>
-      sortBy(
-        Object.entries(bookingsByDate(state)).flatMap(([date, ofDay]) =>
-          isWithin(date, range) ? ofDay : [],
-        ),
-        ['start', 'id'],
-      ),
-    ),
-  );
-  return {bookings, isLoading, failure, retry};
+  return {isLoading, failure, retry};
 }
+
+export const useBookings = (range: DateRange) => ({
+  bookings: useHeldBookings(range),
+  ...useFetchedDates(range),
+});
 
 /** One booking, live, of whatever date. */
 export function useBooking(id: string | undefined) {
