@@ -1,23 +1,23 @@
-import {useDeferredValue, useState} from 'react';
+import {startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
-import {CalendarGrid} from '../components/calendar/CalendarGrid';
-import {CalendarNotices} from '../components/calendar/CalendarNotices';
+import {CalendarPaper} from '../components/calendar/CalendarPaper';
 import {CalendarToolbar} from '../components/calendar/CalendarToolbar';
 import {MonthButton} from '../components/calendar/MonthButton';
-import {EmptyState} from '../components/common/EmptyState';
 import {Fab} from '../components/common/Fab';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
 import {AbsenceSheet} from '../components/rota/AbsenceSheet';
 import {describeDates} from '../components/rota/describe';
+import {turned} from '../domain/calendar/pages';
 import {formatDate} from '../domain/format';
+import type {AbsenceSubject} from '../domain/schedule/absenceDraft';
 import {preferredMember} from '../domain/team/members';
-import {addDays} from '../domain/time';
-import {type CalendarParams, useCalendar} from '../hooks/calendar/useCalendar';
+import {useBuiltPage, useCalendar} from '../hooks/calendar/useCalendar';
 import {useCalendarActions} from '../hooks/calendar/useCalendarActions';
 import {useMe} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
+import {useParamsAhead} from '../hooks/useParamsAhead';
 import type {TabScreenProps} from '../navigation/routes';
 
 export default function CalendarScreen({
@@ -27,25 +27,23 @@ export default function CalendarScreen({
   const {t} = useTranslation(['calendar', 'common']);
   const {isDesk} = useLayout();
   const me = useMe();
-  const page = useCalendar(route.params);
-  const actions = useCalendarActions();
+  const [params, setParams] = useParamsAhead(route.params, navigation);
+  const page = useCalendar(params);
+  const builtPage = useBuiltPage(page);
+  const [absenceSubject, setAbsenceSubject] = useState<AbsenceSubject>();
+  const actions = useCalendarActions(setAbsenceSubject);
   const [returnsToToday, setReturnsToToday] = useState(0);
   const {date, view, member, team} = page;
-
-  // The grid is what she waits for, so the toolbar follows it by a frame.
-  const toolbarPage = useDeferredValue(page);
   const toBlock = preferredMember(team, member?.id, me.id);
 
-  const show = useLatestCallback((params: CalendarParams) =>
-    navigation.setParams(params),
-  );
+  const show = useLatestCallback(setParams);
   const turnPage = useLatestCallback((direction: 1 | -1) =>
-    show({date: addDays(date, direction * (view === 'week' ? 7 : 1))}),
+    show({date: turned(page, direction)}),
   );
   const showToday = useLatestCallback(() => {
     // With no date of its own, the page turns by itself at midnight.
     show({date: undefined});
-    setReturnsToToday(returnsToToday + 1);
+    startTransition(() => setReturnsToToday(returnsToToday + 1));
   });
   const block = useLatestCallback(() => {
     if (toBlock) actions.block({date, member: toBlock});
@@ -81,7 +79,7 @@ export default function CalendarScreen({
         )
       }>
       <CalendarToolbar
-        page={toolbarPage}
+        page={page}
         onBlock={
           toBlock && actions.canBlock({member: toBlock}) ? block : undefined
         }
@@ -89,26 +87,17 @@ export default function CalendarScreen({
         onTurnPage={turnPage}
         onToday={showToday}
       />
-      <CalendarNotices page={page} />
-      {page.columns.length > 0 ? (
-        <CalendarGrid
-          key={[view, member?.id, returnsToToday].join()}
-          page={page}
-          actions={actions}
-          onShow={show}
-          onTurnPage={turnPage}
-        />
-      ) : (
-        <EmptyState
-          icon="calendar-remove-outline"
-          title={t('noColumn.title')}
-          hint={t('noColumn.hint')}
-        />
-      )}
-      {actions.absenceSubject && (
+      <CalendarPaper
+        page={builtPage}
+        returnsToToday={returnsToToday}
+        actions={actions}
+        onShow={show}
+        onTurnPage={turnPage}
+      />
+      {absenceSubject && (
         <AbsenceSheet
-          {...actions.absenceSubject}
-          onClose={actions.closeAbsence}
+          {...absenceSubject}
+          onClose={() => setAbsenceSubject(undefined)}
         />
       )}
     </Screen>

@@ -100,6 +100,37 @@ test('check 8: a member sees only her own column, and swipes through her days', 
   await expect(page).toHaveURL(/foglalas-adatai/);
 });
 
+test('the next page waits out of reach, stays current, and opens without a request', async ({
+  app,
+  page,
+  salon,
+}) => {
+  const {block} = diaryOf(app, salon);
+  const todays = await salon.book();
+  await app.signIn(salon.owner);
+  await app.tab('Naptár');
+  const tomorrows = await salon.book({date: '2027-03-04'});
+  const waiting = page.getByTestId(`block-${tomorrows.id}`);
+  await expect(waiting).toBeAttached();
+  await expect(block(tomorrows)).toHaveCount(0);
+  await waiting.focus();
+  await expect(waiting).not.toBeFocused();
+
+  // The two lie at the same spot, and a tap reaches the one in sight.
+  await block(todays).tap();
+  await expect(page).toHaveURL(new RegExp(todays.id));
+  await app.tap('Vissza');
+
+  const asked = [];
+  page.on('request', request => asked.push(request.method()));
+  await app.tap('Következő nap');
+  await expect(page).toHaveURL(/date=2027-03-04/);
+  await expect(block(todays)).toHaveCount(0);
+  expect(asked).not.toContain('POST');
+  await block(tomorrows).tap();
+  await expect(page).toHaveURL(new RegExp(tomorrows.id));
+});
+
 test('bookings are dragged by mouse and by touch, warned about and put back', async ({
   app,
   page,

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Animated, Platform, View} from 'react-native';
+import {Animated, Platform, StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
 import type {Column} from '../../domain/calendar/columns';
@@ -10,24 +10,25 @@ import type {
   CalendarParams,
 } from '../../hooks/calendar/useCalendar';
 import type {CalendarActions} from '../../hooks/calendar/useCalendarActions';
+import type {Size} from '../../hooks/calendar/useGrid';
 import {useGridGestures} from '../../hooks/calendar/useGridGestures';
 import {useGridPosition} from '../../hooks/calendar/useGridPosition';
 import {
   type GridViewport,
-  type Size,
   useGridViewport,
 } from '../../hooks/calendar/useGridViewport';
-import {themedStyles} from '../../hooks/useTheme';
+import type {PageContent} from '../../hooks/calendar/usePageContent';
 import {ColumnHeads} from './ColumnHeads';
 import {ColumnSheet} from './ColumnSheet';
-import {DayColumn} from './DayColumn';
 import {DragGhost} from './DragGhost';
-import {EmptyPageHint} from './EmptyPageHint';
 import {NowLine} from './NowLine';
+import {Pages} from './Pages';
 import {HourLines, RULER_WIDTH, TimeRuler} from './TimeRuler';
 
 type Props = {
   page: CalendarPage;
+  content: PageContent;
+  room: Size;
   actions: CalendarActions;
   onShow: (params: CalendarParams) => void;
   onTurnPage: (direction: 1 | -1) => void;
@@ -35,19 +36,6 @@ type Props = {
 
 const HEAD_HEIGHT = 46;
 const BAND_HEIGHT = 26;
-
-export function CalendarGrid(props: Props) {
-  const styles = useStyles();
-  const [room, setRoom] = useState<Size>();
-  return (
-    <View
-      style={styles.paper}
-      onLayout={({nativeEvent: {layout}}) => setRoom(layout)}>
-      {room && <MeasuredGrid {...props} room={room} />}
-      <EmptyPageHint page={props.page} />
-    </View>
-  );
-}
 
 /** Leaves a browser the directions it can scroll in, and the rest to swipes. */
 function browserPanning({isAtStart, isAtEnd}: GridViewport) {
@@ -58,15 +46,16 @@ function browserPanning({isAtStart, isAtEnd}: GridViewport) {
   });
 }
 
-function MeasuredGrid({
+export function CalendarGrid({
   page,
+  content,
+  room,
   actions,
   onShow,
   onTurnPage,
-  room,
-}: Props & {room: Size}) {
-  const {columns, hours, view, showsOneMember} = page;
-  const styles = useStyles();
+}: Props) {
+  const {view} = page;
+  const {hours, showsOneMember} = content;
   const [chosenColumn, setChosenColumn] = useState<Column>();
   const isSolo = showsOneMember && page.team.length <= 1;
   const headsAreDays = view === 'week' && showsOneMember;
@@ -74,13 +63,11 @@ function MeasuredGrid({
   const headHeight = isSolo && view === 'day' ? 0 : HEAD_HEIGHT;
   const top = bandHeight + headHeight;
 
-  const viewport = useGridViewport({
-    columns,
-    hours,
-    size: {width: room.width - RULER_WIDTH, height: room.height - top},
-    mustFit: showsOneMember,
+  const viewport = useGridViewport(content, {
+    width: room.width - RULER_WIDTH,
+    height: room.height - top,
   });
-  const {grid, content, across, down} = viewport;
+  const {grid, extent, across, down} = viewport;
   const openAtPresent = useGridPosition(viewport, page.date, date =>
     onShow({date}),
   );
@@ -106,7 +93,7 @@ function MeasuredGrid({
         bounces={false}
         scrollEventThrottle={1}
         onScroll={across.onScroll}
-        contentContainerStyle={[styles.sheet, {width: content.width}]}>
+        contentContainerStyle={[styles.sheet, {width: extent.width}]}>
         {top > 0 && (
           <ColumnHeads
             viewport={viewport}
@@ -136,22 +123,17 @@ function MeasuredGrid({
             <View collapsable={false} style={styles.canvas}>
               <View
                 testID="calendar-grid"
-                style={{...content, ...browserPanning(viewport)}}>
+                style={{...extent, ...browserPanning(viewport)}}>
                 <HourLines {...hours} minuteHeight={grid.minuteHeight} />
                 <NowLine grid={grid} />
-                {viewport.near.map(({column, index}) => (
-                  <DayColumn
-                    key={index}
-                    grid={grid}
-                    column={column}
-                    index={index}
-                    coloursByService={isSolo}
-                    hoursDrawn={viewport.hoursDrawn}
-                    liftedId={landing?.booking?.id}
-                    onOpen={open}
-                  />
-                ))}
-
+                <Pages
+                  {...viewport.size}
+                  page={page}
+                  near={viewport.near}
+                  coloursByService={isSolo}
+                  liftedId={landing?.booking?.id}
+                  onOpen={open}
+                />
                 {landing && <DragGhost grid={grid} landing={landing} />}
               </View>
             </View>
@@ -170,9 +152,8 @@ function MeasuredGrid({
   );
 }
 
-const useStyles = themedStyles(({colors}) => ({
-  paper: {flex: 1, flexDirection: 'row', backgroundColor: colors.card},
+const styles = StyleSheet.create({
   sheet: {flexDirection: 'column'},
   canvas: {cursor: 'pointer'},
   scroller: {flex: 1, outlineOffset: -2},
-}));
+});

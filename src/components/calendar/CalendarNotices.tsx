@@ -1,17 +1,28 @@
-import {compact} from 'es-toolkit';
+import {compact, sortBy} from 'es-toolkit';
 import {useTranslation} from 'react-i18next';
 import {formatDate, formatSpan} from '../../domain/format';
 import type {ExceptionDay} from '../../domain/model/schedule';
+import {isWithin} from '../../domain/time';
+import type {useFetchedDates} from '../../hooks/booking/useBookings';
 import type {CalendarPage} from '../../hooks/calendar/useCalendar';
+import {useSchedule} from '../../hooks/salon/useSalon';
 import {Banner} from '../common/Banner';
 import {LoadFailure} from '../common/LoadFailure';
 
-type Props = {page: CalendarPage};
+type Props = {page: CalendarPage} & ReturnType<typeof useFetchedDates>;
 
 /** Why the page is grey, or why it may not be whole. */
-export function CalendarNotices({page}: Props) {
+export function CalendarNotices({
+  page: {view, range},
+  isLoading,
+  failure,
+  retry,
+}: Props) {
   const {t} = useTranslation(['calendar', 'common']);
-  const {exceptionDays, view, isLoading, failure, retry} = page;
+  const exceptionDays = sortBy(
+    useSchedule().exceptionDays.filter(({date}) => isWithin(date, range)),
+    ['date'],
+  );
   const describe = ({date, from, to, reason}: ExceptionDay) =>
     compact([
       view === 'week' && formatDate(date, 'day'),

@@ -24,64 +24,105 @@ type Props = {
   onToday: () => void;
 };
 
-export const CalendarToolbar = memo(function CalendarToolbar({
+export function CalendarToolbar({
   page,
   onBlock,
   onShow,
   onTurnPage,
   onToday,
 }: Props) {
-  const {view, team} = page;
-  const {t} = useTranslation(['calendar', 'common']);
+  const {view, team, member} = page;
   const styles = useStyles();
   const {isDesk} = useLayout();
-  const BlockButton = isDesk ? Button : IconButton;
   // One member's week has the days as its column heads.
-  const strip = !(view === 'week' && page.showsOneMember) && (
+  const hasStrip = view === 'day' || (!member && team.length > 1);
+  const strip = hasStrip && (
     <WeekStrip page={page} onPick={day => onShow({date: day})} />
   );
   return (
     <View style={styles.toolbar}>
       <Row wrap gap="xs" justify="space-between">
-        <View style={styles.group}>
-          <IconButton
-            icon="chevron-left"
-            label={t(`previous.${view}`)}
-            onPress={() => onTurnPage(-1)}
-          />
-          <Button variant="quiet" label={t('common:today')} onPress={onToday} />
-          <IconButton
-            icon="chevron-right"
-            label={t(`next.${view}`)}
-            onPress={() => onTurnPage(1)}
-          />
-        </View>
+        <PageButtons view={view} onTurnPage={onTurnPage} onToday={onToday} />
         {isDesk && <View style={styles.strip}>{strip}</View>}
-        <View style={styles.group}>
-          {onBlock && (
-            <BlockButton
-              variant="quiet"
-              icon="coffee-outline"
-              label={t('block')}
-              onPress={onBlock}
-            />
-          )}
-          {team.length > 1 && (
-            <MemberFilter page={page} onPick={staffId => onShow({staffId})} />
-          )}
-          <SegmentedControl
-            label={t('view.label')}
-            options={[
-              {value: 'day', label: t('view.day')},
-              {value: 'week', label: t('view.week')},
-            ]}
-            value={view}
-            onChange={chosen => onShow({view: chosen})}
-            style={styles.views}
-          />
-        </View>
+        <ViewButtons
+          view={view}
+          team={team}
+          member={member}
+          onBlock={onBlock}
+          onShow={onShow}
+        />
       </Row>
       {!isDesk && strip}
+    </View>
+  );
+}
+
+type PartProps<Name extends keyof (Props & CalendarPage)> = Pick<
+  Props & CalendarPage,
+  Name
+>;
+
+const PageButtons = memo(function PageButtons({
+  view,
+  onTurnPage,
+  onToday,
+}: PartProps<'view' | 'onTurnPage' | 'onToday'>) {
+  const {t} = useTranslation(['calendar', 'common']);
+  const styles = useStyles();
+  return (
+    <View style={styles.group}>
+      <IconButton
+        icon="chevron-left"
+        label={t(`previous.${view}`)}
+        onPress={() => onTurnPage(-1)}
+      />
+      <Button variant="quiet" label={t('common:today')} onPress={onToday} />
+      <IconButton
+        icon="chevron-right"
+        label={t(`next.${view}`)}
+        onPress={() => onTurnPage(1)}
+      />
+    </View>
+  );
+});
+
+const ViewButtons = memo(function ViewButtons({
+  view,
+  team,
+  member,
+  onBlock,
+  onShow,
+}: PartProps<'view' | 'team' | 'member' | 'onBlock' | 'onShow'>) {
+  const {t} = useTranslation('calendar');
+  const styles = useStyles();
+  const BlockButton = useLayout().isDesk ? Button : IconButton;
+  return (
+    <View style={styles.group}>
+      {onBlock && (
+        <BlockButton
+          variant="quiet"
+          icon="coffee-outline"
+          label={t('block')}
+          onPress={onBlock}
+        />
+      )}
+      {team.length > 1 && (
+        <MemberFilter
+          team={team}
+          member={member}
+          onPick={staffId => onShow({staffId})}
+        />
+      )}
+      <SegmentedControl
+        label={t('view.label')}
+        options={[
+          {value: 'day', label: t('view.day')},
+          {value: 'week', label: t('view.week')},
+        ]}
+        value={view}
+        onChange={chosen => onShow({view: chosen})}
+        style={styles.views}
+      />
     </View>
   );
 });

@@ -1,17 +1,18 @@
 import {uniq, upperFirst} from 'es-toolkit';
-import {memo} from 'react';
 import {Animated, View} from 'react-native';
 import {memberTone, radii, spacing} from '../../config/tokens';
 import {holdsSlot} from '../../domain/bookings/status';
 import type {Column} from '../../domain/calendar/columns';
+import {columnsAt} from '../../domain/calendar/grid';
 import {formatDate} from '../../domain/format';
 import {guessShortName} from '../../domain/names';
 import {takesBookings} from '../../domain/team/members';
-import {calendarDay, type LocalDate} from '../../domain/time';
+import {calendarDay, type LocalDate, weekdayOf} from '../../domain/time';
 import type {GridViewport} from '../../hooks/calendar/useGridViewport';
 import {themedStyles, useTheme} from '../../hooks/useTheme';
 import {i18n} from '../../i18n';
 import {Avatar} from '../common/Avatar';
+import {memoControl} from '../common/memoControl';
 import {Text} from '../common/Text';
 import {Touchable} from '../common/Touchable';
 
@@ -41,39 +42,44 @@ export function ColumnHeads({
   onPress,
 }: Props) {
   const styles = useStyles();
-  const {
-    near,
-    grid: {columnWidth: width},
-  } = viewport;
+  const width = viewport.grid.columnWidth;
+  const near = columnsAt(viewport.grid, viewport.near);
   const bands = bandHeight > 0 ? uniq(near.map(({column}) => column.date)) : [];
   return (
     <View style={[styles.heads, {height}]}>
       {bands.map(date => (
         <DayBand
-          key={date}
+          key={weekdayOf(date)}
           viewport={viewport}
           date={date}
           isToday={date === today}
           height={bandHeight}
         />
       ))}
-      {near.map(({column, index}) => (
-        <Touchable
-          key={index}
-          aria-label={areDays ? formatDate(column.date) : column.member.name}
-          onPress={() => onPress(column)}
-          style={[styles.head, {top: bandHeight, left: index * width, width}]}>
-          {areDays ? (
-            <DayHead date={column.date} isToday={column.date === today} />
-          ) : (
-            <MemberHead
-              member={column.member}
-              summary={summaryOf(column)}
-              width={width}
-            />
-          )}
-        </Touchable>
-      ))}
+      {near.map(({column, index}) => {
+        const {date, member} = column;
+        const place = {
+          top: bandHeight,
+          left: index * width,
+          width,
+          onPress: () => onPress(column),
+        };
+        return areDays ? (
+          <DayHead
+            key={index}
+            {...place}
+            date={date}
+            isToday={date === today}
+          />
+        ) : (
+          <MemberHead
+            key={index}
+            {...place}
+            member={member}
+            summary={summaryOf(column)}
+          />
+        );
+      })}
     </View>
   );
 }
@@ -112,22 +118,37 @@ function DayBand({
   );
 }
 
-function DayHead({date, isToday}: Day) {
+type Place = {top: number; left: number; width: number; onPress: () => void};
+
+const DayHead = memoControl(function DayHead({
+  date,
+  isToday,
+  onPress,
+  ...box
+}: Day & Place) {
   const styles = useStyles();
   return (
-    <View style={[styles.day, isToday && styles.today]}>
-      <Text variant="caption" tone={isToday ? 'onFill' : 'muted'} {...oneLine}>
-        {formatDate(date, 'weekdayShort')}
-      </Text>
-      <Text
-        variant="heading"
-        tone={isToday ? 'onFill' : 'default'}
-        {...oneLine}>
-        {calendarDay(date).date()}
-      </Text>
-    </View>
+    <Touchable
+      aria-label={formatDate(date)}
+      onPress={onPress}
+      style={[styles.head, box]}>
+      <View style={[styles.day, isToday && styles.today]}>
+        <Text
+          variant="caption"
+          tone={isToday ? 'onFill' : 'muted'}
+          {...oneLine}>
+          {formatDate(date, 'weekdayShort')}
+        </Text>
+        <Text
+          variant="heading"
+          tone={isToday ? 'onFill' : 'default'}
+          {...oneLine}>
+          {calendarDay(date).date()}
+        </Text>
+      </View>
+    </Touchable>
   );
-}
+});
 
 function summaryOf({
   member,
@@ -145,17 +166,26 @@ function summaryOf({
   return t(isSalonOpen ? 'column.dayOff' : 'column.closed');
 }
 
-type MemberProps = Pick<Column, 'member'> & {summary: string; width: number};
+type MemberProps = Pick<Column, 'member'> & Place & {summary: string};
 
-const MemberHead = memo(function MemberHead({
+const MemberHead = memoControl(function MemberHead({
   member: {name, color},
   summary,
-  width,
+  onPress,
+  ...box
 }: MemberProps) {
+  const {width} = box;
   const styles = useStyles();
   const {vivid} = memberTone(useTheme(), color);
   return (
-    <View style={[styles.member, {borderColor: vivid}]}>
+    <Touchable
+      aria-label={name}
+      onPress={onPress}
+      style={[
+        styles.head,
+        styles.member,
+        {...box, width: width - 4, borderColor: vivid},
+      ]}>
       {width >= ROOM_FOR_AVATAR && (
         <Avatar name={name} colorIndex={color} size={30} />
       )}
@@ -167,7 +197,7 @@ const MemberHead = memo(function MemberHead({
           {summary}
         </Text>
       </View>
-    </View>
+    </Touchable>
   );
 });
 
@@ -197,7 +227,6 @@ const useStyles = themedStyles(({colors, tones}) => ({
   },
   today: {backgroundColor: tones.accent.fill},
   member: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -6,7 +6,7 @@ import {piecesOf, shadesOf} from '../../domain/calendar/layout';
 import {formatDate} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import type {Absence} from '../../domain/model/schedule';
-import {intersect, overlaps, type Span} from '../../domain/schedule/spans';
+import {intersect, type Span} from '../../domain/schedule/spans';
 import {toMinute} from '../../domain/time';
 import {themedStyles} from '../../hooks/useTheme';
 import {BookingBlock, NARROW} from './BookingBlock';
@@ -16,7 +16,6 @@ type Props = {
   grid: Grid;
   column: Column;
   index: number;
-  hoursDrawn: Span;
   coloursByService: boolean;
   /** The booking being dragged. */
   liftedId: string | undefined;
@@ -27,7 +26,6 @@ export const DayColumn = memo(function DayColumn({
   grid,
   column,
   index,
-  hoursDrawn,
   coloursByService,
   liftedId,
   onOpen,
@@ -42,9 +40,6 @@ export const DayColumn = memo(function DayColumn({
   const endsTeamDay =
     columns[index - 1]?.date === date &&
     (columns[index + 1]?.date ?? date) !== date;
-  const pieces = piecesOf(column.bookings).filter(piece =>
-    overlaps(piece, hoursDrawn),
-  );
 
   return (
     <View
@@ -71,7 +66,7 @@ export const DayColumn = memo(function DayColumn({
           {...boxOf(intersect(away, hours) ?? away)}
         />
       ))}
-      {pieces.map(({booking, lane, lanes, ...span}) => {
+      {piecesOf(column.bookings).map(({booking, lane, lanes, ...span}) => {
         const sinceStart = span.from - toMinute(booking.time);
         return (
           <BookingBlock

@@ -1,23 +1,23 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {radii, spacing} from '../../config/tokens';
-import type {CalendarPage} from '../../hooks/calendar/useCalendar';
+import type {Column} from '../../domain/calendar/columns';
 import {themedStyles} from '../../hooks/useTheme';
 import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';
 import {Text} from '../common/Text';
 
-type Props = {page: CalendarPage};
+type Props = {columns: readonly Column[]};
 
 /** Lies over a working page that has nothing on it, and lets taps through. */
-export function EmptyPageHint({page: {columns, isLoading, failure}}: Props) {
+export function EmptyPageHint({columns}: Props) {
   const {t} = useTranslation('calendar');
   const styles = useStyles();
   const isBlank = columns.every(
     ({bookings, away}) => bookings.length + away.length === 0,
   );
   const isWorked = columns.some(({working}) => working.length > 0);
-  if (!isBlank || !isWorked || isLoading || failure) return null;
+  if (!isBlank || !isWorked) return null;
   return (
     <View style={styles.layer}>
       <Row style={styles.hint}>

@@ -11,12 +11,11 @@ import {Sheet} from '../common/Sheet';
 import {Touchable} from '../common/Touchable';
 import {memberChoices} from '../team/memberChoices';
 
-type Props = {
-  page: CalendarPage;
+type Props = Pick<CalendarPage, 'team' | 'member'> & {
   onPick: (staffId: string | undefined) => void;
 };
 
-export function MemberFilter({page: {team, member}, onPick}: Props) {
+export function MemberFilter({team, member, onPick}: Props) {
   const {t} = useTranslation(['calendar', 'common']);
   const [isOpen, setOpen] = useState(false);
   const everyone = {

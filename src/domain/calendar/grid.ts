@@ -32,6 +32,13 @@ const toStep = (minute: Minute, round: (steps: number) => number) =>
 const takenIn = ({bookings}: Column, except?: Booking) =>
   bookings.flatMap(each => (each.id === except?.id ? [] : holdOf(each).busy));
 
+/** The columns at those of these places that the grid has. */
+export const columnsAt = ({columns}: Grid, places: readonly number[]) =>
+  places.flatMap(index => {
+    const column = columns[index];
+    return column ? {column, index} : [];
+  });
+
 /** What lies at a point, or at the nearest edge for one beyond the grid. */
 export function spotAt(grid: Grid, {x, y}: Point) {
   const {columns, hours, columnWidth, minuteHeight} = grid;

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo} from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type {Column} from '../../domain/calendar/columns';
 import type {Landing} from '../../domain/calendar/grid';
 import type {Booking} from '../../domain/model/booking';
@@ -16,46 +17,45 @@ type Place = Pick<Column, 'date' | 'member'>;
 export type CalendarActions = ReturnType<typeof useCalendarActions>;
 
 /** What taps and drags on the calendar lead to. */
-export function useCalendarActions() {
+export function useCalendarActions(edit: (subject: AbsenceSubject) => void) {
   const navigation = useNavigation();
   const me = useMe();
-  const move = useMoveBooking();
-  const [absenceSubject, setAbsenceSubject] = useState<AbsenceSubject>();
+  const move = useLatestCallback(useMoveBooking());
 
-  const openBooking = ({id}: Booking) =>
-    navigation.navigate('BookingDetail', {bookingId: id});
+  return useMemo(() => {
+    const openBooking = ({id}: Booking) =>
+      navigation.navigate('BookingDetail', {bookingId: id});
 
-  function drop({column: {date, member}, booking, from, to}: Landing) {
-    const [staffId, time] = [member.id, toClockTime(from)];
-    if (!booking) {
-      setAbsenceSubject({staffId, date, from: time, to: toClockTime(to)});
-    } else if (
-      booking.date === date &&
-      booking.time === time &&
-      booking.staffId === staffId
-    ) {
-      // It was only a slow tap.
-      openBooking(booking);
-    } else {
-      void move(booking, {date, time, staffId});
+    function drop({column: {date, member}, booking, from, to}: Landing) {
+      const [staffId, time] = [member.id, toClockTime(from)];
+      if (!booking) {
+        edit({staffId, date, from: time, to: toClockTime(to)});
+      } else if (
+        booking.date === date &&
+        booking.time === time &&
+        booking.staffId === staffId
+      ) {
+        // It was only a slow tap.
+        openBooking(booking);
+      } else {
+        void move(booking, {date, time, staffId});
+      }
     }
-  }
 
-  return {
-    openBooking,
-    drop,
-    book: ({date, member}: Partial<Place>, start?: Minute) =>
-      navigation.navigate('BookingForm', {
-        date,
-        ...(member && {staffId: member.id}),
-        ...(start !== undefined && {time: toClockTime(start)}),
-      }),
-    canBlock: ({member}: Pick<Place, 'member'>) =>
-      takesBookings(member) && canManageAbsences(me, member.id),
-    block: ({date, member}: Place) =>
-      setAbsenceSubject({staffId: member.id, date, kind: 'blocked'}),
-    absenceSubject,
-    openAbsence: (absence: Absence) => setAbsenceSubject({absence}),
-    closeAbsence: () => setAbsenceSubject(undefined),
-  };
+    return {
+      openBooking,
+      drop,
+      book: ({date, member}: Partial<Place>, start?: Minute) =>
+        navigation.navigate('BookingForm', {
+          date,
+          ...(member && {staffId: member.id}),
+          ...(start !== undefined && {time: toClockTime(start)}),
+        }),
+      canBlock: ({member}: Pick<Place, 'member'>) =>
+        takesBookings(member) && canManageAbsences(me, member.id),
+      block: ({date, member}: Place) =>
+        edit({staffId: member.id, date, kind: 'blocked'}),
+      openAbsence: (absence: Absence) => edit({absence}),
+    };
+  }, [edit, me, move, navigation]);
 }

@@ -1,12 +1,7 @@
 import {useRef} from 'react';
-import {Platform} from 'react-native';
 import {
-  type PanGestureConfig,
   type PanGestureDeactivateEvent,
   PointerType,
-  useCompetingGestures,
-  usePanGesture,
-  useTapGesture,
 } from 'react-native-gesture-handler';
 import {isOpen} from '../../domain/bookings/status';
 import type {Column} from '../../domain/calendar/columns';
@@ -16,9 +11,8 @@ import type {Minute} from '../../domain/time';
 import {useLayout} from '../useLayout';
 import {useGridDrag} from './useGridDrag';
 import type {GridViewport} from './useGridViewport';
+import {useRecognisers} from './useRecognisers';
 
-const HOLD_MS = 350;
-const SLOP = 8;
 const SWIPE = 56;
 /** A browser follows a drag with a click on whatever it began on. */
 const CLICK_FOLLOWS_MS = 100;
@@ -40,20 +34,6 @@ export function useGridGestures(
   const drag = useGridDrag(viewport);
   const pressed = useRef({x: 0, y: 0, absoluteX: 0, absoluteY: 0});
   const isGesturing = useRef(false);
-
-  const panning = (config: PanGestureConfig): PanGestureConfig => ({
-    ...config,
-    disableReanimated: true,
-    maxPointers: 1,
-    onBegin: event => {
-      pressed.current = event;
-    },
-    onUpdate: ({absoluteX, absoluteY}) =>
-      drag.carry({
-        x: absoluteX - pressed.current.absoluteX,
-        y: absoluteY - pressed.current.absoluteY,
-      }),
-  });
 
   function turnPage({translationX, translationY}: PanGestureDeactivateEvent) {
     if (Math.abs(translationX) < Math.max(SWIPE, Math.abs(translationY)))
@@ -88,41 +68,25 @@ export function useGridGestures(
     }
   }
 
-  const hold = usePanGesture(
-    panning({
-      activateAfterLongPress: HOLD_MS,
-      onActivate: () => pickUp({alsoGaps: true}),
-      onDeactivate: event => release(event),
-    }),
-  );
-
-  const swipe = usePanGesture(
-    panning({
-      // A browser keeps the touches that it scrolls with to itself.
-      ...(Platform.OS === 'web'
-        ? {minDistance: 2 * SLOP}
-        : {
-            enabled: isAtStart || isAtEnd,
-            activeOffsetX: [
-              isAtEnd ? -SLOP : -Number.MAX_SAFE_INTEGER,
-              isAtStart ? SLOP : Number.MAX_SAFE_INTEGER,
-            ],
-            failOffsetY: [-SLOP, SLOP],
-          }),
-      onActivate: ({pointerType}) => {
-        isGesturing.current = true;
-        // At a desk, a mouse drags without holding first.
-        if (isDesk && pointerType === PointerType.MOUSE)
-          pickUp({alsoGaps: false});
-      },
-      onDeactivate: event => release(event, turnPage),
-    }),
-  );
-
-  const tap = useTapGesture({
-    disableReanimated: true,
-    maxDistance: SLOP,
-    onActivate: point => {
+  const gesture = useRecognisers(viewport, {
+    press: event => {
+      pressed.current = event;
+    },
+    carry: ({absoluteX, absoluteY}) =>
+      drag.carry({
+        x: absoluteX - pressed.current.absoluteX,
+        y: absoluteY - pressed.current.absoluteY,
+      }),
+    hold: () => pickUp({alsoGaps: true}),
+    endHold: event => release(event),
+    swipe: ({pointerType}) => {
+      isGesturing.current = true;
+      // At a desk, a mouse drags without holding first.
+      if (isDesk && pointerType === PointerType.MOUSE)
+        pickUp({alsoGaps: false});
+    },
+    endSwipe: event => release(event, turnPage),
+    tap: point => {
       const spot = spotAt(grid, point);
       if (!spot || spot.booking || spot.absence) return;
       if (!takesBookings(spot.column.member)) return;
@@ -134,7 +98,7 @@ export function useGridGestures(
   });
 
   return {
-    gesture: useCompetingGestures(hold, swipe, tap),
+    gesture,
     landing: drag.landing,
     isGesturing: () => isGesturing.current,
   };

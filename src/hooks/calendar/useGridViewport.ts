@@ -1,47 +1,26 @@
-import {clamp} from 'es-toolkit';
-import {useDeferredValue, useMemo, useSyncExternalStore} from 'react';
-import type {Grid} from '../../domain/calendar/grid';
+import {clamp, range} from 'es-toolkit';
+import {useMemo, useSyncExternalStore} from 'react';
 import {useContentPadding} from '../useContentPadding';
-import {useLayout} from '../useLayout';
+import {type Size, useGrid} from './useGrid';
+import type {PageContent} from './usePageContent';
 import {useScrollAxis} from './useScrollAxis';
 
-export type Size = {width: number; height: number};
 export type GridViewport = ReturnType<typeof useGridViewport>;
 
-/** Narrower than this, columns stop sharing the width and scroll. */
-const NARROWEST_COLUMN = 84;
-const SCROLLING_COLUMN = 102;
-/** Half an hour fits a thumb on a phone, and two lines at a desk. */
-const LEAST_HOUR_HEIGHT = {phone: 92, desk: 68};
-
-type Layout = Pick<Grid, 'columns' | 'hours'> & {size: Size; mustFit: boolean};
-
-/** Scales the columns to the room they have, and knows which are in sight. */
-export function useGridViewport({columns, hours, size, mustFit}: Layout) {
-  const {isDesk} = useLayout();
+/** Scrolls a page's grid within its room, and knows which columns are in sight. */
+export function useGridViewport(content: PageContent, size: Size) {
   const {paddingBottom: footRoom} = useContentPadding();
   const across = useScrollAxis('x');
   const down = useScrollAxis('y');
-
-  const share = size.width / columns.length;
-  const columnWidth =
-    mustFit || share >= NARROWEST_COLUMN ? share : SCROLLING_COLUMN;
-  const minutes = hours.to - hours.from;
-  const minuteHeight = Math.max(
-    LEAST_HOUR_HEIGHT[isDesk ? 'desk' : 'phone'] / 60,
-    (size.height - footRoom) / minutes,
-  );
-  const grid: Grid = useMemo(
-    () => ({columns, hours, columnWidth, minuteHeight}),
-    [columns, hours, columnWidth, minuteHeight],
-  );
-  const content = {
+  const grid = useGrid(content, size);
+  const {columns, hours, columnWidth, minuteHeight} = grid;
+  const extent = {
     width: columnWidth * columns.length,
-    height: minuteHeight * minutes,
+    height: minuteHeight * (hours.to - hours.from),
   };
   const reach = {
-    x: content.width - size.width,
-    y: content.height + footRoom - size.height,
+    x: extent.width - size.width,
+    y: extent.height + footRoom - size.height,
   };
 
   const leftmost = useSyncExternalStore(across.subscribe, () =>
@@ -55,31 +34,22 @@ export function useGridViewport({columns, hours, size, mustFit}: Layout) {
     across.subscribe,
     () => across.offset() > reach.x - 1,
   );
-  // A new page first paints what is in sight, and its surroundings just after.
-  const firstDate = columns[0]?.date;
-  const isSettled = useDeferredValue(firstDate) === firstDate;
-  const spare = isSettled ? 1 : 0;
-  const end = isSettled
-    ? (leftmost + 1) * columnWidth + size.width
-    : across.offset() + size.width;
-  const near = columns
-    .map((column, index) => ({column, index}))
-    .slice(Math.max(0, leftmost - spare), Math.ceil(end / columnWidth) + spare);
-  const topMinute = hours.from + down.offset() / minuteHeight;
-  const hoursDrawn = isSettled
-    ? hours
-    : {from: topMinute, to: topMinute + size.height / minuteHeight};
+  const inSight = Math.ceil(size.width / columnWidth) + 1;
+  /** The places of the columns in sight, and of one more on either side. */
+  const near = useMemo(
+    () => range(leftmost - 1, leftmost + inSight + 1),
+    [leftmost, inSight],
+  );
 
   return {
     grid,
     size,
-    content,
+    extent,
     reach,
     footRoom,
     across,
     down,
     near,
-    hoursDrawn,
     isAtStart,
     isAtEnd,
   };

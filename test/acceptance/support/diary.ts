@@ -5,7 +5,8 @@ export function diaryOf(app, salon) {
   const {page} = app;
   return {
     card: ({id}) => page.getByTestId(`booking-${id}`),
-    block: ({id}) => page.getByTestId(`block-${id}`),
+    block: ({id}) =>
+      page.getByRole('button').and(page.getByTestId(`block-${id}`)),
     row: ({id}) =>
       page.getByTestId(`booking-row-${id}`).filter({visible: true}),
 
