@@ -86,8 +86,7 @@ export default function BookingListScreen({
         </>
       }>
       <BookingDays
-        // Another filter is another list, which starts at its top.
-        key={JSON.stringify([filter, query])}
+        filterKey={JSON.stringify([filter, query])}
         {...list}
         direction={directionOf(filter)}
         empty={empty}

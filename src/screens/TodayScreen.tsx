@@ -1,4 +1,5 @@
-import {useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {memo, useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../components/common/IconButton';
@@ -15,24 +16,35 @@ import {MemberChips} from '../components/today/MemberChips';
 import {QueueGroup} from '../components/today/QueueGroup';
 import {greetingName} from '../domain/diary/greeting';
 import {formatDate} from '../domain/format';
-import {useBooking} from '../hooks/booking/useBookings';
-import {useDayQueue} from '../hooks/booking/useDayQueue';
+import type {Booking} from '../domain/model/booking';
+import {useDayBookings, useDayQueue} from '../hooks/booking/useDayQueue';
 import {useColumns, useMe} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
 import {useToday} from '../hooks/useNow';
-import type {TabScreenProps} from '../navigation/routes';
 
-export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
+/** A changed card shows it at once, and the day is put in order just after. */
+export default function TodayScreen() {
+  const bookings = useDayBookings();
+  return (
+    <>
+      <Day bookings={useDeferredValue(bookings)} />
+      <TapShield arrangement={bookings.map(({status}) => status).join()} />
+    </>
+  );
+}
+
+const Day = memo(function Day({bookings}: {bookings: readonly Booking[]}) {
+  const navigation = useNavigation();
   const {t} = useTranslation(['today', 'common']);
   const me = useMe();
   const today = useToday();
   const columns = useColumns();
   const [chosenId, setChosenId] = useState<string>();
   const staffId = columns.find(({id}) => id === chosenId)?.id;
-  const {queue, visitsByMember} = useDayQueue(staffId);
+  const {queue, visitsByMember} = useDayQueue(bookings, staffId);
   const [finishedId, setFinishedId] = useState<string>();
-  const {booking: finished} = useBooking(finishedId);
-  const isAtTill = finished?.status === 'done' && finished.date === today;
+  const finished = bookings.find(({id}) => id === finishedId);
+  const isAtTill = finished?.status === 'done';
   const isCrowded = !useLayout().isDesk && isAtTill;
   const addButtons = <AddGuestButtons staffId={staffId} />;
   const hasVisits = queue.visits.length > 0;
@@ -59,20 +71,15 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
         )
       }
       fab={
-        <>
-          <ActionDock>
-            {isAtTill && (
-              <JustFinishedCard
-                booking={finished}
-                onClose={() => setFinishedId(undefined)}
-              />
-            )}
-            {!isCrowded && addButtons}
-          </ActionDock>
-          <TapShield
-            arrangement={queue.visits.map(({status}) => status).join()}
-          />
-        </>
+        <ActionDock>
+          {isAtTill && (
+            <JustFinishedCard
+              booking={finished}
+              onClose={() => setFinishedId(undefined)}
+            />
+          )}
+          {!isCrowded && addButtons}
+        </ActionDock>
       }>
       <DayHead queue={queue} />
       {hasVisits && <DayBoard queue={queue} onFinished={setFinishedId} />}
@@ -83,6 +90,6 @@ export default function TodayScreen({navigation}: TabScreenProps<'Today'>) {
       {isAtTill && <View style={styles.underTill} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({underTill: {height: 170}});

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import {holdsSlot} from '../../domain/bookings/status';
 import {serviceNamesOf} from '../../domain/diary/describe';
@@ -32,11 +31,7 @@ type Props = {
 };
 
 /** A booking with its next steps. Tapping it opens the detail. */
-export const BookingCard = memo(function BookingCard({
-  booking,
-  showDate,
-  onFinished,
-}: Props) {
+export function BookingCard({booking, showDate, onFinished}: Props) {
   const {t} = useTranslation('booking');
   const navigation = useNavigation();
   const fullName = useGuestName(booking);
@@ -71,6 +66,7 @@ export const BookingCard = memo(function BookingCard({
       tab={tab}
       actions={actions}
       testID={`booking-${id}`}
+      style={styles.card}
       contentStyle={styles.content}
       onPress={() => navigation.navigate('BookingDetail', {bookingId: id})}>
       <Row wrap style={styles.when}>
@@ -111,9 +107,14 @@ export const BookingCard = memo(function BookingCard({
       <IconLine icon="note-text-outline" text={booking.note} lines={2} />
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  // A browser then neither lays out nor paints those that are far out of sight.
+  card: Platform.select<object>({
+    web: {contentVisibility: 'auto', containIntrinsicHeight: 'auto 154px'},
+    default: {},
+  }),
   content: {gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 14},
   // Keeps clear of the status tab.
   when: {marginRight: 100, rowGap: 0},

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isFarOff, likelySteps, type Step} from '../../domain/diary/steps';
 import type {Booking} from '../../domain/model/booking';
@@ -31,7 +31,7 @@ export function StepButtons({booking, inCard = false, onFinished}: Props) {
   function take(step: Step) {
     if (step === 'declined') setDeclining(true);
     else setStatus(booking, step);
-    if (step === 'done') onFinished?.(booking.id);
+    if (step === 'done') startTransition(() => onFinished?.(booking.id));
   }
 
   return (

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {suggestedStarts} from '../../domain/calendar/suggestions';
@@ -23,13 +24,12 @@ type Props = {
   onPick: (date: LocalDate, time: ClockTime) => void;
 };
 
-export function FreeTimeChips({
-  form: {draft, member, lines},
-  from,
-  onPick,
-}: Props) {
+export function FreeTimeChips({form, from, onPick}: Props) {
   const {t} = useTranslation(['bookingForm', 'common']);
   const today = useToday();
+  const {draft} = form;
+  const member = useDeferredValue(form.member);
+  const lines = useDeferredValue(form.lines);
   const {days, isLoading, failure} = useFreeTimes({
     member,
     lines,

@@ -9,6 +9,7 @@ import type {Booking} from '../../domain/model/booking';
 import type {LocalDate} from '../../domain/time';
 import type {useBookingList} from '../../hooks/booking/useBookingList';
 import {useContentPadding} from '../../hooks/useContentPadding';
+import {useListFromTop} from '../../hooks/useListFromTop';
 import {useToday} from '../../hooks/useNow';
 import {BookingRow} from '../booking/BookingRow';
 import {Button} from '../common/Button';
@@ -18,16 +19,27 @@ import {Skeleton} from '../common/Skeleton';
 import {Tag} from '../common/Tag';
 import {Text} from '../common/Text';
 
-type Props = ReturnType<typeof useBookingList> & {
+type List = ReturnType<typeof useBookingList>;
+
+type Props = List & {
+  filterKey: string;
   direction: Direction;
   empty: ReactElement;
 };
 
-export function BookingDays({bookings, direction, empty, ...pages}: Props) {
+export function BookingDays({
+  bookings,
+  filterKey,
+  direction,
+  empty,
+  ...pages
+}: Props) {
   const padding = useContentPadding();
+  const list = useListFromTop<Booking | LocalDate>(filterKey);
   const mayHaveMore = !!pages.cursor && !pages.failure;
   return (
     <FlashList
+      ref={list}
       data={rowsOf(bookings, direction)}
       keyExtractor={row => (typeof row === 'string' ? row : row.id)}
       getItemType={row => typeof row}
@@ -70,7 +82,7 @@ function ListEnd({
   isLoading,
   failure,
   loadMore,
-}: Omit<Props, 'bookings' | 'direction' | 'empty'>) {
+}: Omit<List, 'bookings'>) {
   const {t} = useTranslation('bookingList');
   if (isLoading) return <Skeleton rows={2} />;
   if (failure) {

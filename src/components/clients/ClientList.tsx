@@ -1,16 +1,16 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
-import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Client} from '../../domain/model/client';
 import {useContentPadding} from '../../hooks/useContentPadding';
+import {useListFromTop} from '../../hooks/useListFromTop';
 import {useToday} from '../../hooks/useNow';
 import {Text} from '../common/Text';
 import {ClientRow} from './ClientRow';
 
 type Props = {
   clients: readonly Client[];
-  /** What the clients were chosen by. A new one starts from the top. */
   filterKey: string;
   hint?: string;
   empty: ReactElement;
@@ -34,11 +34,7 @@ export function ClientList({
 }: Props) {
   const today = useToday();
   const {paddingBottom} = useContentPadding({hasFab});
-  const list = useRef<FlashListRef<Client>>(null);
-  useEffect(
-    () => list.current?.scrollToOffset({offset: 0, animated: false}),
-    [filterKey],
-  );
+  const list = useListFromTop<Client>(filterKey);
 
   return (
     <FlashList

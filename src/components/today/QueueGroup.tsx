@@ -1,10 +1,11 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Booking} from '../../domain/model/booking';
-import {BookingCard} from '../booking/BookingCard';
+import {useSettled} from '../../hooks/useSettled';
 import {Button} from '../common/Button';
-import {Lane, Lanes} from '../common/Lanes';
+import {Lanes} from '../common/Lanes';
 import {Section} from '../common/Section';
+import {QueueCard} from './QueueCard';
 
 type Props = {
   title: string;
@@ -30,7 +31,7 @@ export function QueueGroup({
   const {t} = useTranslation('today');
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? bookings : bookings.slice(0, limit);
-  const drawn = useDeferredValue(Infinity, FIRST_CARDS);
+  const drawn = useSettled(Infinity, FIRST_CARDS);
   if (bookings.length === 0) {
     return emptyHint ? (
       <Section title={title} count={0} hint={emptyHint} />
@@ -40,9 +41,7 @@ export function QueueGroup({
     <Section title={title} count={bookings.length}>
       <Lanes>
         {shown.slice(0, drawn).map(booking => (
-          <Lane key={booking.id}>
-            <BookingCard booking={booking} {...card} />
-          </Lane>
+          <QueueCard key={booking.id} bookingId={booking.id} {...card} />
         ))}
       </Lanes>
       {shown.length < bookings.length && (

@@ -1,5 +1,5 @@
 import {countBy} from 'es-toolkit';
-import {useShallow} from 'zustand/react/shallow';
+import {useMemo} from 'react';
 import {ALL_DATES} from '../../domain/diary/listFilter';
 import {
   concernsDay,
@@ -17,14 +17,22 @@ const UNFINISHED = bookingStatus.options.filter(isUnfinished);
 const ofMember = (bookings: Iterable<Booking>, staffId: string | undefined) =>
   [...bookings].filter(booking => !staffId || booking.staffId === staffId);
 
-/** All that Today shows, of one member or of everyone. */
-export function useDayQueue(staffId: string | undefined) {
+/** The bookings that Today is made of. */
+export function useDayBookings() {
   const today = useToday();
-  const all = useSalonStore(
-    useShallow(({bookings}) =>
-      [...bookings.values()].filter(booking => concernsDay(booking, today)),
-    ),
+  const bookings = useSalonStore(state => state.bookings);
+  return useMemo(
+    () => [...bookings.values()].filter(booking => concernsDay(booking, today)),
+    [bookings, today],
   );
+}
+
+/** All that Today shows, of one member or of everyone. */
+export function useDayQueue(
+  all: readonly Booking[],
+  staffId: string | undefined,
+) {
+  const today = useToday();
   const whole = queueOf(all, today);
 
   useBookingPages({...ALL_DATES, from: today}, {statuses: ['pending']}, true);
