@@ -7,20 +7,18 @@ import {strictestRules} from '../domain/clients/sharedNumber';
 import type {CheckedInput} from '../domain/operations';
 import {isRefusal} from '../domain/refusal';
 import {clientsApi} from '../services/api/clientsApi';
-import {receive, useSalonStore} from './salonStore';
+import {keeping} from './keeping';
+import {useSalonStore} from './salonStore';
 
 /** Sends the fields that differ from what the editor saw. */
 async function update(id: string, seen: CardDetails, typed: CardDetails) {
   const edit = editBetween(seen, typed);
-  if (!edit) return;
-  const {client} = await clientsApi.update({id, ...edit});
-  receive('clients', [client]);
+  if (edit) await keeping(clientsApi.update)({id, ...edit});
 }
 
 async function create(input: CheckedInput<'client.create'>) {
   try {
-    const {client} = await clientsApi.create(input);
-    receive('clients', [client]);
+    await keeping(clientsApi.create)(input);
   } catch (error) {
     const saved = useSalonStore.getState().clients.get(input.id);
     if (!saved || !isRefusal(error, 'already_saved')) throw error;

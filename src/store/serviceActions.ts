@@ -1,12 +1,10 @@
 import {servicesApi} from '../services/api/servicesApi';
 import {keeping} from './keeping';
 
-const kept = keeping('services');
-
 export const serviceActions = {
-  create: kept(servicesApi.create),
-  createMany: kept(servicesApi.createMany),
-  update: kept(servicesApi.update),
-  setArchived: kept(servicesApi.setArchived),
-  reorder: kept(servicesApi.reorder),
+  create: keeping(servicesApi.create),
+  createMany: keeping(servicesApi.createMany),
+  update: keeping(servicesApi.update),
+  setArchived: keeping(servicesApi.setArchived),
+  reorder: keeping(servicesApi.reorder),
 };

@@ -9,7 +9,7 @@ import type {Booking} from '../../domain/model/booking';
 import {visitSpan} from '../../domain/schedule/footprint';
 import {useGuestName, useShortName} from '../../hooks/booking/useGuestName';
 import {useClient} from '../../hooks/clients/useClient';
-import {reachOut} from '../../store/reachOut';
+import {reachOut} from '../../hooks/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';

@@ -6,7 +6,7 @@ import type {Client} from '../../domain/model/client';
 import {formatPhone} from '../../domain/phones';
 import {useGuestName} from '../../hooks/booking/useGuestName';
 import {useClient} from '../../hooks/clients/useClient';
-import {reachOut} from '../../store/reachOut';
+import {reachOut} from '../../hooks/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Button} from '../common/Button';
 import {Card} from '../common/Card';

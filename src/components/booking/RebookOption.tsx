@@ -6,7 +6,7 @@ import type {RebookingOption} from '../../domain/diary/rebooking';
 import {formatTime} from '../../domain/format';
 import type {ClockTime} from '../../domain/time';
 import {useTheme} from '../../hooks/useTheme';
-import {clashText} from '../../store/clashWarning';
+import {clashText} from '../../hooks/booking/clashWarning';
 import {Button} from '../common/Button';
 import {Icon} from '../common/Icon';
 import {Row} from '../common/Row';

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import type {Client} from '../../domain/model/client';
-import {reachOut} from '../../store/reachOut';
+import {reachOut} from '../../hooks/reachOut';
 import {Button} from '../common/Button';
 import {IconButton} from '../common/IconButton';
 import {Row} from '../common/Row';

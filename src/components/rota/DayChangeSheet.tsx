@@ -23,7 +23,7 @@ export function DayChangeSheet({staffId, day, onClose}: Props) {
   const [shift, setShift] = useState(initial);
   const {date, exception} = day;
 
-  const change = (write: () => Promise<void>) =>
+  const change = (write: () => Promise<unknown>) =>
     changeSchedule({staffId, from: date, to: date}, async () => {
       await write();
       showSaved();

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {wouldText} from '../../domain/messages/wouldText';
 import type {BookingChange} from '../../domain/model/booking';
 import {useClient} from '../../hooks/clients/useClient';
-import {reachOut} from '../../store/reachOut';
+import {reachOut} from '../../hooks/reachOut';
 import {BookingRow} from '../booking/BookingRow';
 import {Button} from '../common/Button';
 import {IconLine} from '../common/IconLine';

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {Staff} from '../../domain/model/staff';
 import {formatPhone} from '../../domain/phones';
-import {reachOut} from '../../store/reachOut';
+import {reachOut} from '../../hooks/reachOut';
 import {Avatar} from '../common/Avatar';
 import {Card} from '../common/Card';
 import {IconButton} from '../common/IconButton';

@@ -4,7 +4,7 @@ import type {Booking, Payment} from '../../domain/model/booking';
 import {refuse} from '../../domain/refusal';
 import {bookingActions} from '../../store/bookingActions';
 import {changeAhead} from '../../store/changeAhead';
-import {withClashWarning} from '../../store/clashWarning';
+import {withClashWarning} from './clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {showToast} from '../../utils/toast';
 import {useBookingFailure} from './useBookingFailure';

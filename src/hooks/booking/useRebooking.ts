@@ -8,7 +8,7 @@ import {rebookingOptions, rebookingRange} from '../../domain/diary/rebooking';
 import type {Booking} from '../../domain/model/booking';
 import {holdOf, occupancyOf} from '../../domain/schedule/occupancy';
 import {bookingActions} from '../../store/bookingActions';
-import {withClashWarning} from '../../store/clashWarning';
+import {withClashWarning} from './clashWarning';
 import {newId} from '../../utils/newId';
 import {showToast} from '../../utils/toast';
 import {useSchedule} from '../salon/useSalon';

@@ -7,7 +7,7 @@ import type {Booking} from '../../domain/model/booking';
 import type {InputOf} from '../../domain/operations';
 import {isRefusal, type RefusalCode} from '../../domain/refusal';
 import {bookingActions} from '../../store/bookingActions';
-import {type ClashChoice, withClashWarning} from '../../store/clashWarning';
+import {type ClashChoice, withClashWarning} from '../booking/clashWarning';
 import {showToast} from '../../utils/toast';
 
 export type SeriesScope = 'one' | 'following';

@@ -6,7 +6,7 @@ import {formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {bookingActions} from '../../store/bookingActions';
 import {changeAhead} from '../../store/changeAhead';
-import {withClashWarning} from '../../store/clashWarning';
+import {withClashWarning} from '../booking/clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {showToast, undoAction} from '../../utils/toast';
 import {useBookingFailure} from '../booking/useBookingFailure';

@@ -8,7 +8,7 @@ import {keeping} from '../../store/keeping';
 
 type Job = {cards: CardDetails[]; from: number};
 
-const importCards = keeping('clients')(transferApi.import);
+const importCards = keeping(transferApi.import);
 
 /** Sends cards a chunk at a time, and after a failure goes on where it stopped. */
 export function useImportRun() {

@@ -1,14 +1,14 @@
 import {groupBy, uniq} from 'es-toolkit';
-import type {ClashPolicy} from '../domain/bookings/placement';
-import {formatDate, formatSpan} from '../domain/format';
-import {isRefusal, type Refusal} from '../domain/refusal';
-import {type Clash, clash} from '../domain/schedule/clashes';
-import {visitSpan} from '../domain/schedule/footprint';
-import {WHOLE_DAY} from '../domain/schedule/hours';
-import {contains} from '../domain/schedule/spans';
-import {i18n} from '../i18n';
-import {askToConfirm, type Question} from '../utils/confirm';
-import {useSalonStore} from './salonStore';
+import type {ClashPolicy} from '../../domain/bookings/placement';
+import {formatDate, formatSpan} from '../../domain/format';
+import {isRefusal, type Refusal} from '../../domain/refusal';
+import {type Clash, clash} from '../../domain/schedule/clashes';
+import {visitSpan} from '../../domain/schedule/footprint';
+import {WHOLE_DAY} from '../../domain/schedule/hours';
+import {contains} from '../../domain/schedule/spans';
+import {i18n} from '../../i18n';
+import {askToConfirm, type Question} from '../../utils/confirm';
+import {useSalonStore} from '../../store/salonStore';
 
 export type ClashChoice = Pick<ClashPolicy, 'override' | 'skipClashes'>;
 
