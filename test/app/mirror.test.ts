@@ -1,9 +1,11 @@
 import {omit, range, sortBy} from 'es-toolkit';
+import {z} from 'zod';
 import {newClient} from '../../src/domain/clients/cards';
+import {syncedSchemas} from '../../src/domain/model/synced';
 import {windowAround} from '../../src/domain/syncWindow';
 import {addDays} from '../../src/domain/time';
 import {provideServices} from '../../src/services';
-import {mirror} from '../../src/services/storage/mirror';
+import {COPY_VERSION, mirror} from '../../src/services/storage/mirror';
 import {receive, useSalonStore} from '../../src/store/salonStore';
 import {TODAY} from '../fakes/clock';
 import {sampleBooking} from '../fakes/sampleBooking';
@@ -88,6 +90,26 @@ test.each([
   rows['mirror/clients/0'] = text;
   expect(await mirror.read(RITA)).toBeNull();
   expect(rows).toEqual({});
+});
+
+test.each([
+  ['opens', undefined, copyWith([card(1)])],
+  ['is thrown away', 2, null],
+])('a copy %s if its version is %s', async (_, version, copy) => {
+  await storeOneCard();
+  const head = JSON.parse(rows['mirror/head']);
+  rows['mirror/head'] = JSON.stringify({...head, version});
+  expect(await mirror.read(RITA)).toEqual(copy);
+});
+
+test('a new field in a synced record comes with a new version of the copy', () => {
+  let fields = 0;
+  z.toJSONSchema(z.union(Object.values(syncedSchemas)), {
+    io: 'input',
+    override: ({jsonSchema: {properties = {}}}) =>
+      (fields += Object.keys(properties).length),
+  });
+  expect({COPY_VERSION, fields}).toEqual({COPY_VERSION: 1, fields: 157});
 });
 
 test('a full store is emptied, and not left with a deleted guest', async () => {

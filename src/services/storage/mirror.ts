@@ -20,6 +20,12 @@ const HEAD_KEY = `${PREFIX}head`;
 /** The SQLite of older Androids takes fewer than a thousand in a statement. */
 const KEYS_AT_ONCE = 500;
 
+/**
+ * Rises whenever a synced record gains a field. An older release drops fields
+ * that it does not know, so a copy of its making has to be fetched again.
+ */
+export const COPY_VERSION = 1;
+
 const summary = z.object({
   owner: identity,
   salon,
@@ -35,15 +41,21 @@ const summary = z.object({
  * a second tab has left half changed therefore never passes for whole.
  */
 const head = z
-  .object({summary, fingerprints: z.record(z.string(), z.number())})
+  .object({
+    version: z.number().default(1),
+    summary,
+    fingerprints: z.record(z.string(), z.number()),
+  })
   .nullable();
 
 type Fingerprints = Record<string, number>;
 
 export type SalonCopy = z.infer<typeof summary> & {records: Records};
 
-const readHead = async () =>
-  parseStored(head, await device().storage.getItem(HEAD_KEY));
+async function readHead() {
+  const stored = parseStored(head, await device().storage.getItem(HEAD_KEY));
+  return stored?.version === COPY_VERSION ? stored : null;
+}
 
 const storedKeys = async () =>
   (await device().storage.getAllKeys()).filter(key => key.startsWith(PREFIX));
@@ -114,7 +126,11 @@ async function write({records, ...rest}: SalonCopy) {
   }
   await device().storage.setMany({
     ...changed,
-    [HEAD_KEY]: JSON.stringify({summary: rest, fingerprints}),
+    [HEAD_KEY]: JSON.stringify({
+      version: COPY_VERSION,
+      summary: rest,
+      fingerprints,
+    }),
   });
   await remove(
     difference([...present], [HEAD_KEY, ...Object.keys(fingerprints)]),
