@@ -125,6 +125,30 @@ test('Back, reload and a lost answer lose nothing and book nothing twice', async
   ]);
 });
 
+test('after a lost answer, choosing another time shows the booking that she has', async ({
+  guest,
+  page,
+  salon,
+}) => {
+  const phone = newPhone();
+  await guest.open(salon.slug);
+  await guest.chooseServices('Szárítás');
+  await guest.tap(guest.day(FRIDAY));
+  await guest.tap('11:00');
+  await guest.askForCode(phone);
+  await onNextCall(page, 'booking.create', loseAnswer);
+  await guest.enterCode(phone);
+  await expect(page.getByRole('alert')).toContainText('Nem értük el');
+
+  await guest.tap('Vissza');
+  await page.reload();
+  await guest.tap('14:00');
+  await guest.tap('Foglalás');
+  await expect(page.getByRole('alert')).toContainText('újat nem foglaltunk');
+  await expect(page.getByText(/11:00/)).toBeVisible();
+  expect(await salon.stored('bookings')).toMatchObject([{time: '11:00'}]);
+});
+
 test('a raised price is shown first, and a time just gone gives way to the nearest', async ({
   guest,
   page,

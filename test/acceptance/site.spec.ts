@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {fakerHU as faker} from '@faker-js/faker';
 import {range, sumBy} from 'es-toolkit';
+import {TODAY} from '../fakes/clock';
 import {verifiedGuest} from '../support/guest';
 import {openSalon} from '../support/salon';
 import {expectAccessible} from './support/app';
@@ -70,6 +71,23 @@ test('names stay text, and the page holds no client and no contact of a member',
   );
   expect(await file.text()).toContain(
     'SUMMARY:</script><b id="x">"A&B"\\; {{name}}\\, $&',
+  );
+});
+
+test('on a closed day, the opening hours do not say that today is open', async ({
+  guest,
+  page,
+  salon,
+}) => {
+  await salon.owner.call('exceptionDay.set', {
+    date: TODAY,
+    closed: true,
+    reason: 'Leltár',
+  });
+  await guest.open(salon.slug);
+  await expect(page.locator('.hours')).toContainText(
+    'kedd9:00–18:00szerdazárva',
+    {ignoreCase: true},
   );
 });
 

@@ -2,26 +2,27 @@
 import {formatSpan, formatWeekday} from '../../../src/domain/format';
 import type {Salon} from '../../../src/domain/model/salon';
 import {formatPhone} from '../../../src/domain/phones';
-import {type LocalDate, weekdayOf, WEEKDAYS} from '../../../src/domain/time';
+import type {SalonDay} from '../../../src/domain/schedule/hours';
+import {weekdayOf, WEEKDAYS} from '../../../src/domain/time';
 import page from '../../../src/i18n/locales/hu/page.json';
 import {Icon} from '../components/Icon';
 import {deadlineText, placeOf} from './salonFacts';
 
 const texts = page.salon;
 
-type Props = {salon: Salon; today: LocalDate};
+type Props = {salon: Salon; today: SalonDay};
 
 function Hours({salon, today}: Props) {
   return (
     <dl class="hours">
       {WEEKDAYS.map(weekday => {
         const day = salon.hours.find(each => each.weekday === weekday);
+        const isToday = weekday === weekdayOf(today.date);
+        const open = isToday ? today.open : day?.isOpen && day;
         return (
-          <div
-            key={weekday}
-            class={weekday === weekdayOf(today) ? 'now' : undefined}>
+          <div key={weekday} class={isToday ? 'now' : undefined}>
             <dt>{formatWeekday(weekday)}</dt>
-            <dd>{day?.isOpen ? formatSpan(day) : texts.closed}</dd>
+            <dd>{open ? formatSpan(open) : texts.closed}</dd>
           </div>
         );
       })}

@@ -78,7 +78,7 @@ function Frame({
       </Hero>
       <div class="column sheets">
         <main class="card stack">{children}</main>
-        <SalonInfo salon={salon} today={today.date} />
+        <SalonInfo salon={salon} today={today} />
       </div>
     </>
   );

@@ -5,7 +5,7 @@ import type {RefusalCode} from '../../../src/domain/refusal';
 import {ask, Failure, requestCode, toFailure, verifyCode} from '../api';
 import type {LinkedBooking} from '../boot';
 import {usePage} from './usePage';
-import {useSession} from './useSession';
+import {useSession, type Wanted} from './useSession';
 import type {Steps} from './useSteps';
 import type {Visit} from './useVisit';
 
@@ -18,13 +18,16 @@ const OFF_THE_MENU: RefusalCode[] = [
   'nobody_offers',
 ];
 
+/** `isEarlier` if it is not what she asked for last, but an earlier try. */
+export type Booked = LinkedBooking & {isEarlier: boolean};
+
 const newId = () => crypto.getRandomValues(new Uint32Array(4)).join('x');
 
 /** Takes the guest from her name and number, through the code, to a booking. */
 export function useCheckout(steps: Steps, visit: Visit, onGone: () => void) {
   const {base, salon, texts} = usePage();
   const {isRestored, session, remember} = useSession();
-  const [booked, setBooked] = useState<LinkedBooking>();
+  const [booked, setBooked] = useState<Booked>();
   const {fullName, phone, smsOptIn, codeSent, verified, sent} = session;
   const recipient = {slug: salon.slug, contact: phone};
   const token = verified?.phone === phone ? verified.token : undefined;
@@ -37,17 +40,30 @@ export function useCheckout(steps: Steps, visit: Visit, onGone: () => void) {
   }
 
   async function create(proof: string, {date, time}: Slot) {
-    const wanted = {...visit.input, date, time, fullName};
-    const request = JSON.stringify([wanted, phone]);
-    const id = sent?.request === request ? sent.id : newId();
-    remember({sent: {request, id}});
-    const result = await ask(base, 'booking.create', {
-      ...wanted,
-      id,
+    const maxPriceHuf = visit.quote?.priceHuf[1];
+    const wanted = {
+      ...visit.input,
+      date,
+      time,
+      fullName,
       smsOptIn,
-      token: proof,
-      maxPriceHuf: visit.quote?.priceHuf[1],
-    });
+      maxPriceHuf,
+    };
+    const {id, tried = []} = sent ?? {id: newId()};
+    remember({sent: {id, tried: [wanted, ...tried]}});
+
+    // If an answer was lost, the id is taken, and she is shown what she has.
+    const send = (one: Wanted, [earlier, ...rest]: Wanted[]): Promise<Booked> =>
+      ask(base, 'booking.create', {...one, id, token: proof}).then(
+        result => ({...result, isEarlier: one !== wanted}),
+        (error: unknown) => {
+          if (toFailure(error).code !== 'already_saved') throw error;
+          if (earlier) return send(earlier, rest);
+          remember({sent: undefined});
+          throw error;
+        },
+      );
+    const result = await send(wanted, tried);
     remember({sent: undefined, link: result.link});
     setBooked(result);
     // With no time left in the choice, Back cannot lead to booking it twice.

@@ -1,6 +1,9 @@
 import {attempt} from 'es-toolkit';
 import {useLayoutEffect, useState} from 'preact/hooks';
+import type {GuestInput} from '../../../src/domain/operations/guest';
 import {usePage} from './usePage';
+
+export type Wanted = Omit<GuestInput<'booking.create'>, 'id' | 'token'>;
 
 export type Session = {
   fullName: string;
@@ -8,8 +11,8 @@ export type Session = {
   smsOptIn: boolean;
   codeSent?: {phone: string; at: number};
   verified?: {phone: string; token: string};
-  /** The id that a request went out with, for sending it again. */
-  sent?: {request: string; id: string};
+  /** What has gone out since her last booking, latest first, all under one id. */
+  sent?: {id: string; tried?: Wanted[]};
   /** Of the latest booking. */
   link?: string;
 };

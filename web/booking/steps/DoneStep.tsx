@@ -1,9 +1,10 @@
 /** @jsxImportSource preact */
 import {useMemo} from 'preact/hooks';
 import {ask} from '../api';
-import type {LinkedBooking} from '../boot';
 import {BookingCard} from '../components/BookingCard';
+import {Icon} from '../components/Icon';
 import {Pending} from '../components/Pending';
+import type {Booked} from '../hooks/useCheckout';
 import {useLoaded} from '../hooks/useLoaded';
 import {usePage} from '../hooks/usePage';
 import type {Steps} from '../hooks/useSteps';
@@ -13,7 +14,7 @@ type Props = {
   steps: Steps;
   link: string;
   /** Missing after a reload, when the booking may have changed. */
-  fresh?: LinkedBooking;
+  fresh?: Booked;
 };
 
 export function DoneStep({steps, link, fresh}: Props) {
@@ -27,6 +28,12 @@ export function DoneStep({steps, link, fresh}: Props) {
   const booking = fresh?.booking ?? loaded.value;
   return (
     <div class="stack">
+      {fresh?.isEarlier && (
+        <p class="notice warning" role="alert">
+          <Icon name="info" />
+          {texts.booking.earlier}
+        </p>
+      )}
       {booking ? (
         <>
           <BookingCard link={link} booking={booking} />
