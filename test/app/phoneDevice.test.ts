@@ -94,6 +94,18 @@ test('closing the file picker or the share sheet is no failure', async () => {
   expect(await device.share('Szia!')).toBe('cancelled');
 });
 
+test.each([
+  [true, 'saved'],
+  [false, 'cancelled'],
+])(
+  'a share sheet that ends with %s means that a file is %s',
+  async (success, outcome) => {
+    Share.open.mockResolvedValue({success});
+    const file = {fileName: 'a.xlsx', mimeType: 'text/plain', base64: ''};
+    expect(await device.files.save(file)).toBe(outcome);
+  },
+);
+
 test('the name of a saved file cannot lead out of its folder', async () => {
   await device.files.save({
     fileName: '../Nagy/Kata.csv',

@@ -39,7 +39,7 @@ export function ExportCard({
 }: Props) {
   const {t} = useTranslation('clientImport', {keyPrefix: 'export'});
   const title = t(`${subject}.title`);
-  const {save, status, error, files, rows} = useDataExport(
+  const {save, status, error, isCancelled, files, rows} = useDataExport(
     `${useSalon().name} ${title} ${period}`,
     fetchFile,
   );
@@ -60,14 +60,15 @@ export function ExportCard({
         loading={isBusy}
         onPress={save}
       />
-      {rows > 0 && !error && (
+      {rows > 0 && !error && !isCancelled && (
         <Banner
           tone="accent"
           title={t(`${subject}.saved`, {n: formatNumber(rows)})}
           text={isBusy ? t('more') : parts}
         />
       )}
-      {rows === 0 && status === 'success' && (
+      {isCancelled && <Banner tone="warning" title={t('cancelled')} />}
+      {rows === 0 && status === 'success' && !isCancelled && (
         <Banner tone="neutral" title={t(`${subject}.none`)} />
       )}
       <TransferFailure title={t('failed')} error={error} />

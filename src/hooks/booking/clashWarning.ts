@@ -7,8 +7,8 @@ import {visitSpan} from '../../domain/schedule/footprint';
 import {WHOLE_DAY} from '../../domain/schedule/hours';
 import {contains} from '../../domain/schedule/spans';
 import {i18n} from '../../i18n';
-import {askToConfirm, type Question} from '../../utils/confirm';
 import {useSalonStore} from '../../store/salonStore';
+import {askToConfirm, type Question} from '../../utils/confirm';
 
 export type ClashChoice = Pick<ClashPolicy, 'override' | 'skipClashes'>;
 

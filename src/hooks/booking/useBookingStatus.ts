@@ -4,9 +4,9 @@ import type {Booking, Payment} from '../../domain/model/booking';
 import {refuse} from '../../domain/refusal';
 import {bookingActions} from '../../store/bookingActions';
 import {changeAhead} from '../../store/changeAhead';
-import {withClashWarning} from './clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {showToast} from '../../utils/toast';
+import {withClashWarning} from './clashWarning';
 import {useBookingFailure} from './useBookingFailure';
 import {selectShortName} from './useGuestName';
 

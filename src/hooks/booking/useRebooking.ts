@@ -8,7 +8,6 @@ import {rebookingOptions, rebookingRange} from '../../domain/diary/rebooking';
 import type {Booking} from '../../domain/model/booking';
 import {holdOf, occupancyOf} from '../../domain/schedule/occupancy';
 import {bookingActions} from '../../store/bookingActions';
-import {withClashWarning} from './clashWarning';
 import {newId} from '../../utils/newId';
 import {showToast} from '../../utils/toast';
 import {useSchedule} from '../salon/useSalon';
@@ -16,6 +15,7 @@ import {useServices} from '../services/useServices';
 import {useColumns} from '../team/useTeam';
 import {useAction} from '../useAction';
 import {useToday} from '../useNow';
+import {withClashWarning} from './clashWarning';
 import {useBookings} from './useBookings';
 
 /** The same guest, member and services again, at today's prices. */

@@ -7,8 +7,8 @@ import type {Booking} from '../../domain/model/booking';
 import type {InputOf} from '../../domain/operations';
 import {isRefusal, type RefusalCode} from '../../domain/refusal';
 import {bookingActions} from '../../store/bookingActions';
-import {type ClashChoice, withClashWarning} from '../booking/clashWarning';
 import {showToast} from '../../utils/toast';
+import {type ClashChoice, withClashWarning} from '../booking/clashWarning';
 
 export type SeriesScope = 'one' | 'following';
 type ScopeQuestion = {answer: (scope: SeriesScope | null) => void};

@@ -6,9 +6,9 @@ import {formatTime} from '../../domain/format';
 import type {Booking} from '../../domain/model/booking';
 import {bookingActions} from '../../store/bookingActions';
 import {changeAhead} from '../../store/changeAhead';
-import {withClashWarning} from '../booking/clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {showToast, undoAction} from '../../utils/toast';
+import {withClashWarning} from '../booking/clashWarning';
 import {useBookingFailure} from '../booking/useBookingFailure';
 import {useColumns} from '../team/useTeam';
 

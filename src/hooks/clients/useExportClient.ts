@@ -64,11 +64,12 @@ export function useExportClient(client: Client, onSaved: () => void) {
         staff,
         photos: await withLargeCopies(part),
       });
-      await device().files.save({
+      const outcome = await device().files.save({
         fileName: `${plainWords(title).join('-')}.html`,
         mimeType: 'text/html',
         base64: await readBase64(new Blob([page])),
       });
+      if (outcome === 'cancelled') return;
     }
     onSaved();
   });

@@ -17,19 +17,36 @@ export type FetchExport = (after: ExportCursor | null) => Promise<ExportedFile>;
 export function useDataExport(title: string, fetchFile: FetchExport) {
   const [counts, setCounts] = useState<number[]>([]);
 
-  async function saveFrom(after: ExportCursor | null, part: number) {
+  /** Gives whether she let it finish. */
+  async function saveFrom(
+    after: ExportCursor | null,
+    part: number,
+  ): Promise<boolean> {
     const {base64, count, next} = await fetchFile(after);
-    if (count === 0) return;
+    if (count === 0) return true;
     const name = (after ?? next) ? `${title} ${part}` : title;
     const fileName = `${plainWords(name).join('-')}.xlsx`;
-    await device().files.save({fileName, mimeType: WORKBOOK, base64});
+    const file = {fileName, mimeType: WORKBOOK, base64};
+    if ((await device().files.save(file)) === 'cancelled') return false;
     setCounts(saved => [...saved, count]);
-    if (next) await saveFrom(next, part + 1);
+    return !next || saveFrom(next, part + 1);
   }
 
-  const {mutate, status, error} = useMutation({
+  const {
+    mutate,
+    status,
+    error,
+    data: isWhole,
+  } = useMutation({
     onMutate: () => setCounts([]),
     mutationFn: () => saveFrom(null, 1),
   });
-  return {save: mutate, status, error, files: counts.length, rows: sum(counts)};
+  return {
+    save: mutate,
+    status,
+    error,
+    isCancelled: isWhole === false,
+    files: counts.length,
+    rows: sum(counts),
+  };
 }

@@ -30,7 +30,7 @@ export interface DeviceServices {
   files: {
     /** Null if cancelled. A file over `maxBytes` is refused unread. */
     pick(maxBytes: number): Promise<PickedFile | null>;
-    save(file: FileToSave): Promise<void>;
+    save(file: FileToSave): Promise<'saved' | 'cancelled'>;
   };
   /** Shares a text or a link, or copies it where there is no share sheet. */
   share(text: string): Promise<'shared' | 'copied' | 'cancelled'>;

@@ -18,6 +18,6 @@ export const files: DeviceServices['files'] = {
     link.href = `data:${mimeType};base64,${base64}`;
     link.download = fileName;
     link.click();
-    return Promise.resolve();
+    return Promise.resolve('saved');
   },
 };

@@ -46,7 +46,7 @@ export const files: DeviceServices['files'] = {
   },
 
   async save({fileName, mimeType, base64}) {
-    await Share.open({
+    const {success} = await Share.open({
       // Only the plural options keep a file's name as it is on Android.
       urls: [`data:${mimeType};base64,${base64}`],
       // The name becomes part of a path, and may hold a client's name.
@@ -54,5 +54,6 @@ export const files: DeviceServices['files'] = {
       useInternalStorage: true,
       failOnCancel: false,
     });
+    return success ? 'saved' : 'cancelled';
   },
 };
