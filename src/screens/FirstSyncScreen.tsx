@@ -11,15 +11,15 @@ import {useConnectionStore} from '../store/connectionStore';
 export default function FirstSyncScreen() {
   const {t} = useTranslation(['shell', 'account']);
   const signOut = useSignOut();
-  const isOffline = useConnectionStore(({status}) => status === 'offline');
+  const status = useConnectionStore(state => state.status);
   return (
     <Screen title={t('appName')}>
-      {isOffline ? (
+      {status === 'offline' || status === 'failing' ? (
         <EmptyState
           icon="cloud-off-outline"
           tone="warning"
-          title={t('firstSync.title')}
-          hint={t('firstSync.hint')}>
+          title={t(`firstSync.${status}.title`)}
+          hint={t(`firstSync.${status}.hint`)}>
           <Button
             variant="quiet"
             label={t('account:signOut.action')}

@@ -2,8 +2,9 @@ import {create} from 'zustand';
 import type {Instant} from '../domain/salonClock';
 
 type ConnectionState = {
-  status: 'connecting' | 'online' | 'offline';
-  /** Whether it has been offline for long enough to be worth saying. */
+  /** When it is `failing`, the server answers but the copy cannot follow it. */
+  status: 'connecting' | 'online' | 'offline' | 'failing';
+  /** Whether the copy has stood still for long enough to be worth saying. */
   isOutage: boolean;
   /** When the server last confirmed the copy, on the device's clock. */
   lastSyncedAt: Instant | null;
@@ -23,7 +24,7 @@ export function setConnection(status: ConnectionState['status']) {
   if (status === useConnectionStore.getState().status) return;
   clearTimeout(blip);
   useConnectionStore.setState({status, isOutage: false});
-  if (status === 'offline') {
+  if (status === 'offline' || status === 'failing') {
     blip = setTimeout(
       () => useConnectionStore.setState({isOutage: true}),
       BLIP_MS,

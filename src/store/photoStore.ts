@@ -2,10 +2,9 @@ import {omit} from 'es-toolkit';
 import {create} from 'zustand';
 import type {ClientPhoto} from '../domain/model/client';
 import type {InputOf} from '../domain/operations';
-import {isRefusal, refuse} from '../domain/refusal';
+import {isRefusal} from '../domain/refusal';
 import {errorText} from '../i18n/errorText';
 import {photosApi} from '../services/api/photosApi';
-import {useConnectionStore} from './connectionStore';
 import {queryClient} from './queryClient';
 import {useSessionStore} from './sessionStore';
 
@@ -50,8 +49,6 @@ export const photoActions = {
     const {id, clientId} = input;
     useUploadStore.setState({[id]: {input, progress: 0}});
     try {
-      if (useConnectionStore.getState().status === 'offline')
-        refuse('unreachable');
       const {photo} = await photosApi.add(input, progress =>
         report(id, {progress}),
       );

@@ -4,6 +4,7 @@ import {expect} from './support/fixtures';
 import {storedText, test} from './support/line';
 
 const BANNER = 'Offline – csak megtekintés';
+const STALE = 'Az adatok most nem frissülnek';
 const CONNECT_TO_SAVE = 'A mentéshez csatlakozz az internethez';
 
 /** Runs in the page. */
@@ -116,6 +117,27 @@ test('a connection that hangs holds up neither the start nor a save', async ({
   await expect(card(booking)).toContainText('14:00');
   await expect(app.text(BANNER)).toBeHidden();
   expect(await stored(booking)).toMatchObject({status: 'confirmed'});
+});
+
+test('a record that the app cannot read is not blamed on the connection, and stops no save', async ({
+  app,
+  salon,
+  server,
+}) => {
+  const {card, stored} = diaryOf(app, salon);
+  const booking = await salon.book();
+  await app.signIn(salon.owner);
+  await expect(card(booking)).toBeVisible();
+
+  const unreadable = server.db.doc(`salons/${salon.id}/clients/newer`);
+  await unreadable.set({updatedAt: 1, syncedAt: new Date()});
+  await expect(app.text(STALE)).toBeVisible();
+  await expect(app.text(BANNER)).toBeHidden();
+  await app.tapIn(card(booking), 'Megérkezett');
+  await expect.poll(() => stored(booking)).toMatchObject({status: 'arrived'});
+
+  await unreadable.delete();
+  await expect(app.text(STALE)).toBeHidden();
 });
 
 test.describe('at the desk', () => {

@@ -12,9 +12,9 @@ import {
 } from '../../domain/format';
 import {visitSpan} from '../../domain/schedule/footprint';
 import {MINUTES_IN_DAY} from '../../domain/time';
+import {clashText} from '../../hooks/booking/clashWarning';
 import type {BookingFormState} from '../../hooks/bookingForm/useBookingForm';
 import {errorText} from '../../i18n/errorText';
-import {clashText} from '../../hooks/booking/clashWarning';
 import {useSalonStore} from '../../store/salonStore';
 import {Banner} from '../common/Banner';
 import {Button} from '../common/Button';

@@ -12,6 +12,7 @@ export function OfflineBanner() {
   const lastSyncedAt = useConnectionStore(state =>
     state.isOutage ? state.lastSyncedAt : null,
   );
+  const isFailing = useConnectionStore(({status}) => status === 'failing');
 
   function describe(instant: Instant) {
     const {date, minute} = toLocal(instant);
@@ -27,9 +28,13 @@ export function OfflineBanner() {
     <Banner
       flush
       tone="warning"
-      icon="cloud-off-outline"
-      title={t('offline')}
-      text={describe(lastSyncedAt)}
+      icon={isFailing ? 'sync-alert' : 'cloud-off-outline'}
+      title={t(isFailing ? 'failing.title' : 'offline')}
+      text={
+        isFailing
+          ? t('failing.text', {lastSynced: describe(lastSyncedAt)})
+          : describe(lastSyncedAt)
+      }
     />
   );
 }

@@ -7,6 +7,7 @@ import {
 import {type Client, clientPhoto} from '../../domain/model/client';
 import type {InputOf, ResultOf} from '../../domain/operations';
 import {refuseRead, salonRef} from './queries';
+import {ifReachable} from './reach';
 import {operation} from './request';
 import {type OnProgress, upload} from './upload';
 
@@ -14,7 +15,9 @@ const DOWNLOAD_TIMEOUT_MS = 45_000;
 
 export const photosApi = {
   add: (input: InputOf<'photo.add'>, onProgress: OnProgress) =>
-    upload<ResultOf<'photo.add'>>('uploadPhoto', input, onProgress),
+    ifReachable('unreachable', () =>
+      upload<ResultOf<'photo.add'>>('uploadPhoto', input, onProgress),
+    ),
   get: operation('photo.get', DOWNLOAD_TIMEOUT_MS),
   update: operation('photo.update'),
   delete: operation('photo.delete'),

@@ -7,7 +7,7 @@ import {device} from '../../services';
 import {isConnectionFailure, reach} from '../../services/api/reach';
 import {signInApi} from '../../services/api/signInApi';
 import {syncApi} from '../../services/api/syncApi';
-import {setConnection} from '../connectionStore';
+import {setConnection, useConnectionStore} from '../connectionStore';
 import {queryClient} from '../queryClient';
 import {discardCopy, keepMirrored} from './copy';
 import {during} from './round';
@@ -40,15 +40,14 @@ class SyncLoop {
 
   stop() {
     this.round.abort();
-    reach.isCutOff = false;
+    this.openLine();
     setConnection('connecting');
-    syncApi.dial();
   }
 
   /** Finds out whether the server is there, at the price of one read. */
   probe() {
     const {signal} = this.round;
-    if (reach.isCutOff) {
+    if (reach.isCutOff || useConnectionStore.getState().status === 'failing') {
       this.renew();
     } else if (this.caughtUpAt) {
       syncApi.start().catch((error: unknown) => {
@@ -75,8 +74,7 @@ class SyncLoop {
     });
     if (!greeting || isOver()) return;
 
-    reach.isCutOff = false;
-    syncApi.dial();
+    this.openLine();
     const fail = this.failing(signal);
     await runRound(greeting, {signal, fail, renew: () => this.renew()});
     if (isOver()) return;
@@ -87,18 +85,18 @@ class SyncLoop {
     reloadWhatFailed();
   }
 
-  /** A listener that was working gets one more try before it means offline. */
+  /** A listener that was working gets one more try before it is given up. */
   private failing(signal: AbortSignal) {
     return (error: unknown) => {
       if (signal.aborted) return;
       if (this.caughtUpAt) this.renew();
-      else this.goOffline(error);
+      else this.breakOff(error);
     };
   }
 
   private refused(error: unknown) {
     if (!isRefusal(error, 'forbidden')) {
-      this.goOffline(error);
+      this.breakOff(error);
       return;
     }
     // She has been removed. A fresh token will say so, and end this sync.
@@ -107,12 +105,26 @@ class SyncLoop {
     signInApi.refresh().catch(noop);
   }
 
-  private goOffline(error: unknown) {
-    this.retryWithin(
-      isConnectionFailure(error)
-        ? LONGEST_WAIT_MS
-        : LONGEST_WAIT_AFTER_FAULT_MS,
-    );
+  private breakOff(error: unknown) {
+    if (isConnectionFailure(error)) this.goOffline();
+    else this.fallBehind(error);
+  }
+
+  /** Saves still go out, since the server checks each against its own data. */
+  private fallBehind(fault: unknown) {
+    console.error('The sync failed.', fault);
+    this.retryWithin(LONGEST_WAIT_AFTER_FAULT_MS);
+    this.openLine();
+    setConnection('failing');
+  }
+
+  private openLine() {
+    reach.isCutOff = false;
+    syncApi.dial();
+  }
+
+  private goOffline() {
+    this.retryWithin(LONGEST_WAIT_MS);
     reach.isCutOff = true;
     setConnection('offline');
     void queryClient.cancelQueries(serverQueries());
