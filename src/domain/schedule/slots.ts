@@ -66,7 +66,8 @@ function freeStartsOn(search: SlotSearch, day: SalonDay): Minute[] {
       let step = Math.ceil(Math.max(from, notBefore) / SLOT_STEP_MIN);
       const last = Math.floor((to - visit.durationMin) / SLOT_STEP_MIN);
       while (step <= last) {
-        const delay = delayBy(taken, visit, step * SLOT_STEP_MIN);
+        const start = step * SLOT_STEP_MIN;
+        const delay = isFree[step] ? 0 : delayBy(taken, visit, start);
         if (delay === 0) isFree[step] = true;
         step += Math.max(1, Math.ceil(delay / SLOT_STEP_MIN));
       }
@@ -74,9 +75,9 @@ function freeStartsOn(search: SlotSearch, day: SalonDay): Minute[] {
   }
 
   const starts: Minute[] = [];
-  isFree.forEach((free, step) => {
-    if (free) starts.push(step * SLOT_STEP_MIN);
-  });
+  for (let step = 0; step < isFree.length; step += 1) {
+    if (isFree[step]) starts.push(step * SLOT_STEP_MIN);
+  }
   return starts;
 }
 
