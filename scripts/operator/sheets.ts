@@ -1,5 +1,6 @@
 import {z} from 'zod';
 import {checkSheets} from '../../functions/src/data/checkSheets';
+import {renewRevisions} from '../../functions/src/data/revisions';
 import {slugInput} from '../../src/domain/slug';
 import {runCommand, SetupError} from '../support/command';
 import {findSalon} from './findSalon';
@@ -21,6 +22,8 @@ runCommand(async () => {
 
   const data = await findSalon(projectId, slug);
   const {checked, wrong} = await checkSheets(data, {rebuild});
+  // A rebuild follows a restore or an edit by hand, which no instance saw.
+  if (rebuild) await renewRevisions(data);
   const verdict = rebuild ? 'rebuilt' : 'wrong';
   for (const id of wrong) console.log(`${verdict}: ${id}`);
   console.log(`${slug}: ${checked} checked, ${wrong.length} ${verdict}`);

@@ -1,4 +1,6 @@
 import {countBy, range} from 'es-toolkit';
+import {salonData} from '../../functions/src/data/collections';
+import {renewRevisions} from '../../functions/src/data/revisions';
 import {MAX_OPEN_BOOKINGS} from '../../src/domain/guest/numberRules';
 import {addDays} from '../../src/domain/time';
 import {TODAY} from '../fakes/clock';
@@ -187,19 +189,31 @@ test('a number holds only so many open online bookings', async () => {
   expect(await outcome(guest.book({time: '17:00'}))).toBe('ok');
 });
 
-test('with eight members, sixty days take 50 reads at most and a booking 35', async () => {
+test('with eight members, sixty days take 50 reads at most, a booking 15, and with anyone 35', async () => {
   for (const n of range(7)) await salon.addMember({name: `Fodrász ${n}`});
-  await guest.book();
   const serviceIds = ['cut', 'blow'];
-  const listing = await countReads(() =>
-    slots({serviceIds, from: TODAY, to: addDays(TODAY, 60)}),
-  );
-  const booking = await countReads(() => guest.book({serviceIds}));
+  const list = () => slots({serviceIds, from: TODAY, to: addDays(TODAY, 60)});
+  const byStaff = await salon.bookingInput({serviceIds});
+  async function coldReads(work) {
+    await renewRevisions(salonData(server.db, salon.id));
+    return countReads(work);
+  }
 
   const sheets = 8 * 3;
+  const listing = await coldReads(list);
   expect(listing).toBeGreaterThan(sheets);
   expect(listing).toBeLessThanOrEqual(50);
-  expect(booking).toBeLessThanOrEqual(35);
+  // The salon, its two revisions and the two services.
+  expect(await countReads(list)).toBe(5);
+  expect(await coldReads(() => guest.book({serviceIds}))).toBeLessThanOrEqual(
+    35,
+  );
+  for (const book of [
+    () => guest.book({serviceIds, staffId: salon.owner.id, time: '14:00'}),
+    () => salon.owner.call('booking.create', byStaff),
+  ]) {
+    expect(await coldReads(book)).toBeLessThanOrEqual(15);
+  }
 });
 
 test('50 simultaneous requests for one slot leave exactly one booking', async () => {

@@ -86,7 +86,7 @@ test('a period runs forwards, for at most a year', async () => {
   expect(await ask('2027-04-31')).toBe('invalid_date');
 });
 
-test('a week of eight members costs 28 reads, however long the history', async () => {
+test('a week of eight members costs 29 reads, then 19, however long the history', async () => {
   const salon = await openSalon(server);
   const {owner} = salon;
   const {id: clientId} = await salon.addClient();
@@ -97,8 +97,7 @@ test('a week of eight members costs 28 reads, however long the history', async (
     const recurrence = {intervalWeeks: 4, count: 8};
     await salon.book({staffId, clientId, date: '2026-09-16', recurrence});
   }
-  expect(await owner.call('overview.get', WEEK)).toMatchObject({
-    bookingCount: 8,
-  });
-  expect(await countReads(() => owner.call('overview.get', WEEK))).toBe(28);
+  const ask = () => owner.call('overview.get', WEEK);
+  expect([await countReads(ask), await countReads(ask)]).toEqual([29, 19]);
+  expect(await ask()).toMatchObject({bookingCount: 8});
 });

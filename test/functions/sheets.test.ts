@@ -51,10 +51,16 @@ test('the operator’s script finds lost, garbled and stray sheets, and rebuilds
   });
   expect(await salon.stored('monthSheets')).toEqual(damaged);
 
+  const menu = () => server.guestCall('menu.get', {slug: salon.slug});
+  await menu();
+  await server.db
+    .doc(`salons/${salon.id}/staff/${salon.owner.id}`)
+    .update({name: 'Mentett Rita'});
   expect(await runScript(salon.slug, 'rebuild')).toEqual({
     code: 0,
     lines: report('rebuilt'),
   });
+  expect((await menu()).team).toMatchObject([{name: 'Mentett Rita'}]);
   expect(await salon.stored('monthSheets')).toEqual([
     ...sound,
     expect.objectContaining({month: '2027-09', ids: '[]'}),

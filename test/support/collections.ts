@@ -28,6 +28,7 @@ export const READERS = {
   'salons/*/notifications': NOBODY,
   'salons/*/photoFiles': NOBODY,
   'salons/*/reminderSweeps': NOBODY,
+  'salons/*/revisions': NOBODY,
   'salons/*/series': NOBODY,
   'salons/*/usage': NOBODY,
 };

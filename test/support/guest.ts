@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {salonData} from '../../functions/src/data/collections';
+import {runTransaction} from '../../functions/src/data/transaction';
 import {newPhone} from './apiClient';
 
 /** A Friday, far enough ahead to be moved or cancelled online. */
@@ -24,6 +26,8 @@ export async function verifiedGuest(server, {slug}, phone = newPhone()) {
   };
 }
 
-/** Sets fields of a stored record, such as `services/cut`, past the server. */
-export const patch = (server, salon, path, fields) =>
-  server.db.doc(`salons/${salon.id}/${path}`).update(fields);
+/** Sets fields of a stored record, such as `services/cut`, past the operations. */
+export const patch = ({db}, salon, path, fields) =>
+  runTransaction(salonData(db, salon.id), async (_, tx) =>
+    tx.update(db.doc(`salons/${salon.id}/${path}`), fields),
+  );

@@ -4,6 +4,7 @@ import {monthAround, monthOf} from '../../../src/domain/time';
 import type {SalonData} from './collections';
 import {sheetId} from './monthSheets';
 import {packSheet, type SheetKey} from './sheetFormat';
+import {runTransaction} from './transaction';
 
 const datesOf = ({month}: SheetKey) => monthAround(`${month}-01`);
 
@@ -35,20 +36,17 @@ async function storedKeys({monthSheets}: SalonData) {
  * the sheet too, so it comes wholly before this transaction or wholly after.
  */
 const checkSheet = (data: SalonData, key: SheetKey, rebuild: boolean) =>
-  data.salon.firestore.runTransaction(async tx => {
+  runTransaction(data, async (read, tx) => {
     const ref = data.monthSheets.doc(sheetId(key));
     const {from, to} = datesOf(key);
-    const stored = (await tx.get(ref)).data() ?? packSheet(key, []);
-    const {docs} = await tx.get(
+    const stored = (await read.stored(ref)) ?? packSheet(key, []);
+    const bookings = await read.list(
       data.bookings
         .where('staffId', '==', key.staffId)
         .where('date', '>=', from)
         .where('date', '<=', to),
     );
-    const right = packSheet(
-      key,
-      docs.map(doc => sheetEntryOf(doc.data())),
-    );
+    const right = packSheet(key, bookings.map(sheetEntryOf));
     const isRight = isEqual(stored, right);
     if (!isRight && rebuild) tx.set(ref, right);
     return isRight;

@@ -20,6 +20,7 @@ import type {
   Counter,
   Invitation,
   MonthSheet,
+  Revision,
   Series,
   Slug,
 } from './documents';
@@ -43,6 +44,7 @@ export function salonData(db: Firestore, salonId: string) {
     salon.collection(name).withConverter(synced<T>());
   const hidden = <T>(name: string) =>
     salon.collection(name).withConverter(serverOnly<T>());
+  const revisions = hidden<Revision>('revisions');
   return {
     salon,
     staff: shared<Staff>('staff'),
@@ -56,7 +58,12 @@ export function salonData(db: Firestore, salonId: string) {
     series: hidden<Series>('series'),
     notifications: hidden<Notification>('notifications'),
     monthSheets: hidden<MonthSheet>('monthSheets'),
+    revisions: {setup: revisions.doc('setup'), diary: revisions.doc('diary')},
   };
 }
 
 export type SalonData = ReturnType<typeof salonData>;
+
+/** Everyone but the removed. */
+export const teamOf = ({staff}: SalonData) =>
+  staff.where('status', '!=', 'removed');

@@ -62,7 +62,12 @@ export async function commitBookings(
   {cards: given = [], request = '', ...news}: CommitOptions = {},
 ): Promise<Booking[]> {
   const {tx, data, now} = transaction;
-  const cards = await readCards(transaction, proposed, given);
+  const [cards, ...writes] = await Promise.all([
+    readCards(transaction, proposed, given),
+    prepareSheets(transaction, proposed),
+    prepareViews(transaction, proposed),
+    prepareGuestMessages(transaction, proposed, news),
+  ]);
   const changes = proposed.map(({before, after}) => ({
     before,
     after: {
@@ -72,13 +77,7 @@ export async function commitBookings(
       updatedAt: nextVersion(before ?? undefined, now),
     },
   }));
-
-  const writes = await Promise.all([
-    prepareSheets(transaction, changes),
-    prepareViews(transaction, changes),
-    prepareGuestMessages(transaction, changes, news),
-    prepareGuestActivity(transaction, changes),
-  ]);
+  writes.push(await prepareGuestActivity(transaction, changes));
 
   for (const write of writes) write();
   for (const {after} of changes) tx.set(data.bookings.doc(after.id), after);

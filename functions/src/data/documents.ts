@@ -29,6 +29,9 @@ export type Invitation = ShortLived &
 
 export type Series = {id: string; rule: RecurrenceRule; bookingIds: string[]};
 
+/** Changes with each write to the collections that it stands for. */
+export type Revision = {stamp: string};
+
 /** `ids`, `times` and `figures` are JSON arrays with an entry per booking. */
 export type MonthSheet = {
   staffId: string;

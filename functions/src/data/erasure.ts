@@ -21,7 +21,7 @@ const erasures = ({db}: Context) =>
   db.collection('erasures').withConverter(serverOnly<Erasure>());
 
 const belongingTo = (salonId: string, query: Query<unknown>) =>
-  query.where('salonId', '==', salonId).select();
+  query.where('salonId', '==', salonId);
 
 /** Shuts every way into the salon at one stroke, and notes it for erasing. */
 export async function closeSalon(transaction: SalonTransaction) {
@@ -29,13 +29,13 @@ export async function closeSalon(transaction: SalonTransaction) {
   const {accounts, slugs, invitations} = rootData(context.db);
   const [team, ...waysIn] = await Promise.all([
     read.team(),
-    tx.get(belongingTo(salonId, slugs)),
-    tx.get(belongingTo(salonId, invitations)),
+    read.refs(belongingTo(salonId, slugs)),
+    read.refs(belongingTo(salonId, invitations)),
   ]);
   const userIds = compact(team.map(({userId}) => userId));
   const erasure = {salonId, userIds, dueAt: now + SETTLING_MS};
 
-  for (const {ref} of waysIn.flatMap(({docs}) => docs)) tx.delete(ref);
+  for (const ref of waysIn.flat()) tx.delete(ref);
   for (const {id} of team) tx.delete(data.staff.doc(id));
   for (const uid of userIds) tx.update(accounts.doc(uid), {membership: null});
   tx.delete(data.salon);
@@ -43,8 +43,8 @@ export async function closeSalon(transaction: SalonTransaction) {
   return erasure;
 }
 
-async function deleteAll(query: Query) {
-  const {docs} = await query.limit(PAGE_SIZE).get();
+async function deleteAll(query: Query<unknown>) {
+  const {docs} = await query.select().limit(PAGE_SIZE).get();
   const batch = query.firestore.batch();
   for (const {ref} of docs) batch.delete(ref);
   await batch.commit();

@@ -2,9 +2,17 @@ import {compact, isEqual, uniqBy} from 'es-toolkit';
 
 import {sheetEntryOf} from '../../../src/domain/bookings/sheetEntry';
 import type {Booking, BookingChange} from '../../../src/domain/model/booking';
+import {occupancyOf} from '../../../src/domain/schedule/occupancy';
 import {type DateRange, monthOf, monthsIn} from '../../../src/domain/time';
+import type {SalonData} from './collections';
+import {recall} from './recall';
 import type {SalonScope, SalonTransaction} from './salonScope';
-import {packSheet, type SheetKey, unpackEntries} from './sheetFormat';
+import {
+  packSheet,
+  type SheetKey,
+  unpackEntries,
+  unpackHolds,
+} from './sheetFormat';
 
 type Place = Pick<Booking, 'staffId' | 'date'>;
 
@@ -15,12 +23,16 @@ const sheetKeyOf = ({staffId, date}: Place): SheetKey => ({
   month: monthOf(date),
 });
 
+const sheetRef = (data: SalonData, key: SheetKey) =>
+  data.monthSheets.doc(sheetId(key));
+
+export const sheetRefAt = (data: SalonData, place: Place) =>
+  sheetRef(data, sheetKeyOf(place));
+
 const readSheets = ({data, read}: SalonScope, keys: readonly SheetKey[]) =>
   Promise.all(
     uniqBy(keys, sheetId).map(
-      async key =>
-        (await read.find(data.monthSheets.doc(sheetId(key)))) ??
-        packSheet(key, []),
+      async key => (await read.find(sheetRef(data, key))) ?? packSheet(key, []),
     ),
   );
 
@@ -41,6 +53,23 @@ export const sheetsCovering = (
     ),
   );
 
+/** A transaction reads the sheets themselves, since it has to lock them. */
+export async function readOccupancy(
+  scope: SalonScope | SalonTransaction,
+  staffIds: readonly string[],
+  range: DateRange,
+  except: readonly string[],
+) {
+  async function load() {
+    const sheets = await sheetsCovering(scope, staffIds, range);
+    const holds = sheets.flatMap(unpackHolds);
+    return {value: occupancyOf(holds, except), records: holds.length};
+  }
+  if ('tx' in scope) return (await load()).value;
+  const subject = [monthsIn(range), staffIds, except].map(String);
+  return recall(scope, 'diary', subject, load);
+}
+
 export async function prepareSheets(
   transaction: SalonTransaction,
   changes: readonly BookingChange[],
@@ -58,7 +87,7 @@ export async function prepareSheets(
         ...unpackEntries(sheet).filter(entry => !changedIds.has(entry.id)),
         ...entries.filter(entry => sheetId(sheetKeyOf(entry)) === id),
       ]);
-      if (!isEqual(updated, sheet)) tx.set(data.monthSheets.doc(id), updated);
+      if (!isEqual(updated, sheet)) tx.set(sheetRef(data, sheet), updated);
     }
   };
 }

@@ -9,6 +9,7 @@ import type {BookingChange} from '../../../src/domain/model/booking';
 import {bookableRota} from '../../../src/domain/team/members';
 import {sheetsAt} from './monthSheets';
 import type {SalonTransaction} from './salonScope';
+import {recallSchedule} from './setup';
 import {unpackHolds} from './sheetFormat';
 
 /** Checks changes against the diary as this transaction sees it. */
@@ -27,7 +28,7 @@ export async function placeBookings(
   const [members, sheets, schedule] = await Promise.all([
     Promise.all(staffIds.map(read.member)),
     sheetsAt(transaction, claims),
-    read.schedule({from, to}, staffIds),
+    recallSchedule(transaction, {from, to}, staffIds),
   ]);
   const holds = sheets.flatMap(unpackHolds);
   return place(

@@ -1,16 +1,20 @@
 import DataLoader from 'dataloader';
-import {once} from 'es-toolkit';
+import {chunk, once} from 'es-toolkit';
 import type {
+  CollectionReference,
   DocumentReference,
   Query,
   Transaction,
 } from 'firebase-admin/firestore';
 
-import {isLive, type Tombstone} from '../../../src/domain/model/record';
+import {
+  isLive,
+  type Tombstone,
+  type Versioned,
+} from '../../../src/domain/model/record';
+import {MAX_IN_VALUES} from '../../../src/domain/queryLimits';
 import {type RefusalCode, refuse} from '../../../src/domain/refusal';
-import type {Schedule} from '../../../src/domain/schedule/hours';
-import type {DateRange} from '../../../src/domain/time';
-import type {SalonData} from './collections';
+import {type SalonData, teamOf} from './collections';
 
 type Live<T> = Exclude<T, Tombstone>;
 
@@ -48,43 +52,33 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
     return (await find(ref)) ?? refuse(missing);
   }
 
-  async function list<T extends object>(query: Query<T>) {
-    const {docs} = await (openTx?.().get(query) ?? query.get());
-    return docs.map(snapshot => snapshot.data()).filter(live);
+  const run = async <T>(query: Query<T>) =>
+    (await (openTx?.().get(query) ?? query.get())).docs;
+
+  const list = async <T extends object>(query: Query<T>) =>
+    (await run(query)).map(snapshot => snapshot.data()).filter(live);
+
+  /** Those whose `field` is one of `values`, however many these are. */
+  async function listAmong<T extends object>(
+    query: Query<T>,
+    field: string,
+    values: readonly string[],
+  ) {
+    const found = await Promise.all(
+      chunk(values, MAX_IN_VALUES).map(some =>
+        list(query.where(field, 'in', some)),
+      ),
+    );
+    return found.flat();
   }
 
-  const salon = () => get(data.salon, 'salon_not_found');
-
-  async function team() {
-    const members = await list(data.staff.where('status', '!=', 'removed'));
-    for (const each of members) loader.prime(data.staff.doc(each.id), each);
-    return members;
-  }
-
-  /** With exactly one of `staffIds`, only her absences are read. */
-  async function schedule(
-    range: DateRange,
-    staffIds: readonly string[] = [],
-  ): Promise<Schedule> {
-    const whose =
-      staffIds.length === 1
-        ? data.absences.where('staffId', '==', staffIds[0])
-        : data.absences;
-    const [{hours}, exceptionDays, absences] = await Promise.all([
-      salon(),
-      list(
-        data.exceptionDays
-          .where('date', '>=', range.from)
-          .where('date', '<=', range.to),
-      ),
-      list(
-        whose
-          .where('toDate', '>=', range.from)
-          .where('fromDate', '<=', range.to)
-          .orderBy('toDate'),
-      ),
-    ]);
-    return {hours, exceptionDays, absences};
+  /** Spares fetching these records again by their ids. */
+  function keep<T extends Versioned>(
+    collection: CollectionReference<T>,
+    records: readonly T[],
+  ) {
+    for (const each of records) loader.prime(collection.doc(each.id), each);
+    return records;
   }
 
   return {
@@ -92,10 +86,15 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
     find,
     get,
     list,
-    salon,
-    schedule,
-    /** Everyone but the removed. */
-    team: once(team),
+    listAmong,
+    keep,
+    /** Adds documents that a later step will want to the next round trip. */
+    ahead: (refs: readonly DocumentReference<unknown>[]) =>
+      void loader.loadMany(refs),
+    refs: async (query: Query<unknown>) =>
+      (await run(query.select())).map(({ref}) => ref),
+    salon: () => get(data.salon, 'salon_not_found'),
+    team: once(async () => keep(data.staff, await list(teamOf(data)))),
     member: (id: string) => get(data.staff.doc(id), 'staff_not_found'),
     client: (id: string) => get(data.clients.doc(id), 'client_not_found'),
     cardsOfNumber: (phone: string) =>

@@ -69,8 +69,11 @@ export function unpackEntries(sheet: MonthSheet): SheetEntry[] {
   return zipWith(
     unpackHolds(sheet),
     JSON.parse(sheet.figures) as Figures[],
-    (hold, [status, source, payment, ...lines]) => ({
-      ...hold,
+    ({id, staffId, date, busy}, [status, source, payment, ...lines]) => ({
+      id,
+      staffId,
+      date,
+      busy,
       status,
       source,
       payment,

@@ -1,3 +1,5 @@
+import type {DocumentReference} from 'firebase-admin/firestore';
+
 import type {Staff} from '../../../src/domain/model/staff';
 import type {
   AccessOf,
@@ -12,8 +14,9 @@ import type {
 } from '../../../src/domain/operations/guest';
 import type {Instant} from '../../../src/domain/salonClock';
 import type {Context} from '../context';
+import type {SalonData} from '../data/collections';
 import type {Account} from '../data/documents';
-import type {SalonScope} from '../data/salonScope';
+import type {SalonScope, SalonTransaction} from '../data/salonScope';
 
 export type AccountCall = {context: Context; account: Account};
 
@@ -29,8 +32,27 @@ export type Handler<Op extends StaffOp> = (
   call: AccessOf<Op> extends 'account' ? AccountCall : MemberCall,
 ) => Promise<ResultOf<Op>>;
 
+export type MemberTransaction = SalonTransaction & Pick<MemberCall, 'member'>;
+
+/**
+ * An operation that is one transaction on the diary. The gate opens that, and
+ * fetches what it `needs` in one round trip with the caller's record.
+ */
+export type DiaryHandler<Op extends StaffOp> = {
+  needs: (
+    input: CheckedInput<Op>,
+    data: SalonData,
+  ) => DocumentReference<unknown>[];
+  run: (
+    input: CheckedInput<Op>,
+    transaction: MemberTransaction,
+  ) => Promise<ResultOf<Op>>;
+};
+
 /** A handler for each operation of an area's table. */
-export type Handlers<Table> = {[Op in keyof Table & StaffOp]: Handler<Op>};
+export type Handlers<Table> = {
+  [Op in keyof Table & StaffOp]: Handler<Op> | DiaryHandler<Op>;
+};
 
 export type GuestHandlers = {
   [Op in GuestOp]: (

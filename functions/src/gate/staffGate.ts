@@ -1,51 +1,73 @@
 import {omit} from 'es-toolkit';
 
-import {membership} from '../../../src/domain/model/staff';
+import {membership, type Staff} from '../../../src/domain/model/staff';
 import {type StaffOp, staffOperations} from '../../../src/domain/operations';
-import {can, demand} from '../../../src/domain/permissions';
+import {type Ability, can, demand} from '../../../src/domain/permissions';
 import {refuse} from '../../../src/domain/refusal';
 import type {Context} from '../context';
 import {rootData} from '../data/collections';
 import {salonScope} from '../data/salonScope';
+import {transactInTurn} from '../data/turns';
 import {staffHandlers} from '../handlers';
 import type {Request} from './callable';
-import type {AccountCall, MemberCall} from './calls';
+import type {AccountCall, DiaryHandler, MemberCall} from './calls';
 import {checked, openEnvelope} from './input';
 
 type Auth = NonNullable<Request['auth']>;
-type AnyHandler = (input: unknown, call: unknown) => Promise<unknown>;
+type Asked = {op: StaffOp; input: unknown};
 
-async function asAccount(context: Context, {uid}: Auth): Promise<AccountCall> {
+// The compiler cannot tell that a schema and a handler share one `op`.
+type AnyHandler<Call> = (input: unknown, call: Call) => Promise<unknown>;
+
+async function admitAccount(context: Context, {uid}: Auth, {op, input}: Asked) {
+  const handle = staffHandlers[op] as AnyHandler<AccountCall>;
+  const valid = checked(staffOperations[op].input, input);
   const stored = await rootData(context.db).accounts.doc(uid).get();
-  return {context, account: stored.data() ?? refuse('unauthenticated')};
+  const account = stored.data() ?? refuse('unauthenticated');
+  return handle(valid, {context, account});
+}
+
+function entitled(member: Staff | undefined, {uid}: Auth, ability: Ability) {
+  demand(member?.status === 'active' && member.userId === uid);
+  demand(can(member, ability));
+  return member;
 }
 
 /** The token only says where to look: it outlives a removal by an hour. */
-async function asMember(context: Context, auth: Auth): Promise<MemberCall> {
-  const claims = membership.safeParse(auth.token).data ?? refuse('forbidden');
-  const scope = salonScope(context, claims.salonId);
-  const stored = await scope.data.staff.doc(claims.staffId).get();
-  const member = stored.data();
-  demand(member?.status === 'active' && member.userId === auth.uid);
-  return {...scope, member, databaseTime: stored.readTime.toMillis()};
-}
-
-/** The one gate: who is calling, may she, is the input right; then handle it. */
-async function admit(
+async function admitMember(
   context: Context,
   auth: Auth,
-  {op, input}: {op: StaffOp; input: unknown},
+  {op, input}: Asked,
+  ability: Ability,
 ) {
-  const {access, input: schema} = staffOperations[op];
-  // The compiler cannot tell that the schema and the handler share one `op`.
-  const handle = staffHandlers[op] as AnyHandler;
+  const schema = staffOperations[op].input;
+  const handler = staffHandlers[op] as
+    AnyHandler<MemberCall> | DiaryHandler<StaffOp>;
+  const claims = membership.safeParse(auth.token).data ?? refuse('forbidden');
+  const scope = salonScope(context, claims.salonId);
+  const record = scope.data.staff.doc(claims.staffId);
 
-  if (access === 'account') {
-    return handle(checked(schema, input), await asAccount(context, auth));
+  if ('needs' in handler) {
+    const valid = checked(schema, input);
+    return transactInTurn(scope, async transaction => {
+      const {data, read} = transaction;
+      read.ahead(handler.needs(valid, data));
+      const member = entitled(await read.stored(record), auth, ability);
+      return handler.run(valid, {...transaction, member});
+    });
   }
-  const call = await asMember(context, auth);
-  demand(can(call.member, access));
-  return handle(checked(schema, input), call);
+  const stored = await record.get();
+  const member = entitled(stored.data(), auth, ability);
+  const databaseTime = stored.readTime.toMillis();
+  return handler(checked(schema, input), {...scope, member, databaseTime});
+}
+
+/** The one gate: no handler runs until the caller and her input have passed. */
+function admit(context: Context, auth: Auth, asked: Asked) {
+  const {access} = staffOperations[asked.op];
+  return access === 'account'
+    ? admitAccount(context, auth, asked)
+    : admitMember(context, auth, asked, access);
 }
 
 const signedIn = ({auth}: Request) => auth ?? refuse('unauthenticated');

@@ -6,6 +6,7 @@ import {toLocal} from '../../../src/domain/salonClock';
 import {type DateRange, monthOf} from '../../../src/domain/time';
 import {sheetsCovering} from '../data/monthSheets';
 import type {SalonScope} from '../data/salonScope';
+import {recallSchedule, recallTeam} from '../data/setup';
 import {unpackEntries} from '../data/sheetFormat';
 import type {Handlers} from '../gate/calls';
 
@@ -19,15 +20,15 @@ const everyonesSheets = ({data, read}: SalonScope, {from, to}: DateRange) =>
 
 export const overviewHandlers: Handlers<typeof overviewOperations> = {
   async 'overview.get'(range, call) {
-    const {context, read, member} = call;
+    const {context, member} = call;
     const seesAll = can(member, 'seeAllBookings');
     const dates = {from: periodBefore(range).from, to: range.to};
     const [sheets, team, schedule] = await Promise.all([
       seesAll
         ? everyonesSheets(call, dates)
         : sheetsCovering(call, [member.id], dates),
-      seesAll ? read.team() : Promise.resolve([member]),
-      read.schedule(range, seesAll ? [] : [member.id]),
+      seesAll ? recallTeam(call) : Promise.resolve([member]),
+      recallSchedule(call, range, seesAll ? [] : [member.id]),
     ]);
     const entries = sheets.flatMap(unpackEntries);
     return overviewOf(

@@ -28,7 +28,7 @@ import {paths} from '../../../web/booking/paths';
 import type {Context} from '../context';
 import {manageUrl} from '../data/manageLinks';
 import type {SalonScope} from '../data/salonScope';
-import {scopeOfSlug} from '../data/slugs';
+import {atSlug} from '../data/slugs';
 import {checked} from '../gate/input';
 import {openLink} from '../handlers/guest/manage';
 import {readMenu} from '../handlers/guest/reads';
@@ -38,8 +38,7 @@ import {sendView} from './sendView';
 
 type MakeView = (context: Context, request: Request) => View | Promise<View>;
 
-const scopeOf = (context: Context, {params}: Request) =>
-  scopeOfSlug(context, checked(slugInput, params.slug));
+const slugOf = ({params}: Request) => checked(slugInput, params.slug);
 
 async function readSetting(
   {context, data, read}: SalonScope,
@@ -60,14 +59,14 @@ async function readSetting(
   };
 }
 
-const salonPage: MakeView = async (context, request) => {
-  const scope = await scopeOf(context, request);
-  const [setting, menu] = await Promise.all([
-    readSetting(scope, request),
-    readMenu(scope),
-  ]);
-  return bookingView(setting, menu, context.settings().publicUrl);
-};
+const salonPage: MakeView = (context, request) =>
+  atSlug(context, slugOf(request), async scope => {
+    const [setting, menu] = await Promise.all([
+      readSetting(scope, request),
+      readMenu(scope),
+    ]);
+    return bookingView(setting, menu, context.settings().publicUrl);
+  });
 
 const managePage: MakeView = async (context, request) => {
   const link = checked(linkInput, request.params.link);
@@ -77,8 +76,10 @@ const managePage: MakeView = async (context, request) => {
 };
 
 const privacyPage: MakeView = async (context, request) => {
-  const scope = request.params.slug ? await scopeOf(context, request) : null;
-  return privacyView(basePath(context), await scope?.read.salon());
+  const salon = request.params.slug
+    ? await atSlug(context, slugOf(request), ({read}) => read.salon())
+    : undefined;
+  return privacyView(basePath(context), salon);
 };
 
 const homePage: MakeView = context =>

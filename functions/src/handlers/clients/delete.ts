@@ -56,7 +56,7 @@ export const deleteClient: Handler<'client.delete'> = ({id}, call) =>
 
     const attached = await attachedTo(transaction, id);
     if (attached) {
-      await erase(transaction, card, attached, actOf(call, transaction));
+      await erase(transaction, card, attached, actOf(call.member, now));
       return null;
     }
     const removed = {...tombstoneOf(card, now), staffIds: card.staffIds};

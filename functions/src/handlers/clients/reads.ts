@@ -5,7 +5,6 @@ import {can, demand} from '../../../../src/domain/permissions';
 import type {Handler} from '../../gate/calls';
 import {visibleClient} from '../visible';
 
-/** As many as one `in` filter can ask the texts of. */
 const BOOKINGS_PER_PAGE = 30;
 
 export const readSpend: Handler<'client.spend'> = async ({id}, call) => {
@@ -35,10 +34,7 @@ export const readRecord: Handler<'client.record'> = async (
     .limit(BOOKINGS_PER_PAGE);
   const bookings = await read.list(after ? page.startAfter(after) : page);
   const ids = bookings.map(booking => booking.id);
-  const messages =
-    ids.length > 0
-      ? await read.list(data.notifications.where('bookingId', 'in', ids))
-      : [];
+  const messages = await read.listAmong(data.notifications, 'bookingId', ids);
   return {
     bookings,
     texts: messages

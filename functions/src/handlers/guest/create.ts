@@ -6,6 +6,7 @@ import {
   guestView,
   onlineStatus,
 } from '../../../../src/domain/guest/guestBooking';
+import {offersFor} from '../../../../src/domain/guest/menu';
 import {
   matchCard,
   MAX_UPCOMING_BOOKINGS,
@@ -18,13 +19,13 @@ import {toLocal} from '../../../../src/domain/salonClock';
 import {commitBookings} from '../../data/commitBookings';
 import {attachManageLink, isStillHers} from '../../data/manageLinks';
 import type {SalonTransaction} from '../../data/salonScope';
-import {scopeOfSlug} from '../../data/slugs';
+import {atSlug} from '../../data/slugs';
 import {transactInTurn} from '../../data/turns';
 import {keyedDigest} from '../../digest';
 import type {GuestHandlers} from '../../gate/calls';
 import {verifiedPhone} from '../../gate/guestToken';
 import {readAppointment} from './manage';
-import {readOffers, readSearch, readVisit} from './reads';
+import {readSearch, readVisit, type VisitRecords} from './reads';
 
 type Request = GuestInput<'booking.create'> & {phone: string; digest: string};
 
@@ -37,22 +38,20 @@ async function admitNumber(transaction: SalonTransaction, phone: string) {
     .where('source', '==', 'online')
     .where('date', '>=', toLocal(now).date)
     .limit(MAX_UPCOMING_BOOKINGS);
-  const bookings = await Promise.all(
-    cards.map(({id}) => read.list(upcoming.where('clientId', '==', id))),
-  );
-  refuseIfOverLimit(bookings.flat(), now);
+  const clientIds = cards.map(({id}) => id);
+  refuseIfOverLimit(await read.listAmong(upcoming, 'clientId', clientIds), now);
   return cards;
 }
 
 async function book(
   transaction: SalonTransaction,
   request: Request,
+  {salon, services, team}: VisitRecords,
 ): Promise<Appointment> {
   const {salonId, data, now} = transaction;
   const {id, date, time, fullName, phone} = request;
-  const {salon, services, offers} = await readOffers(transaction, request);
   const [search, cardsOfNumber] = await Promise.all([
-    readSearch(transaction, offers, {from: date, to: date}),
+    readSearch(transaction, offersFor(services, team), {from: date, to: date}),
     admitNumber(transaction, phone),
   ]);
   const {member, lines} = takeOffer(
@@ -88,35 +87,34 @@ async function book(
 /** A retry gets what its first attempt made, and nobody else gets that. */
 async function bookOnce(transaction: SalonTransaction, request: Request) {
   const {data, read} = transaction;
-  // What booking will need first is asked for in the same round trip.
-  const [stored] = await Promise.all([
+  const [stored, visit] = await Promise.all([
     read.find(data.bookings.doc(request.id)),
     readVisit(transaction, request),
   ]);
-  if (!stored) return book(transaction, request);
+  if (!stored) return book(transaction, request, visit);
   return stored.createdByRequest === request.digest && isStillHers(stored, 0)
     ? readAppointment(transaction, stored)
     : refuse('already_saved');
 }
 
-export const createBooking: GuestHandlers['booking.create'] = async (
+export const createBooking: GuestHandlers['booking.create'] = (
   input,
   context,
-) => {
-  const {fullName, serviceIds, staffId, date, time} = input;
-  const scope = await scopeOfSlug(context, input.slug);
-  const phone = verifiedPhone(context, scope.salonId, input.token);
-  const asked = [phone, fullName, serviceIds, staffId, date, time];
-  const request = {...input, phone, digest: keyedDigest(context, asked)};
+) =>
+  atSlug(context, input.slug, scope => {
+    const {fullName, serviceIds, staffId, date, time} = input;
+    const phone = verifiedPhone(context, scope.salonId, input.token);
+    const asked = [phone, fullName, serviceIds, staffId, date, time];
+    const request = {...input, phone, digest: keyedDigest(context, asked)};
 
-  return transactInTurn(scope, async transaction => {
-    const appointment = await bookOnce(transaction, request);
-    const {booking} = appointment;
-    return {
-      status: booking.status,
-      staffId: booking.staffId,
-      link: attachManageLink(transaction, booking),
-      booking: guestView(appointment, transaction.now),
-    };
+    return transactInTurn(scope, async transaction => {
+      const appointment = await bookOnce(transaction, request);
+      const {booking} = appointment;
+      return {
+        status: booking.status,
+        staffId: booking.staffId,
+        link: attachManageLink(transaction, booking),
+        booking: guestView(appointment, transaction.now),
+      };
+    });
   });
-};

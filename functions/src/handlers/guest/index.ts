@@ -1,19 +1,21 @@
 import {freeTimes} from '../../../../src/domain/guest/freeTimes';
-import {scopeOfSlug} from '../../data/slugs';
+import {offersFor} from '../../../../src/domain/guest/menu';
+import {atSlug} from '../../data/slugs';
 import type {GuestHandlers} from '../../gate/calls';
 import {createBooking} from './create';
 import {cancelBooking, getBooking, moveBooking, slotsForMove} from './manage';
-import {readMenu, readOffers, readSearch} from './reads';
+import {readMenu, readSearch, readVisit} from './reads';
 
 export const guestHandlers: GuestHandlers = {
-  'menu.get': async ({slug}, context) =>
-    readMenu(await scopeOfSlug(context, slug)),
+  'menu.get': ({slug}, context) => atSlug(context, slug, readMenu),
 
-  async 'slots.list'(input, context) {
-    const scope = await scopeOfSlug(context, input.slug);
-    const {offers} = await readOffers(scope, input);
-    return freeTimes(await readSearch(scope, offers, input), context.clock());
-  },
+  'slots.list': (input, context) =>
+    atSlug(context, input.slug, async scope => {
+      scope.read.ahead([scope.data.revisions.diary]);
+      const {services, team} = await readVisit(scope, input);
+      const search = await readSearch(scope, offersFor(services, team), input);
+      return freeTimes(search, context.clock());
+    }),
 
   'booking.create': createBooking,
   'booking.get': getBooking,

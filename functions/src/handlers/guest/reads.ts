@@ -1,35 +1,39 @@
-import {menuOf, type Offer, offersFor} from '../../../../src/domain/guest/menu';
-import {occupancyOf} from '../../../../src/domain/schedule/occupancy';
+import {menuOf, type Offer} from '../../../../src/domain/guest/menu';
 import {
   guestWindow,
   type SlotSearch,
 } from '../../../../src/domain/schedule/slots';
 import type {DateRange} from '../../../../src/domain/time';
-import {sheetsCovering} from '../../data/monthSheets';
+import {readOccupancy} from '../../data/monthSheets';
 import type {SalonScope} from '../../data/salonScope';
-import {unpackHolds} from '../../data/sheetFormat';
+import {recallSchedule, recallServices, recallTeam} from '../../data/setup';
 
 type Visit = {serviceIds: readonly string[]; staffId?: string | null};
 
-export async function readMenu({data, read}: SalonScope) {
+export async function readMenu(scope: SalonScope) {
   const [services, team] = await Promise.all([
-    read.list(data.services.where('archived', '==', false)),
-    read.team(),
+    recallServices(scope),
+    recallTeam(scope),
+    scope.read.salon(),
   ]);
   return menuOf(services, team);
 }
 
-export const readVisit = ({read}: SalonScope, {serviceIds, staffId}: Visit) =>
-  Promise.all([
+export async function readVisit(
+  scope: SalonScope,
+  {serviceIds, staffId}: Visit,
+) {
+  const {data, read} = scope;
+  read.ahead([data.revisions.setup]);
+  const [salon, services, team] = await Promise.all([
     read.salon(),
     read.services(serviceIds),
-    staffId ? Promise.all([read.member(staffId)]) : read.team(),
+    staffId ? Promise.all([read.member(staffId)]) : recallTeam(scope),
   ]);
-
-export async function readOffers(scope: SalonScope, visit: Visit) {
-  const [salon, services, team] = await readVisit(scope, visit);
-  return {salon, services, offers: offersFor(services, team)};
+  return {salon, services, team};
 }
+
+export type VisitRecords = Awaited<ReturnType<typeof readVisit>>;
 
 /** `movingId` names a booking that is not in its own way. */
 export async function readSearch(
@@ -43,11 +47,9 @@ export async function readSearch(
   const window = guestWindow(settings, context.clock(), asked);
   const range = {from: window.earliest.date, to: window.lastDate};
   const staffIds = offers.map(({member}) => member.id);
-  const [sheets, schedule] = await Promise.all([
-    sheetsCovering(scope, staffIds, range),
-    read.schedule(range, staffIds),
+  const [occupancy, schedule] = await Promise.all([
+    readOccupancy(scope, staffIds, range, movingId ? [movingId] : []),
+    recallSchedule(scope, range, staffIds),
   ]);
-  const holds = sheets.flatMap(unpackHolds);
-  const occupancy = occupancyOf(holds, movingId ? [movingId] : []);
   return {candidates: offers, schedule, occupancy, window};
 }

@@ -39,8 +39,10 @@ export const salonHandlers: Handlers<typeof salonOperations> = {
   'salon.setSlug': ({slug}, call) =>
     changeSalon(call, async ({id}, transaction) => {
       const {slugs} = rootData(call.context.db);
-      const held = await transaction.tx.get(slugs.where('salonId', '==', id));
-      if (held.docs.filter(doc => doc.id !== slug).length >= MAX_SLUGS) {
+      const held = await transaction.read.refs(
+        slugs.where('salonId', '==', id),
+      );
+      if (held.filter(ref => ref.id !== slug).length >= MAX_SLUGS) {
         refuse('too_many_slugs', {field: 'slug'});
       }
       await claimSlug(transaction, slug);

@@ -1,4 +1,4 @@
-import {chunk, compact, groupBy, uniq, uniqBy} from 'es-toolkit';
+import {compact, groupBy, uniq, uniqBy} from 'es-toolkit';
 import {newClient} from '../../../../src/domain/clients/cards';
 import type {CardDetails} from '../../../../src/domain/clients/details';
 import {
@@ -7,12 +7,12 @@ import {
 } from '../../../../src/domain/clients/sharedNumber';
 import type {Client} from '../../../../src/domain/model/client';
 import {isLive, revised} from '../../../../src/domain/model/record';
+import {MAX_IN_VALUES} from '../../../../src/domain/queryLimits';
 import {identityOf} from '../../../../src/domain/transfer/review';
 import {type SalonTransaction, transact} from '../../data/salonScope';
 import {keyedDigest} from '../../digest';
 import type {Handler} from '../../gate/calls';
 
-const MAX_VALUES_IN_QUERY = 30;
 const MAX_CARDS_IN_RANGE = 1000;
 
 const inDatabaseOrder = (a: string, b: string) =>
@@ -25,7 +25,7 @@ async function cardsWith(
   wanted: string[],
 ) {
   const values = uniq(wanted).sort(inDatabaseOrder);
-  if (values.length > MAX_VALUES_IN_QUERY) {
+  if (values.length > MAX_IN_VALUES) {
     const between = await read.list(
       data.clients
         .where(field, '>=', values[0])
@@ -36,12 +36,7 @@ async function cardsWith(
       return between.filter(card => values.includes(card[field] ?? ''));
     }
   }
-  const found = await Promise.all(
-    chunk(values, MAX_VALUES_IN_QUERY).map(some =>
-      read.list(data.clients.where(field, 'in', some)),
-    ),
-  );
-  return found.flat();
+  return read.listAmong(data.clients, field, values);
 }
 
 /** The cards with these numbers, and for those without one, with these names. */

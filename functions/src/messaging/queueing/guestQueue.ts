@@ -1,5 +1,3 @@
-import {chunk} from 'es-toolkit';
-
 import {type NewsOptions, planNews} from '../../../../src/domain/messages/news';
 import {
   outdatesMessages,
@@ -9,20 +7,13 @@ import type {BookingChange} from '../../../../src/domain/model/booking';
 import type {SalonTransaction} from '../../data/salonScope';
 import {enqueue, enqueueReminder} from './queue';
 
-/** The most values that Firestore takes in one `in` filter. */
-export const IN_LIMIT = 30;
-
 export async function queuedTexts(
   {data, read}: SalonTransaction,
   bookingIds: string[],
 ) {
   const queued = data.notifications.where('status', '==', 'queued');
-  const found = await Promise.all(
-    chunk(bookingIds, IN_LIMIT).map(ids =>
-      read.list(queued.where('bookingId', 'in', ids)),
-    ),
-  );
-  return found.flat().filter(message => message.channel === 'sms');
+  const found = await read.listAmong(queued, 'bookingId', bookingIds);
+  return found.filter(message => message.channel === 'sms');
 }
 
 /** Replaces the queued texts that the changes have made untrue. */

@@ -12,6 +12,7 @@ import type {Booking} from '../../../../src/domain/model/booking';
 import type {InboxItem} from '../../../../src/domain/model/inbox';
 import type {Staff} from '../../../../src/domain/model/staff';
 import type {SalonTransaction} from '../../data/salonScope';
+import {recallTeam} from '../../data/setup';
 import {translate} from '../../translate';
 import {enqueue} from './queue';
 
@@ -35,12 +36,12 @@ export const aboutBooking = (booking: Booking) => ({
 
 /** Who hears of a booking. The team is read only if its member will not do. */
 export async function readRecipients(
-  {read}: SalonTransaction,
+  transaction: SalonTransaction,
   booking: Booking,
 ) {
-  const booked = await read.member(booking.staffId);
+  const booked = await transaction.read.member(booking.staffId);
   return needsLeads(booking, booked)
-    ? withLeads(booked, await read.team())
+    ? withLeads(booked, await recallTeam(transaction))
     : [booked];
 }
 

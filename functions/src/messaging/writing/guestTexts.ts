@@ -8,11 +8,11 @@ import {
 } from '../../../../src/domain/messages/delivery';
 import {guestText} from '../../../../src/domain/messages/texts';
 import type {GuestMessage} from '../../../../src/domain/model/notification';
+import {MAX_IN_VALUES} from '../../../../src/domain/queryLimits';
 import {issueManageLink} from '../../data/manageLinks';
 import type {SalonScope} from '../../data/salonScope';
 import {translate} from '../../translate';
 import type {OutgoingSms} from '../outgoing';
-import {IN_LIMIT} from '../queueing/guestQueue';
 
 const t = translate('messages');
 
@@ -21,7 +21,7 @@ const optOutLoader = ({data, read}: SalonScope) =>
   new DataLoader(async (phones: readonly string[]) => {
     const optedOut = data.clients.where('smsOptIn', '==', false);
     const cards = await read.list(
-      phones.length > IN_LIMIT
+      phones.length > MAX_IN_VALUES
         ? optedOut
         : optedOut.where('phone', 'in', phones),
     );
