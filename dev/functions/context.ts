@@ -5,7 +5,7 @@ import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
 
 import {serverSettings} from '../../functions/src/settings';
-import {GENEROUS_SMS_LIMITS} from '../smsLimits';
+import {GENEROUS_LIMITS} from '../limits';
 
 const app = initializeApp();
 
@@ -16,12 +16,10 @@ export const devContext = {
   clock: Date.now,
   settings: once(() =>
     serverSettings.parse({
-      ...GENEROUS_SMS_LIMITS,
+      ...GENEROUS_LIMITS,
       secret: 'a secret that only the emulators ever see',
       publicUrl: process.env.SZALONKA_PUBLIC_URL,
       siteDir: path.join(__dirname, 'site'),
-      // Here every caller has the same address.
-      codesPerCallerHourly: 10_000,
     }),
   ),
 };

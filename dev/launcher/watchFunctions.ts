@@ -2,11 +2,11 @@ import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {type BuildOptions, context} from 'esbuild';
 
+import {bookingPageBundle} from '../../scripts/build/bookingPage';
 import {
   createFunctionsDir,
   functionsBundle,
 } from '../../scripts/build/functions';
-import {bookingPageBundle} from '../../scripts/build/site';
 
 async function watch(options: BuildOptions) {
   const bundler = await context(options);

@@ -2,7 +2,7 @@ import * as esbuild from 'esbuild';
 import express from 'express';
 
 import {createFunctions} from '../../functions/src/createFunctions';
-import {bookingPageBundle} from '../../scripts/build/site';
+import {bookingPageBundle} from '../../scripts/build/bookingPage';
 import {fromRoot} from '../../scripts/support/paths';
 import {LOOPBACK} from '../../scripts/support/ports';
 import type {Instant} from '../../src/domain/salonClock';

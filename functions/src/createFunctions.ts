@@ -4,7 +4,8 @@ import {onSchedule} from 'firebase-functions/scheduler';
 import {REGION} from '../../src/domain/operations/region';
 import type {Context} from './context';
 import {finishErasures} from './data/erasure';
-import {callable} from './gate/callable';
+import {callable, type Request} from './gate/callable';
+import {callerLimit} from './gate/callerLimit';
 import {routeGuestCall} from './gate/guestGate';
 import {isImport} from './gate/requestLimits';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
@@ -13,14 +14,22 @@ import {sendDueMessages} from './messaging/job/sendDueMessages';
 import {resumeSweeps} from './messaging/queueing/reminderSweep';
 import {createSite} from './site/createSite';
 
+type PublicHandler = (context: Context, request: Request) => Promise<unknown>;
+
 /** What needs no account. The site serves these calls on its own host too. */
 function publicFunctions(context: Context) {
+  const limit = callerLimit(context);
+  const open = (handle: PublicHandler) =>
+    callable(async request => {
+      await limit(request.rawRequest);
+      return handle(context, request);
+    });
   const calls = {
-    requestCode: callable(request => requestCode(context, request)),
-    verifyCode: callable(request => verifyCode(context, request)),
-    guestApi: callable(request => routeGuestCall(context, request)),
+    requestCode: open(requestCode),
+    verifyCode: open(verifyCode),
+    guestApi: open(routeGuestCall),
   };
-  const site = onRequest({region: REGION}, createSite(context, calls));
+  const site = onRequest({region: REGION}, createSite(context, calls, limit));
   return {...calls, site};
 }
 

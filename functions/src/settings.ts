@@ -42,6 +42,8 @@ export const serverSettings = z.object({
   /** How many entries at the end of X-Forwarded-For our own proxies add. */
   trustedProxyHops: count.min(1).default(1),
   codesPerCallerHourly: count.default(30),
+  /** Pages and calls for one caller at one instance. A booking takes about 10. */
+  guestRequestsPerMinute: count.min(1).default(300),
   /** Where texts may go. */
   smsCountries: countries.prefault(EUROPE),
   smsDailyCaps: smsDailyCaps.prefault({}),

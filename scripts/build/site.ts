@@ -4,23 +4,13 @@ import * as vite from 'vite';
 import {generateSW} from 'workbox-build';
 import {viteConfig} from '../../web/desk/viteConfig';
 import {fromRoot} from '../support/paths';
+import {bookingPageBundle} from './bookingPage';
 
 interface SiteOptions {
   /** The folder with the index.html of the app's browser entry. */
   deskEntry: string;
   siteDir: string;
   sourceMaps?: boolean;
-}
-
-export function bookingPageBundle(siteDir: string): esbuild.BuildOptions {
-  return {
-    entryPoints: [fromRoot('web/booking/main.tsx')],
-    outfile: path.join(siteDir, 'booking/page.js'),
-    bundle: true,
-    minify: true,
-    target: 'es2020',
-    jsxImportSource: 'preact',
-  };
 }
 
 /** Writes the service worker that keeps the desk's files for offline starts. */

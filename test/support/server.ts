@@ -5,7 +5,7 @@ import express from 'express';
 import {deleteApp, getApps, initializeApp} from 'firebase-admin/app';
 import {getAuth} from 'firebase-admin/auth';
 import {getFirestore} from 'firebase-admin/firestore';
-import {GENEROUS_SMS_LIMITS} from '../../dev/smsLimits';
+import {GENEROUS_LIMITS} from '../../dev/limits';
 import {createFunctions} from '../../functions/src/createFunctions';
 import {serverSettings} from '../../functions/src/settings';
 import {fromRoot} from '../../scripts/support/paths';
@@ -54,8 +54,7 @@ export async function startServer({settings = {}, ...replaced} = {}) {
     secret: randomUUID(),
     publicUrl: `${url}/site`,
     siteDir: fromRoot('.cache/site'),
-    codesPerCallerHourly: 10_000,
-    ...GENEROUS_SMS_LIMITS,
+    ...GENEROUS_LIMITS,
     ...settings,
   });
   const context = {

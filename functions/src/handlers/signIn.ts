@@ -29,7 +29,7 @@ async function throttleCodes(
   scope: CodeScope,
 ) {
   await throttle(context, {
-    key: ['caller', callerAddress(context, request)],
+    key: ['caller', callerAddress(context, request.rawRequest)],
     max: context.settings().codesPerCallerHourly,
     windowMs: HOUR_MS,
   });

@@ -10,9 +10,11 @@ import helmet from 'helmet';
 
 import {paths} from '../../../web/booking/paths';
 import type {Context} from '../context';
+import type {CallerLimit} from '../gate/callerLimit';
 import {assets} from './assets';
 import {deskApp} from './deskApp';
-import {errorPages, guestPages} from './guestPages';
+import {errorPages} from './errorPages';
+import {guestPages} from './guestPages';
 
 type Callables = Record<string, HttpsFunction>;
 
@@ -27,7 +29,11 @@ function sameOriginCalls(callables: Callables) {
   return router;
 }
 
-export function createSite(context: Context, callables: Callables) {
+export function createSite(
+  context: Context,
+  callables: Callables,
+  limit: CallerLimit,
+) {
   // Built at the first request, since there are no settings before it.
   const site = once(() =>
     express()
@@ -42,7 +48,7 @@ export function createSite(context: Context, callables: Callables) {
       )
       .use('/api', sameOriginCalls(callables))
       .use(paths.deskApp, deskApp(context))
-      .use(assets(context), guestPages(context), errorPages(context)),
+      .use(assets(context), guestPages(context, limit), errorPages(context)),
   );
   return (request: Request, response: Response) =>
     void site()(request, response);

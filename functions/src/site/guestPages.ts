@@ -1,21 +1,14 @@
-import express, {
-  type ErrorRequestHandler,
-  type Request,
-  type RequestHandler,
-} from 'express';
-import * as logger from 'firebase-functions/logger';
-import {z} from 'zod';
+import express, {type Request, type RequestHandler} from 'express';
 
 import {guestView} from '../../../src/domain/guest/guestBooking';
 import {linkInput} from '../../../src/domain/operations/guest';
-import {isRefusal, refuse} from '../../../src/domain/refusal';
+import {refuse} from '../../../src/domain/refusal';
 import {toLocal} from '../../../src/domain/salonClock';
 import {salonDay} from '../../../src/domain/schedule/hours';
 import {slugInput} from '../../../src/domain/slug';
 import {parseChoice, queryOf} from '../../../web/booking/choice';
 import type {View} from '../../../web/booking/document/Document';
 import {
-  type NoticeName,
   noticeView,
   privacyView,
 } from '../../../web/booking/document/plainViews';
@@ -29,6 +22,7 @@ import type {Context} from '../context';
 import {manageUrl} from '../data/manageLinks';
 import type {SalonScope} from '../data/salonScope';
 import {atSlug} from '../data/slugs';
+import type {CallerLimit} from '../gate/callerLimit';
 import {checked} from '../gate/input';
 import {openLink} from '../handlers/guest/manage';
 import {readMenu} from '../handlers/guest/reads';
@@ -85,14 +79,6 @@ const privacyPage: MakeView = async (context, request) => {
 const homePage: MakeView = context =>
   noticeView('home', basePath(context) + paths.deskApp);
 
-function noticeOf(error: unknown): NoticeName {
-  if (isRefusal(error, 'link_not_found')) return 'unknownLink';
-  const isUnknown =
-    isRefusal(error, 'salon_not_found', 'invalid_slug') ||
-    error instanceof URIError;
-  return isUnknown ? 'unknownSalon' : 'fault';
-}
-
 const caching =
   (rule: string): RequestHandler =>
   (_, response, next) => {
@@ -100,7 +86,7 @@ const caching =
     next();
   };
 
-export function guestPages(context: Context) {
+export function guestPages(context: Context, limit: CallerLimit) {
   const page =
     (makeView: MakeView): RequestHandler =>
     async (request, response) =>
@@ -108,6 +94,10 @@ export function guestPages(context: Context) {
 
   return express
     .Router()
+    .use(async (request, _, next) => {
+      await limit(request);
+      next();
+    })
     .use(caching('no-cache'))
     .use(paths.manage(''), caching('no-store'))
     .get('/', page(homePage))
@@ -122,26 +112,3 @@ export function guestPages(context: Context) {
     .get(paths.salon(':slug'), page(salonPage))
     .use(() => refuse('salon_not_found'));
 }
-
-/** What Express raises for a condition or a range that a file does not meet. */
-const unmet = z.object({status: z.literal([412, 416])});
-
-/** Whatever goes wrong, a guest gets a page that says what to do. */
-export const errorPages =
-  (context: Context): ErrorRequestHandler =>
-  async (error: unknown, _, response, next) => {
-    if (response.headersSent) {
-      next(error);
-      return;
-    }
-    const status = unmet.safeParse(error).data?.status;
-    if (status) {
-      response.set('Cache-Control', 'no-store').sendStatus(status);
-      return;
-    }
-    const notice = noticeOf(error);
-    if (notice === 'fault') logger.error('A page failed.', error);
-    response.status(notice === 'fault' ? 500 : 404);
-    response.set('Cache-Control', 'no-store');
-    await sendView(context, response, noticeView(notice));
-  };

@@ -18,6 +18,7 @@ const LOOKS: Record<NoticeName, Look> = {
   unknownSalon: {icon: 'pin', tone: 'neutral'},
   unknownLink: {icon: 'clock', tone: 'neutral'},
   noServices: {icon: 'calendar', tone: 'neutral'},
+  tooMany: {icon: 'clock', tone: 'warning'},
   fault: {icon: 'info', tone: 'warning'},
 };
 
