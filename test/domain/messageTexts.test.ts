@@ -36,7 +36,7 @@ test('every text fits one segment, with the longest name, address and date', () 
     when: formatStart(longest),
   };
   const texts = [
-    ...GUEST_MESSAGE_KINDS.flatMap(kind =>
+    ...[...GUEST_MESSAGE_KINDS, 'unconfirm'].flatMap(kind =>
       [1, 52].map(occurrences => textOf({kind, occurrences})),
     ),
     ...[

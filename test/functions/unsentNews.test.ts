@@ -1,3 +1,4 @@
+import {FRIDAY, verifiedGuest} from '../support/guest';
 import {sentByJob} from '../support/messages';
 import {openSalon} from '../support/salon';
 import {withServer} from '../support/withServer';
@@ -56,4 +57,31 @@ test("a change to a series' first booking leaves the text about the rest", async
   expect(await sent()).toEqual([
     '3 időpontod lemondva. Az első: márc. 10., szerda 10:00',
   ]);
+});
+
+test('undoing a confirmation tells the guest, if she has heard of it', async () => {
+  await salon.owner.call('settings.update', {autoConfirm: false});
+  const {link} = await (await verifiedGuest(server, salon)).book();
+  async function textsAfter(...steps) {
+    for (const step of steps) {
+      const [booking] = await salon.stored('bookings');
+      await (step === 'undo'
+        ? change('booking.undo', booking)
+        : salon.setStatus(booking, step));
+    }
+    return sent();
+  }
+  const confirmed = ['Időpontodat visszaigazoltuk (márc. 5., péntek 10:00'];
+  const notFinal = ['Időpontod mégsem végleges (márc. 5., péntek 10:00'];
+
+  expect(await textsAfter('confirmed', 'undo')).toEqual([]);
+  for (const slip of [[], ['confirmed', 'undo'], ['declined', 'undo']]) {
+    expect(await textsAfter('confirmed')).toEqual(confirmed);
+    expect(await textsAfter('undo', ...slip)).toEqual(notFinal);
+  }
+
+  // Her own move makes it a request again, and the page tells her so.
+  expect(await textsAfter('confirmed')).toEqual(confirmed);
+  await server.guestCall('booking.move', {link, date: FRIDAY, time: '12:00'});
+  expect(await sent()).toEqual([]);
 });

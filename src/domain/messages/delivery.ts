@@ -22,6 +22,7 @@ const TRUE_WHILE: Record<GuestMessageKind, BookingStatus> = {
   reminder: 'confirmed',
   cancel: 'cancelled',
   decline: 'declined',
+  unconfirm: 'pending',
 };
 
 export type Skipped = {status: 'skipped'; reason: SkipReason};

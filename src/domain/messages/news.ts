@@ -28,6 +28,19 @@ function newsOfConfirmed(
   return before.staffId === after.staffId ? unsent?.kind : 'reassign';
 }
 
+/** A request is news only to a guest who takes it for confirmed. */
+function newsOfPending(
+  {before, after}: BookingChange,
+  unsent: News | undefined,
+): GuestMessageKind | undefined {
+  const isOwed = [unsent?.kind, unsent?.replaced].includes('unconfirm');
+  const isTakenBack =
+    before?.status === 'confirmed' && after.history.at(-1)?.event === 'undone';
+  return isOwed || (isTakenBack && unsent?.kind !== 'confirm')
+    ? 'unconfirm'
+    : undefined;
+}
+
 /** What to tell the guest about a change, in place of any `unsent` news. */
 export function newsFor(
   change: BookingChange,
@@ -37,6 +50,7 @@ export function newsFor(
   const {before, after} = change;
   if (!getsTexts(after, now)) return undefined;
   if (after.status === 'confirmed') return newsOfConfirmed(change, unsent);
+  if (after.status === 'pending') return newsOfPending(change, unsent);
   if (!isCalledOff(after.status)) return undefined;
   if (before?.status === after.status) return unsent?.kind;
   return after.status === 'cancelled' ? 'cancel' : 'decline';
@@ -72,11 +86,7 @@ export function planNews(
     // Knowing of this change, she has still not heard of the earlier one.
     if (!kind || (quiet && kind !== earlier?.kind)) return [];
     const replaced = earlier?.kind === kind ? earlier.replaced : earlier?.kind;
-    return [
-      kind === 'cancel' && replaced
-        ? {kind, bookingId, replaced}
-        : {kind, bookingId},
-    ];
+    return [{kind, bookingId, replaced: replaced ?? null}];
   });
   const changedIds = changes.map(({after}) => after.id);
   const restOfSeries = unsent.flatMap(news =>

@@ -7,7 +7,10 @@ import {foldForSms} from './sms';
 type Topic = {kind: GuestMessageKind; occurrences: number};
 
 const phraseKey = ({kind, occurrences}: Topic) =>
-  occurrences === 1 || kind === 'reminder' || kind === 'decline'
+  occurrences === 1 ||
+  kind === 'reminder' ||
+  kind === 'decline' ||
+  kind === 'unconfirm'
     ? (`single.${kind}` as const)
     : (`series.${kind}` as const);
 

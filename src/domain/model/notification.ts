@@ -1,6 +1,7 @@
 import type {Instant} from '../salonClock';
 import type {InboxItem} from './inbox';
 
+/** The texts of a booking's ordinary course. */
 export const GUEST_MESSAGE_KINDS = [
   'confirm',
   'reminder',
@@ -10,7 +11,9 @@ export const GUEST_MESSAGE_KINDS = [
   'decline',
 ] as const;
 
-export type GuestMessageKind = (typeof GUEST_MESSAGE_KINDS)[number];
+/** `unconfirm` takes back a confirmation that was given by mistake. */
+export type GuestMessageKind =
+  (typeof GUEST_MESSAGE_KINDS)[number] | 'unconfirm';
 
 /** Why a message was not to be sent. */
 export type SkipReason =
@@ -44,7 +47,7 @@ export type GuestMessage = {
   bookingId: string;
   /** The later bookings of a series that it also speaks for. */
   alsoFor?: string[];
-  /** On a cancellation: the unsent news that undoing it brings back. */
+  /** The unsent news that it took the place of, which an undo brings back. */
   replaced?: GuestMessageKind | null;
   /** On a reminder: how long before the start it is meant for. */
   offsetMin?: number;

@@ -4,6 +4,7 @@ import {sheetEntryOf} from '../../../src/domain/bookings/sheetEntry';
 import {instantOf, isOpen, REMINDERS_MIN, SERVICES, shifted} from './model';
 
 const NEWS_WHILE = {
+  pending: ['unconfirm'],
   confirmed: ['confirm', 'move', 'reassign'],
   cancelled: ['cancel'],
   declined: ['decline'],
