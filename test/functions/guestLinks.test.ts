@@ -130,13 +130,14 @@ test('a link dies when the booking passes to another guest', async () => {
 
 test('a link dies when the number that it went to is corrected', async () => {
   const [{id, phone}] = await salon.stored('clients');
-  const correct = to =>
+  const correct = (to, seen = phone) =>
     salon.owner.call('client.update', {
       id,
-      seen: {phone},
+      seen: {phone: seen},
       changes: {phone: to},
     });
   await correct(phone.replace('+36', '06'));
+  expect(await outcome(correct('06 20 123 4567', null))).toBe('card_changed');
   expect(await outcome(manage('get'))).toBe('ok');
 
   await correct('06 20 123 4567');

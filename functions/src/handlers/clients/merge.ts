@@ -12,7 +12,7 @@ import type {SalonTransaction} from '../../data/salonScope';
 import type {Handler} from '../../gate/calls';
 import {translate} from '../../translate';
 import {type Attached, attachedTo, inBatches} from './batches';
-import {saveCard} from './saveCard';
+import {prepareCard} from './prepareCard';
 
 const t = translate('clients');
 
@@ -65,7 +65,7 @@ export const mergeClients: Handler<'client.merge'> = ({id, intoId}, call) =>
       await handOver(transaction, {from, to}, attached);
       return null;
     }
-    const client = await saveCard(transaction, call.member, {
+    const save = await prepareCard(transaction, call.member, {
       before: kept,
       after: to,
     });
@@ -75,5 +75,5 @@ export const mergeClients: Handler<'client.merge'> = ({id, intoId}, call) =>
       mergedInto: intoId,
     };
     tx.set(ref, removed);
-    return {client, removed};
+    return {client: save(), removed};
   });

@@ -5,11 +5,15 @@ import {collisionsOf} from '../../../../src/domain/clients/details';
 import {asAlreadyCreated} from '../../../../src/domain/model/record';
 import {refuse} from '../../../../src/domain/refusal';
 import {commitBookings} from '../../data/commitBookings';
-import {type SalonScope, transact} from '../../data/salonScope';
-import type {Handler, MemberCall} from '../../gate/calls';
+import {
+  type SalonScope,
+  type SalonTransaction,
+  transact,
+} from '../../data/salonScope';
+import type {Handler} from '../../gate/calls';
 import {visibleClient} from '../visible';
 import {bookingBatch, inBatches} from './batches';
-import {saveCard} from './saveCard';
+import {prepareCard} from './prepareCard';
 
 export const createClient: Handler<'client.create'> = (input, call) =>
   transact(call, async transaction => {
@@ -22,7 +26,8 @@ export const createClient: Handler<'client.create'> = (input, call) =>
       return {client: asAlreadyCreated(stored, asked)};
     }
     const after = newClient({...input, salonId, staffIds: [member.id]}, now);
-    return {client: await saveCard(transaction, member, {before: null, after})};
+    const save = await prepareCard(transaction, member, {before: null, after});
+    return {client: save()};
   });
 
 /** Committing a booking copies its card's name, so no other change is needed. */
@@ -43,39 +48,33 @@ const renameBookings = (scope: SalonScope, clientId: string) =>
     return null;
   });
 
-/** The old number may be a stranger's, who was texted links to her bookings. */
-const voidLinksOfOldNumber = (
-  call: MemberCall,
-  clientId: string,
-  newPhone: string | null,
-) =>
-  transact(call, async transaction => {
-    const {data, read, now} = transaction;
-    const {phone} = await visibleClient(call.member, transaction, clientId);
-    if (!phone || phone === newPhone) return;
-    const coming = await read.list(
-      data.bookings
-        .where('clientId', '==', clientId)
-        .where('start', '>', new Date(now).toISOString()),
-    );
-    const changes = coming.map(before => ({
-      before,
-      after: {...before, guestVersion: before.guestVersion + 1},
-    }));
-    await commitBookings(transaction, changes, {quiet: true});
-  });
+async function voidLinks(transaction: SalonTransaction, clientId: string) {
+  const {data, read, now} = transaction;
+  const coming = await read.list(
+    data.bookings
+      .where('clientId', '==', clientId)
+      .where('start', '>', new Date(now).toISOString()),
+  );
+  const changes = coming.map(before => ({
+    before,
+    after: {...before, guestVersion: before.guestVersion + 1},
+  }));
+  await commitBookings(transaction, changes, {quiet: true});
+}
 
 export const updateClient: Handler<'client.update'> = async (input, call) => {
   const {id, changes} = input;
-  if (changes.phone !== undefined) {
-    await voidLinksOfOldNumber(call, id, changes.phone);
-  }
   const saved = await transact(call, async transaction => {
     const before = await visibleClient(call.member, transaction, id);
     const fields = collisionsOf(before, input);
     if (fields.length > 0) refuse('card_changed', {fields, client: before});
     const after = {...before, ...changes};
-    return saveCard(transaction, call.member, {before, after});
+    const save = await prepareCard(transaction, call.member, {before, after});
+    // The old number may be a stranger's, who was texted links to her bookings.
+    if (before.phone && before.phone !== after.phone) {
+      await voidLinks(transaction, id);
+    }
+    return save();
   });
   return {client: changes.fullName ? await renameBookings(call, id) : saved};
 };

@@ -10,8 +10,8 @@ import {canSeeClient} from '../../../../src/domain/permissions';
 import {refuse} from '../../../../src/domain/refusal';
 import type {SalonTransaction} from '../../data/salonScope';
 
-/** Saves a card, and keeps all the cards of its number under the same rules. */
-export async function saveCard(
+/** Gives the write that saves a card, and puts all of its number under its rules. */
+export async function prepareCard(
   {tx, data, read, now}: SalonTransaction,
   editor: Staff,
   {before, after}: {before: Client | null; after: Client},
@@ -21,15 +21,21 @@ export async function saveCard(
     : [];
   const others = cardsOfNumber.filter(({id}) => id !== after.id);
   const rules = rulesAfterSaving(before, after, others);
-
-  for (const other of others.filter(card => !haveSameRules(card, rules))) {
-    // Or anyone could lift a bar by making a card of her own with the number.
-    if (isLooser(rules, other) && !canSeeClient(editor, other)) {
-      refuse('number_shared');
-    }
-    tx.set(data.clients.doc(other.id), revised(other, rules, now));
+  const differing = others.filter(card => !haveSameRules(card, rules));
+  // Or anyone could lift a bar by making a card of her own with the number.
+  if (
+    differing.some(card => isLooser(rules, card) && !canSeeClient(editor, card))
+  ) {
+    refuse('number_shared');
   }
-  const client = revised(after, rules, now);
-  tx.set(data.clients.doc(client.id), client);
-  return client;
+
+  function save(card: Client) {
+    const saved = revised(card, rules, now);
+    tx.set(data.clients.doc(card.id), saved);
+    return saved;
+  }
+  return () => {
+    differing.forEach(save);
+    return save(after);
+  };
 }
