@@ -20,8 +20,14 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 /** Days since 1970-01-01. */
 export const dayNumber = (date: LocalDate) => Date.parse(date) / DAY_MS;
 
-export const dateOfDayNumber = (day: number): LocalDate =>
-  new Date(day * DAY_MS).toISOString().slice(0, 10);
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** Not by `toISOString`, which would take an eighth of the slot engine's time. */
+export function dateOfDayNumber(day: number): LocalDate {
+  const date = new Date(day * DAY_MS);
+  const year = String(date.getUTCFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`;
+}
 
 export const addDays = (date: LocalDate, days: number) =>
   dateOfDayNumber(dayNumber(date) + days);
@@ -57,8 +63,6 @@ export const monthsIn = (range: DateRange): LocalMonth[] => [
 
 export const toMinute = (time: ClockTime): Minute =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-
-const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 export const toClockTime = (minute: Minute): ClockTime =>
   `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
