@@ -7,6 +7,7 @@ import {
   connectFirestoreEmulator,
   deleteDoc,
   doc,
+  documentId,
   getDoc,
   getDocs,
   getFirestore,
@@ -196,6 +197,17 @@ test.each(['clients', 'inbox'])(
     );
   },
 );
+
+test.each([
+  ['salons', () => ID],
+  ['users', me => me.uid],
+])('nobody queries %s, not even for her own', async (name, idOf) => {
+  expect(
+    await whoCan((db, me) =>
+      getDocs(query(collection(db, name), where(documentId(), '==', idOf(me)))),
+    ),
+  ).toEqual(NOBODY);
+});
 
 test('the other salon is open to its own members alone', async () => {
   expect(
