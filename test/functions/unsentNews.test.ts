@@ -59,6 +59,20 @@ test("a change to a series' first booking leaves the text about the rest", async
   ]);
 });
 
+test("a later booking that is cancelled drops out of its series' unsent text", async () => {
+  const {bookings} = await salon.owner.call(
+    'booking.create',
+    await salon.bookingInput({recurrence: {intervalWeeks: 1, count: 4}}),
+  );
+  await salon.setStatus(bookings[1], 'cancelled');
+  await salon.update(bookings[0], {time: '11:00'});
+  expect(await sent()).toEqual([
+    '2 időpontodat visszaigazoltuk. Az első: márc. 17., szerda 10:00',
+    'Időpontod lemondva (márc. 10., szerda 10:00',
+    'Időpontodat visszaigazoltuk (márc. 3., szerda 11:00',
+  ]);
+});
+
 test('undoing a confirmation tells the guest, if she has heard of it', async () => {
   await salon.owner.call('settings.update', {autoConfirm: false});
   const {link} = await (await verifiedGuest(server, salon)).book();

@@ -58,15 +58,16 @@ export function salonReader(data: SalonData, openTx?: () => Transaction) {
   const list = async <T extends object>(query: Query<T>) =>
     (await run(query)).map(snapshot => snapshot.data()).filter(live);
 
-  /** Those whose `field` is one of `values`, however many these are. */
+  /** Those whose `field` is, or holds, one of `values`, however many these are. */
   async function listAmong<T extends object>(
     query: Query<T>,
     field: string,
     values: readonly string[],
+    match: 'in' | 'array-contains-any' = 'in',
   ) {
     const found = await Promise.all(
       chunk(values, MAX_IN_VALUES).map(some =>
-        list(query.where(field, 'in', some)),
+        list(query.where(field, match, some)),
       ),
     );
     return found.flat();

@@ -1,19 +1,44 @@
+import {unionBy} from 'es-toolkit';
+
 import {type NewsOptions, planNews} from '../../../../src/domain/messages/news';
 import {
   outdatesMessages,
   remindersOf,
 } from '../../../../src/domain/messages/plan';
-import type {BookingChange} from '../../../../src/domain/model/booking';
+import type {
+  Booking,
+  BookingChange,
+} from '../../../../src/domain/model/booking';
+import type {Notification} from '../../../../src/domain/model/notification';
 import type {SalonTransaction} from '../../data/salonScope';
 import {enqueue, enqueueReminder} from './queue';
 
-export async function queuedTexts(
-  {data, read}: SalonTransaction,
+const queued = ({data}: SalonTransaction) =>
+  data.notifications.where('status', '==', 'queued');
+
+const textsAmong = (messages: Notification[]) =>
+  messages.filter(message => message.channel === 'sms');
+
+export const queuedTexts = (
+  transaction: SalonTransaction,
   bookingIds: string[],
-) {
-  const queued = data.notifications.where('status', '==', 'queued');
-  const found = await read.listAmong(queued, 'bookingId', bookingIds);
-  return found.filter(message => message.channel === 'sms');
+) =>
+  transaction.read
+    .listAmong(queued(transaction), 'bookingId', bookingIds)
+    .then(textsAmong);
+
+/** Their own texts, and the unsent ones of a series that also speak for them. */
+async function textsAbout(transaction: SalonTransaction, bookings: Booking[]) {
+  const idsOf = (some: Booking[]) => some.map(({id}) => id);
+  const inSeries = idsOf(bookings.filter(({seriesId}) => seriesId));
+  const [own, shared] = await Promise.all([
+    queuedTexts(transaction, idsOf(bookings)),
+    transaction.read
+      .listAmong(queued(transaction), 'alsoFor', inSeries, 'array-contains-any')
+      .then(textsAmong),
+  ]);
+  const unsent = shared.filter(({leased}) => !leased);
+  return unionBy(own, unsent, ({id}) => id);
 }
 
 /** Replaces the queued texts that the changes have made untrue. */
@@ -26,9 +51,9 @@ export async function prepareGuestMessages(
   const changes = allChanges.filter(outdatesMessages);
   const [{settings}, outdated] = await Promise.all([
     read.salon(),
-    queuedTexts(
+    textsAbout(
       transaction,
-      changes.flatMap(({before}) => before?.id ?? []),
+      changes.flatMap(({before}) => before ?? []),
     ),
   ]);
 
