@@ -88,6 +88,14 @@ test('the load leaves out closed days, leave, overtime and a minute booked twice
   expect(load).toEqual({bookedMin: 90, workingMin: 2 * 540});
 });
 
+test('a past day worked by an earlier rota stays as full as it was', () => {
+  const {load} = weekOf([
+    entry('2027-03-01', 360, 720),
+    entry('2027-03-02', 360, 1200),
+  ]);
+  expect(load).toEqual({bookedMin: 360 + 540, workingMin: 5 * 540});
+});
+
 test('only the five most booked services are named', () => {
   const ids = ['f', 'e', 'd', 'constructor', 'b', 'a', 'f', 'constructor', 'f'];
   const {topServices} = weekOf(

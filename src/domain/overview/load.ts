@@ -1,9 +1,10 @@
 import {sumBy} from 'es-toolkit';
 import type {Staff} from '../model/staff';
 import {toLocal} from '../salonClock';
-import {memberDay, type SalonDay} from '../schedule/hours';
+import {memberDay, type SalonDay, WHOLE_DAY} from '../schedule/hours';
 import type {Occupancy} from '../schedule/occupancy';
-import {subtract, totalMinutes} from '../schedule/spans';
+import {type Span, subtract, totalMinutes} from '../schedule/spans';
+import type {LocalDate} from '../time';
 
 /** How full a diary is. */
 export type Load = {bookedMin: number; workingMin: number};
@@ -13,11 +14,18 @@ export const totalLoad = (loads: readonly Load[]): Load => ({
   workingMin: sumBy(loads, load => load.workingMin),
 });
 
-/** A minute booked twice counts once, and overtime not at all. */
+const takenWithin = (spans: Span[], taken: readonly Span[]) =>
+  totalMinutes(spans) - totalMinutes(subtract(spans, taken));
+
+/**
+ * A minute booked twice counts once, and overtime not at all. Past days may
+ * have had another rota than today's, so there only its length is gone by.
+ */
 export function loadOf(
   member: Staff,
   days: readonly SalonDay[],
   occupancy: Occupancy,
+  today: LocalDate,
 ): Load {
   const joined = toLocal(member.createdAt).date;
   return totalLoad(
@@ -27,8 +35,11 @@ export function loadOf(
       if (day.date < joined && taken.length === 0) return [];
       const {working} = memberDay(member, day);
       const workingMin = totalMinutes(working);
-      const freeMin = totalMinutes(subtract(working, taken));
-      return {bookedMin: workingMin - freeMin, workingMin};
+      const booked = takenWithin(
+        day.date < today ? [WHOLE_DAY] : working,
+        taken,
+      );
+      return {bookedMin: Math.min(booked, workingMin), workingMin};
     }),
   );
 }

@@ -5,7 +5,7 @@ import type {LocalTime} from '../salonClock';
 import {salonDay, type Schedule} from '../schedule/hours';
 import {occupancyOf} from '../schedule/occupancy';
 import {takesBookings} from '../team/members';
-import {type DateRange, datesIn, isWithin} from '../time';
+import {type DateRange, datesIn, isWithin, type LocalDate} from '../time';
 import {loadOf, totalLoad} from './load';
 import {type PeriodPart, samePartBefore} from './periods';
 import {behind, paymentsOf, tallyOf, topServices, totalsOf} from './tally';
@@ -25,7 +25,11 @@ function daysOf(entries: Entries, range: DateRange) {
 }
 
 /** Whoever has a column, and whoever had bookings before giving hers up. */
-function membersOf({entries, team, schedule}: Sources, range: DateRange) {
+function membersOf(
+  {entries, team, schedule}: Sources,
+  range: DateRange,
+  today: LocalDate,
+) {
   const days = datesIn(range).map(date => salonDay(schedule, date));
   const occupancy = occupancyOf(entries);
   const columns = team.filter(takesBookings);
@@ -38,7 +42,7 @@ function membersOf({entries, team, schedule}: Sources, range: DateRange) {
     return {
       staffId,
       ...tallyOf(done.filter(entry => entry.staffId === staffId)),
-      load: member ? loadOf(member, days, occupancy) : totalLoad([]),
+      load: member ? loadOf(member, days, occupancy, today) : totalLoad([]),
     };
   });
   return orderBy(members, ['amountHuf', 'staffId'], ['desc', 'asc']);
@@ -74,7 +78,7 @@ function comparisonOf(entries: Entries, range: DateRange, now: LocalTime) {
 /** Every figure of a period. */
 export function overviewOf(sources: Sources, range: DateRange, now: LocalTime) {
   const entries = sources.entries.filter(({date}) => isWithin(date, range));
-  const members = membersOf({...sources, entries}, range);
+  const members = membersOf({...sources, entries}, range, now.date);
   const [unclosed, coming] = partition(
     behind('open', entries),
     ({date}) => date < now.date,
