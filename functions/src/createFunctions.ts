@@ -38,7 +38,7 @@ export const createFunctions = (context: Context) => ({
   ...publicFunctions(context),
   staffApi: callable(request => routeStaffCall(context, request), {
     bringsFile: isImport,
-    // Room for two of the largest imports at once.
+    // Room for the largest import, and for others that wait their turn.
     memory: '512MiB',
   }),
   // Apart from the rest, so that decoding images cannot starve the diary.

@@ -41,11 +41,13 @@ export const contactInput = z
     because('not_mobile'),
   );
 
+const nullIfBlank = (text: string | null) => (text === '' ? null : text);
+
 /** For a field that may be left empty, which stores null. */
 export const orBlank = (field: z.ZodType<string, string>) =>
   z
     .string()
     .trim()
     .nullable()
-    .transform(typed => (typed === '' ? null : typed))
-    .pipe(field.nullable());
+    .transform(nullIfBlank)
+    .pipe(field.transform(nullIfBlank).nullable());

@@ -29,7 +29,7 @@ const SPREADSHEET = [
   'Keresztnév;Vezetéknév;Telefon;Fontos',
   'Éva;Szőke;6301234567;PPD-allergia',
   'Ödön;Fűzi;3,62077E+10;',
-  'Kata;Nagy;06 70 111 2222;',
+  'Kata;Nagy;06 70 111 2222;Latex',
   'Futár;Pizza;06 20 999 8888;',
   ';;06 20 333 4444;',
 ].join('\r\n');
@@ -67,15 +67,15 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   await app.tap(page.getByRole('button', {name: 'Fontos:'}));
   await app.tap(radio('Figyelmeztetés'));
   await app.tap('Kész');
-  await app.tap(radio('Meglévő'));
+  await app.tap(radio('Kiegészítés'));
   await expect(page.getByTestId('import-row-5')).toContainText('Nagy Kata');
   await app.tap(radio('Hibás'));
   await expect(page.getByTestId('import-row-7')).toContainText(
     'Hiányzik a név',
   );
 
-  await app.tap('2 vendég felvétele');
-  await expect(app.text('2 vendég felvéve')).toBeVisible();
+  await app.tap('3 vendég importálása');
+  await expect(app.text('3 vendég importálva')).toBeVisible();
   await app.tap('Vendégek megnyitása');
   await expect(app.text('Fűzi Ödön')).toBeVisible();
 
@@ -85,7 +85,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   expect(clients.name).toBe('tincs-szalon-vendegek-2027-03-03.xlsx');
   expect(await recordsIn(clients.bytes)).toMatchObject([
     {'Teljes név': 'Fűzi Ödön', Jegyzetek: 'Telefon: 3,62077E+10'},
-    {'Teljes név': 'Nagy Kata'},
+    {'Teljes név': 'Nagy Kata', Figyelmeztetés: 'Latex'},
     {Telefonszám: '+36301234567', Figyelmeztetés: 'PPD-allergia'},
   ]);
   await app.tap('Időszak: Minden év');
@@ -100,7 +100,7 @@ test('a spreadsheet is previewed, corrected, imported, exported and known again'
   await app.open('importalas');
   await chooseFile(app, 'Fájl kiválasztása', clients.name, clients.bytes);
   await expect(radio('Meglévő')).toContainText('3');
-  await expect(app.button('Nincs kit felvenni')).toBeDisabled();
+  await expect(app.button('Nincs kit importálni')).toBeDisabled();
 });
 
 test('an import that loses an answer shows how far it got, and goes on', async ({
@@ -119,7 +119,7 @@ test('an import that loses an answer shows how far it got, and goes on', async (
   await onEachCall(page, 'client.import', route =>
     ++chunks === 2 ? loseAnswer(route) : route.continue(),
   );
-  await app.tap('600 vendég felvétele');
+  await app.tap('600 vendég importálása');
   await expect(app.text('Az importálás megszakadt')).toBeVisible();
   await expect(
     page.getByRole('progressbar', {name: 'Az importálás állása'}),
@@ -127,7 +127,7 @@ test('an import that loses an answer shows how far it got, and goes on', async (
   await expectAccessible(page);
 
   await app.tap('Folytatás');
-  await expect(app.text('600 vendég felvéve')).toBeVisible();
+  await expect(app.text('600 vendég importálva')).toBeVisible();
   expect(await salon.owner.call('export.clients', {})).toMatchObject({
     count: 600,
     next: null,

@@ -52,3 +52,24 @@ test('a repeated guest gets one card with all that her rows say', () => {
     {verdict: 'new'},
   ]);
 });
+
+test('namesakes without a number stay apart if their warnings differ', () => {
+  const file = rows('Nagy Éva;;;PPD', 'Nagy Éva;;;latex');
+  expect(review(file, [])).toMatchObject([{verdict: 'new'}, {verdict: 'new'}]);
+});
+
+test('a row that says more than her card is an addition to it', () => {
+  const card = {
+    ...BLANK_DETAILS,
+    fullName: 'Török Éva',
+    phone: '+36301234567',
+    notes: 'Teát kér',
+  };
+  const verdicts = (...remarks) =>
+    review(rows(...remarks.map(each => `Török Éva;06301234567;${each}`)), [
+      card,
+    ]).map(({verdict}) => verdict);
+  expect(verdicts('Teát kér')).toEqual(['known']);
+  expect(verdicts('', ';PPD')).toEqual(['addition', 'repeated']);
+  expect(verdicts('a'.repeat(9999))).toEqual(['unreadable']);
+});

@@ -28,6 +28,13 @@ describe('a list in text', () => {
 
   test.each([
     ['Windows-1250', iconv.encode(USUAL, 'windows-1250')],
+    ['MS-DOS letters', iconv.encode(USUAL, 'cp852')],
+    ['Macintosh letters', iconv.encode(USUAL, 'maccenteuro')],
+    ['the numbers under "SMS"', USUAL.replace('Telefon', 'SMS')],
+    [
+      'the name in two columns',
+      'Vendég;Név;Telefon\nSzőke Éva;Szőke Éva;301234567\nFűzi Ödön;Ödön;207654321',
+    ],
     ['a byte order mark', `\ufeff${USUAL}`],
     ['UTF-16 and tabs', iconv.encode(USUAL.replaceAll(';', '\t'), 'utf-16')],
     ['old Mac line ends', USUAL.replaceAll('\n', '')],
@@ -72,6 +79,28 @@ describe('a list in text', () => {
     const table = await tableIn('Kundin;Handy\nSzőke Éva;06301234567');
     expect(rowsOf(table)).toMatchObject([{problem: 'bad_phone'}, EVA]);
     expect(rowsOf(tableOf(table.lines, 1))).toMatchObject([EVA]);
+  });
+
+  test('takes no guest for the header because of a word in her row', async () => {
+    expect(
+      await read('Kiss Anna;;\nTóth Ida;;allergia\nSzőke Éva;06301234567;'),
+    ).toMatchObject([
+      {fullName: 'Kiss Anna'},
+      {fullName: 'Tóth Ida', notes: 'allergia'},
+      EVA,
+    ]);
+  });
+
+  test('reads an opt-out and an allergy as people head and word them', async () => {
+    const rows = await read(
+      'Név;SMS;Allergia / érzékenység\nKiss Anna;nem;PPD\nTóth Ida;nem kéri;\nSzőke Éva;kéri;\nNagy Pál;talán;',
+    );
+    expect(rows).toMatchObject([
+      {smsOptIn: false, warning: 'PPD'},
+      {smsOptIn: false},
+      {smsOptIn: true, notes: ''},
+      {problem: 'unclear_switch', notes: 'SMS: talán'},
+    ]);
   });
 
   test('keeps what it cannot place in the notes', async () => {
@@ -227,6 +256,17 @@ describe('a workbook', () => {
     expect(await read(named)).toMatchObject([
       EVA,
       {problem: 'no_name', notes: 'kósza', line: 1048576},
+    ]);
+  });
+
+  test('with a phone formatted as a date has only that row in doubt', async () => {
+    const file = await workbookOf(
+      {Lista: [...GUESTS, ['Fűzi Ödön', 207654321]]},
+      sheet => (sheet.getCell('B3').numFmt = 'yyyy-mm-dd'),
+    );
+    expect(await read(file)).toMatchObject([
+      EVA,
+      {fullName: 'Fűzi Ödön', problem: 'bad_phone'},
     ]);
   });
 

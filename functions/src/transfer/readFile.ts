@@ -14,16 +14,29 @@ type Content = Omit<ImportPreview, 'rows'>;
 const NOT_A_LIST =
   /(?![\s\x7f-\x9f])\p{Cc}(?!$)|^\s*(<[!?a-z]|\[?\s*\{\s*["\\])/iu;
 
+/** All that Hungarian Excel saves text in. */
+const ENCODINGS = [
+  'UTF-8',
+  'UTF-16LE',
+  'UTF-16BE',
+  'windows-1250',
+  'cp852',
+  'mac-latin2',
+];
+
 async function textOf(bytes: Buffer) {
   const {chardet} = await import('jschardet');
   const {default: iconv} = await import('iconv-lite');
   const {encoding} = chardet.detect(bytes, {
-    includeEncodings: ['UTF-8', 'windows-1250', 'UTF-16LE', 'UTF-16BE'],
+    includeEncodings: ENCODINGS,
     noMatchEncoding: 'UTF-8',
     // The first accent may come after a contact's photo.
     maxBytes: MAX_FILE_BYTES,
   });
-  return iconv.decode(bytes, encoding ?? 'utf-8');
+  return iconv.decode(
+    bytes,
+    encoding?.replace('MacLatin2', 'maccenteuro') ?? 'utf-8',
+  );
 }
 
 /** Unless she has chosen, the sheet that looks most like a list of guests. */

@@ -63,7 +63,12 @@ async function cellsOnly(bytes: Buffer) {
 function textOf(value: CellValue): string {
   if (value == null) return '';
   if (typeof value !== 'object') return String(value);
-  if (value instanceof Date) return value.toISOString().replace(/T.*/, '');
+  if (value instanceof Date) {
+    // A phone in a cell formatted as a date is past all dates. Excel shows this.
+    return Number.isNaN(value.getTime())
+      ? '########'
+      : value.toISOString().replace(/T.*/, '');
+  }
   if ('richText' in value) return value.richText.map(run => run.text).join('');
   if ('error' in value) return value.error;
   return textOf('hyperlink' in value ? value.text : value.result);

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../config/tokens';
 import type {ImportPreview} from '../../domain/operations/transfer';
-import type {ReviewLists} from '../../domain/transfer/review';
+import {isImportable, type ReviewLists} from '../../domain/transfer/review';
 import type {ImportReview} from '../../hooks/transfer/useImportReview';
 import {CheckRow} from '../common/CheckRow';
 import {Chip} from '../common/Chip';
@@ -13,7 +13,7 @@ import {EmptyState} from '../common/EmptyState';
 import {Text} from '../common/Text';
 import {ReviewRow} from './ReviewRow';
 
-const LISTS = ['new', 'doubtful', 'known', 'unreadable'] as const;
+const LISTS = ['new', 'doubtful', 'additions', 'known', 'unreadable'] as const;
 
 type Props = {
   review: ImportReview;
@@ -44,7 +44,7 @@ export function ReviewList({review, kind, top}: Props) {
         ))}
       </ChipRow>
       <View style={styles.guide}>
-        {shown === 'new' || shown === 'doubtful' ? (
+        {rows.every(isImportable) ? (
           <CheckRow
             label={t('chooseAll')}
             hint={t(`lists.${shown}.hint`)}

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {spacing, type ToneName} from '../../config/tokens';
 import type {ImportPreview} from '../../domain/operations/transfer';
 import {formatPhone} from '../../domain/phones';
-import type {ReviewedRow} from '../../domain/transfer/review';
+import {isImportable, type ReviewedRow} from '../../domain/transfer/review';
 import {Card} from '../common/Card';
 import {CheckRow} from '../common/CheckRow';
 import {IconLine} from '../common/IconLine';
@@ -20,6 +20,7 @@ type Props = {
 
 function toneOf({verdict, problem, mayBeKnown}: ReviewedRow): ToneName {
   if (verdict === 'unreadable') return 'danger';
+  if (verdict === 'addition') return 'info';
   if (verdict !== 'new') return 'neutral';
   return (problem ?? mayBeKnown) ? 'warning' : 'accent';
 }
@@ -58,7 +59,7 @@ function Remarks({row}: Pick<Props, 'row'>) {
 
 export function ReviewRow({row, kind, isChosen, onChoose}: Props) {
   const {t} = useTranslation('clientImport');
-  const {line, card, verdict} = row;
+  const {line, card} = row;
   const name = card.fullName || t('row.noName');
   const phone = card.phone ? formatPhone(card.phone) : t('row.noPhone');
   const heading = {
@@ -76,7 +77,7 @@ export function ReviewRow({row, kind, isChosen, onChoose}: Props) {
       testID={`import-row-${line}`}
       style={styles.card}
       contentStyle={styles.content}>
-      {verdict === 'new' ? (
+      {isImportable(row) ? (
         <CheckRow
           {...heading}
           label={name}

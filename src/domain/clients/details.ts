@@ -1,7 +1,6 @@
 import {dropWhile, pick, upperFirst} from 'es-toolkit';
 import {z} from 'zod';
 import {emailInput, orBlank, phoneInput} from '../contacts';
-import type {Client} from '../model/client';
 import {line, name, paragraph} from '../model/fields';
 
 export const TEXT_LIMITS = {warning: 200, preferences: 2000, notes: 10_000};
@@ -28,7 +27,7 @@ export const CARD_FIELDS = cardDetails.keyof().options;
 export const isCardText = (field: CardField): field is CardText =>
   field in TEXT_LIMITS;
 
-export const detailsOf = (client: Client): CardDetails =>
+export const detailsOf = (client: CardDetails): CardDetails =>
   pick(client, CARD_FIELDS);
 
 export const BLANK_DETAILS: CardDetails = {

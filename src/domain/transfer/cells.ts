@@ -59,7 +59,8 @@ export const isContactCell = (cell: string) =>
 
 export function yesOrNo(cell: string): boolean | undefined {
   const word = plainWords(cell).join(' ');
-  if (/^(igen|igaz|i|yes|y|true|1|x|ker)$/.test(word)) return true;
-  if (/^(nem|hamis|n|no|false|0|nem ker)$/.test(word)) return false;
+  if (/^(igen|igaz|i|yes|y|true|1|x|ker|keri|kerek|kerem)$/.test(word))
+    return true;
+  if (/^(nem( .+)?|hamis|n|no|false|0)$/.test(word)) return false;
   return undefined;
 }

@@ -1,4 +1,4 @@
-import {maxBy, range, takeWhile} from 'es-toolkit';
+import {compact, maxBy, range, takeWhile} from 'es-toolkit';
 import {plainWords} from '../text';
 import {emailsIn, isContactCell, isRounded, phonesIn} from './cells';
 import {
@@ -43,13 +43,13 @@ const TITLES: [ColumnRole, RegExp][] = [
   ['notes', /^(megjegyzes(ek)?|megj|jegyzet(ek)?|notes?|comments?|remarks?)$/],
   [
     'warning',
-    /^(figyelmeztetes|allergiak?|erzekenyseg|warning|allerg(y|ies)|(staff )?alert)$/,
+    /\b(figyelmeztetes|allergi|erzekenyseg|warning|allergy|sensitivit)|^(staff )?alert$/,
   ],
   ['preferences', /^(igy szereti|preferenciak?|kivansagok|preferences?)$/],
   ['shortName', /^rovid nev$/],
   [
     'smsOptIn',
-    /^(ker sms t|sms( ertesites| opt ?in)|accepts sms notifications)$/,
+    /^((ker )?sms( t)?( ker| ertesites| emlekezteto| opt ?in)?|accepts sms notifications)$/,
   ],
   ['barredOnline', /^(online foglalas tiltva|letiltva|blocked)$/],
   [
@@ -77,14 +77,21 @@ export const recognisedCells = (rows: readonly string[][]) =>
 
 const knownTitles = ({cells}: Line) => cells.filter(roleOfTitle).length;
 
+const NAME_ROLES: ColumnRole[] = ['fullName', 'surname', 'givenName'];
+const KEY_ROLES = new Set([...NAME_ROLES, 'phone', 'email']);
+
+/** Another known word, such as "allergia", may as well be a guest's remark. */
+const mayBeHeader = ({cells}: Line) =>
+  compact(cells.map(roleOfTitle)).some(role => KEY_ROLES.has(role));
+
 /** The header is the line with the most known titles above the first contact. */
 function countHeadLines(lines: Line[]) {
   const candidates = takeWhile(
     lines.slice(0, LINES_SAMPLED),
     ({cells}) => !cells.some(isContactCell),
   );
-  const header = maxBy(candidates, knownTitles);
-  return header && knownTitles(header) > 0 ? lines.indexOf(header) + 1 : 0;
+  const header = maxBy(candidates.filter(mayBeHeader), knownTitles);
+  return header ? lines.indexOf(header) + 1 : 0;
 }
 
 // The eight digits of a birthday would pass for a Budapest number.
@@ -120,8 +127,6 @@ function withNames(roles: ColumnRole[], samples: string[][]): ColumnRole[] {
   return roles.map((role, column) => names[column - first] ?? role);
 }
 
-const NAME_ROLES: ColumnRole[] = ['fullName', 'surname', 'givenName'];
-
 /** Tells what each column holds from its title, or else from its values. */
 export function tableOf(
   lines: Line[],
@@ -132,10 +137,13 @@ export function tableOf(
   const samples = range(width).map(column =>
     valuesOf(grid, column).slice(0, LINES_SAMPLED),
   );
-  const roles = samples.map(
-    (values, column) =>
-      roleOfTitle(titlesOf(grid)[column] ?? '') ?? roleOfValues(values),
-  );
+  const roles = samples.map((values, column) => {
+    const titled = roleOfTitle(titlesOf(grid)[column] ?? '');
+    // "SMS" also stands over the numbers that texts go to.
+    return titled === 'smsOptIn' && mostly(values, looksLikePhone)
+      ? 'phone'
+      : (titled ?? roleOfValues(values));
+  });
   const hasNames = roles.some(role => NAME_ROLES.includes(role));
   return {...grid, roles: hasNames ? roles : withNames(roles, samples)};
 }

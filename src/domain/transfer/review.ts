@@ -1,5 +1,11 @@
 import {compact, groupBy, omit} from 'es-toolkit';
-import {type CardDetails, cardDetails, joinedText} from '../clients/details';
+import {
+  type CardDetails,
+  cardDetails,
+  detailsOf,
+  editBetween,
+  joinedText,
+} from '../clients/details';
 import {strictestRules} from '../clients/sharedNumber';
 import {nameKey} from '../names';
 import {type ImportRow, isUnreadable} from './rows';
@@ -8,10 +14,14 @@ import {type ImportRow, isUnreadable} from './rows';
  * Equal for two cards of one person. A number alone is not enough, since a
  * family shares one; nor is a name, so without a number the rest has to agree.
  */
-export const identityOf = ({fullName, phone, email, notes}: CardDetails) =>
-  `${nameKey(fullName) || fullName}\n${phone ?? email ?? notes}`;
+export function identityOf(card: CardDetails) {
+  const {fullName, phone, email, notes, warning, preferences} = card;
+  const rest = compact([notes, warning, preferences]).join('\n');
+  return `${nameKey(fullName) || fullName}\n${phone ?? email ?? rest}`;
+}
 
-type Verdict = 'new' | 'known' | 'repeated' | 'unreadable';
+/** An `addition` is a known guest's row that says more than her card does. */
+type Verdict = 'new' | 'addition' | 'known' | 'repeated' | 'unreadable';
 
 export type ReviewedRow = Pick<ImportRow, 'line' | 'problem'> & {
   card: CardDetails;
@@ -39,6 +49,15 @@ function folded(first: CardDetails, second: CardDetails) {
   }).data;
 }
 
+/** What a row adds to her card: null if nothing, undefined if too much. */
+export function additionsTo(card: CardDetails, row: CardDetails) {
+  const held = detailsOf(card);
+  const both = folded(held, row);
+  return both && editBetween(held, both);
+}
+
+const TOO_MUCH = {verdict: 'unreadable', problem: 'long_notes'} as const;
+
 /** Gives each guest's first row what her later ones add. */
 function foldRepeats(rows: ReviewedRow[]) {
   const fresh = rows.filter(({verdict}) => verdict === 'new');
@@ -49,7 +68,7 @@ function foldRepeats(rows: ReviewedRow[]) {
     for (const repeat of repeats) {
       const card = folded(changed.get(first)?.card ?? first.card, repeat.card);
       if (card) changed.set(first, {card}).set(repeat, {verdict: 'repeated'});
-      else changed.set(repeat, {verdict: 'unreadable', problem: 'long_notes'});
+      else changed.set(repeat, TOO_MUCH);
     }
   }
   return rows.map(row => ({...row, ...changed.get(row)}));
@@ -62,9 +81,17 @@ export function review(
 ): ReviewedRow[] {
   const namesOf = (cards: readonly CardDetails[]) =>
     new Set(cards.map(({fullName}) => nameKey(fullName)));
-  const known = new Set(existing.map(identityOf));
+  const known = new Map(existing.map(card => [identityOf(card), card]));
   const names = namesOf(existing);
   const numberless = namesOf(existing.filter(({phone}) => !phone));
+
+  function heldAgainstCards(row: ReviewedRow): ReviewedRow {
+    const card = row.verdict === 'new' && known.get(identityOf(row.card));
+    if (!card) return row;
+    const edit = additionsTo(card, row.card);
+    if (edit === undefined) return {...row, ...TOO_MUCH};
+    return {...row, verdict: edit ? 'addition' : 'known', mayBeKnown: false};
+  }
 
   return foldRepeats(
     rows.map(row => {
@@ -72,19 +99,22 @@ export function review(
         ...omit(row, ['line', 'problem']),
         phone: row.phone ?? null,
       };
-      const standing = known.has(identityOf(card)) ? 'known' : 'new';
       return {
         line: row.line,
         problem: row.problem,
         card,
-        verdict: isUnreadable(row) ? 'unreadable' : standing,
+        verdict: isUnreadable(row) ? 'unreadable' : 'new',
         mayBeKnown: (card.phone ? numberless : names).has(
           nameKey(card.fullName),
         ),
       };
     }),
-  );
+  ).map(heldAgainstCards);
 }
+
+/** Whether she can tick it. */
+export const isImportable = ({verdict}: ReviewedRow) =>
+  verdict === 'new' || verdict === 'addition';
 
 /** The lists of the preview. The doubtful rows are among the new ones too. */
 export const listsOf = (rows: readonly ReviewedRow[]) => {
@@ -93,6 +123,7 @@ export const listsOf = (rows: readonly ReviewedRow[]) => {
   return {
     new: judged('new'),
     doubtful: judged('new').filter(row => row.problem ?? row.mayBeKnown),
+    additions: judged('addition'),
     known: judged('known', 'repeated'),
     unreadable: judged('unreadable'),
   };

@@ -14,7 +14,8 @@ type Problem =
   | 'bad_phone'
   | 'rounded_phone'
   | 'bad_email'
-  | 'long_warning';
+  | 'long_warning'
+  | 'unclear_switch';
 
 export type ImportRow = Omit<CardDetails, 'phone'> & {
   /** Its number in the file. */
@@ -54,8 +55,9 @@ function isWithin(name: string, part: string) {
 
 function readName(cells: Cell[]): Reading<string> {
   const part = (role: ColumnRole) => textOf(having(cells, role));
+  const whole = textOf(having(cells, 'fullName').slice(0, 1));
   const name = oneLine.parse(
-    surnameFirst(part('fullName'), part('surname'), part('givenName')),
+    surnameFirst(whole, part('surname'), part('givenName')),
   );
   if (!name) return {value: '', used: [], problem: 'no_name'};
 
@@ -113,9 +115,9 @@ function readSwitch(
 ): Reading<boolean> {
   const used = having(cells, field).slice(0, 1);
   const value = yesOrNo(textOf(used));
-  return value === undefined
-    ? {value: BLANK_DETAILS[field], used: []}
-    : {value, used};
+  if (value !== undefined) return {value, used};
+  const problem = used.length > 0 ? 'unclear_switch' : undefined;
+  return {value: BLANK_DETAILS[field], used: [], problem};
 }
 
 /** Her own notes, then all that found no place on the card, under its title. */
@@ -164,7 +166,10 @@ function readRow(number: number, cells: Cell[]): ImportRow {
 }
 
 /** A row for each guest. A header repeated further down is not one. */
-export function rowsOf(table: Table): ImportRow[] {
+export function rowsOf(
+  table: Table,
+  lines = table.lines.slice(table.headLines),
+): ImportRow[] {
   const titles = titlesOf(table);
   const cellsOf = (texts: string[]) =>
     texts.flatMap((text, column) => {
@@ -172,8 +177,7 @@ export function rowsOf(table: Table): ImportRow[] {
       const title = titles[column] ?? '';
       return text && role !== 'skip' ? [{role, title, text}] : [];
     });
-  return table.lines
-    .slice(table.headLines)
+  return lines
     .filter(({cells}) => !isEqual(cells, titles))
     .map(({number, cells}) => readRow(number, cellsOf(cells)));
 }

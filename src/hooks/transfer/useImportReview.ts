@@ -16,7 +16,9 @@ export function useImportReview(rows: readonly ImportRow[]) {
   return {
     lists,
     isChosen,
-    chosen: lists.new.filter(isChosen).map(({card}) => card),
+    chosen: [...lists.new, ...lists.additions]
+      .filter(isChosen)
+      .map(({card}) => card),
     choose: (some: readonly ReviewedRow[], isTicked: boolean) =>
       setTicks(held => ({
         ...held,

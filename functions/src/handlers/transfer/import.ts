@@ -1,14 +1,11 @@
-import {compact, groupBy, uniq, uniqBy} from 'es-toolkit';
+import {compact, groupBy, isEqual, uniq, uniqBy} from 'es-toolkit';
 import {newClient} from '../../../../src/domain/clients/cards';
 import type {CardDetails} from '../../../../src/domain/clients/details';
-import {
-  haveSameRules,
-  strictestRules,
-} from '../../../../src/domain/clients/sharedNumber';
+import {strictestRules} from '../../../../src/domain/clients/sharedNumber';
 import type {Client} from '../../../../src/domain/model/client';
 import {isLive, revised} from '../../../../src/domain/model/record';
 import {MAX_IN_VALUES} from '../../../../src/domain/queryLimits';
-import {identityOf} from '../../../../src/domain/transfer/review';
+import {additionsTo, identityOf} from '../../../../src/domain/transfer/review';
 import {type SalonTransaction, transact} from '../../data/salonScope';
 import {keyedDigest} from '../../digest';
 import type {Handler} from '../../gate/calls';
@@ -78,18 +75,12 @@ async function freeIdOf(transaction: SalonTransaction, card: CardDetails) {
   }
 }
 
-/** The cards to write, with each number's bar or opt-out on all of its cards. */
-function underSameRules(added: Client[], existing: Client[], now: number) {
+/** With each number's bar or opt-out on all of its cards. */
+function underSameRules(cards: Client[]) {
   const numberOf = ({phone, id}: Client) => phone ?? id;
-  const families = groupBy([...added, ...existing], numberOf);
-  const rulesOf = (card: Client) =>
-    strictestRules(families[numberOf(card)] ?? [card]);
-  return [
-    ...added.map(card => ({...card, ...rulesOf(card)})),
-    ...existing
-      .filter(card => !haveSameRules(card, rulesOf(card)))
-      .map(card => revised(card, rulesOf(card), now)),
-  ];
+  return Object.values(groupBy(cards, numberOf)).flatMap(family =>
+    family.map(card => ({...card, ...strictestRules(family)})),
+  );
 }
 
 export const importClients: Handler<'client.import'> = ({cards}, call) =>
@@ -102,14 +93,24 @@ export const importClients: Handler<'client.import'> = ({cards}, call) =>
       Promise.all(guests.map(card => freeIdOf(transaction, card))),
     ]);
 
-    const known = new Set(existing.map(identityOf));
+    const known = new Map(existing.map(card => [identityOf(card), card]));
     const added = guests.flatMap((card, index) => {
       const id = ids[index];
       return id && !known.has(identityOf(card))
         ? newClient({...card, id, salonId, staffIds}, now)
         : [];
     });
-    const clients = underSameRules(added, existing, now);
+    const rows = new Map(guests.map(row => [known.get(identityOf(row)), row]));
+    const completed = existing.map(card => {
+      const row = rows.get(card);
+      return {...card, ...(row && additionsTo(card, row)?.changes)};
+    });
+    const stored = new Map(existing.map(card => [card.id, card]));
+    const clients = underSameRules([...added, ...completed]).flatMap(card => {
+      const before = stored.get(card.id);
+      if (!before) return card;
+      return isEqual(before, card) ? [] : revised(card, {}, now);
+    });
     for (const card of clients) tx.set(data.clients.doc(card.id), card);
     return {clients};
   });
