@@ -1,4 +1,5 @@
 import {BLANK_DETAILS} from '../../src/domain/clients/details';
+import {withAdditions} from '../../src/domain/transfer/additions';
 import {tableOf} from '../../src/domain/transfer/layout';
 import {review} from '../../src/domain/transfer/review';
 import {rowsOf} from '../../src/domain/transfer/rows';
@@ -73,3 +74,18 @@ test('a row that says more than her card is an addition to it', () => {
   expect(verdicts('', ';PPD')).toEqual(['addition', 'repeated']);
   expect(verdicts('a'.repeat(9999))).toEqual(['unreadable']);
 });
+
+test.each([
+  [{warning: 'PPD; latex'}, {warning: 'latex; PPD'}, {}],
+  [{notes: 'Saját\nA\nB'}, {notes: 'A\nC'}, {notes: 'Saját\nA\nB\nC'}],
+  [{warning: 'x'.repeat(199)}, {warning: 'PPD'}, {notes: 'PPD'}],
+  [{}, {smsOptIn: false, barredOnline: true}, {}],
+])(
+  'addition %# brings only what the card lacks, and only once',
+  (held, said, added) => {
+    const [card, row] = [held, said].map(each => ({...BLANK_DETAILS, ...each}));
+    const once = withAdditions(card, row);
+    expect(once).toEqual({...card, ...added});
+    expect(withAdditions(once, row)).toEqual(once);
+  },
+);

@@ -93,13 +93,13 @@ describe('a list in text', () => {
 
   test('reads an opt-out and an allergy as people head and word them', async () => {
     const rows = await read(
-      'Név;SMS;Allergia / érzékenység\nKiss Anna;nem;PPD\nTóth Ida;nem kéri;\nSzőke Éva;kéri;\nNagy Pál;talán;',
+      'Név;SMS;Allergia / érzékenység\nKiss Anna;nem;PPD\nTóth Ida;nem kéri;\nSzőke Éva;kéri;\nNagy Pál;nem tudom;',
     );
     expect(rows).toMatchObject([
       {smsOptIn: false, warning: 'PPD'},
       {smsOptIn: false},
       {smsOptIn: true, notes: ''},
-      {problem: 'unclear_switch', notes: 'SMS: talán'},
+      {problem: 'unclear_switch', notes: 'SMS: nem tudom'},
     ]);
   });
 

@@ -103,6 +103,12 @@ test('an edited or merged card is not imported again, but a deleted one is', asy
   });
   await owner.call('client.merge', {id: child.id, intoId: mother.id});
   expect(await bringIn([MOTHER, CHILD])).toEqual([]);
+  expect(
+    await bringIn([
+      {...MOTHER, warning: 'PPD'},
+      {...CHILD, warning: 'latex'},
+    ]),
+  ).toMatchObject([{id: mother.id, warning: 'PPD; latex'}]);
 
   await owner.call('client.delete', {id: mother.id});
   const [again] = await bringIn([MOTHER, CHILD]);

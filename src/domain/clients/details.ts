@@ -80,10 +80,13 @@ export const collisionsOf = (stored: CardDetails, {changes, seen}: CardEdit) =>
       stored[field] !== changes[field],
   );
 
+export const separatorOf = (field: CardText) =>
+  field === 'warning' ? '; ' : '\n';
+
 /** Both texts. The lines that they begin with alike are not repeated. */
 export function joinedText(field: CardText, first: string, second: string) {
   if (!first || !second) return first || second;
-  const separator = field === 'warning' ? '; ' : '\n';
+  const separator = separatorOf(field);
   const parts = first.split(separator);
   const rest = dropWhile(
     second.split(separator),

@@ -61,6 +61,6 @@ export function yesOrNo(cell: string): boolean | undefined {
   const word = plainWords(cell).join(' ');
   if (/^(igen|igaz|i|yes|y|true|1|x|ker|keri|kerek|kerem)$/.test(word))
     return true;
-  if (/^(nem( .+)?|hamis|n|no|false|0)$/.test(word)) return false;
+  if (/^(nem( ker(i|ek|em)?)?|hamis|n|no|false|0)$/.test(word)) return false;
   return undefined;
 }

@@ -1,13 +1,8 @@
-import {compact, groupBy, omit} from 'es-toolkit';
-import {
-  type CardDetails,
-  cardDetails,
-  detailsOf,
-  editBetween,
-  joinedText,
-} from '../clients/details';
+import {compact, groupBy, isEqual, omit} from 'es-toolkit';
+import {type CardDetails, cardDetails, joinedText} from '../clients/details';
 import {strictestRules} from '../clients/sharedNumber';
 import {nameKey} from '../names';
+import {withAdditions} from './additions';
 import {type ImportRow, isUnreadable} from './rows';
 
 /**
@@ -49,13 +44,6 @@ function folded(first: CardDetails, second: CardDetails) {
   }).data;
 }
 
-/** What a row adds to her card: null if nothing, undefined if too much. */
-export function additionsTo(card: CardDetails, row: CardDetails) {
-  const held = detailsOf(card);
-  const both = folded(held, row);
-  return both && editBetween(held, both);
-}
-
 const TOO_MUCH = {verdict: 'unreadable', problem: 'long_notes'} as const;
 
 /** Gives each guest's first row what her later ones add. */
@@ -88,9 +76,10 @@ export function review(
   function heldAgainstCards(row: ReviewedRow): ReviewedRow {
     const card = row.verdict === 'new' && known.get(identityOf(row.card));
     if (!card) return row;
-    const edit = additionsTo(card, row.card);
-    if (edit === undefined) return {...row, ...TOO_MUCH};
-    return {...row, verdict: edit ? 'addition' : 'known', mayBeKnown: false};
+    const both = withAdditions(card, row.card);
+    if (!both) return {...row, ...TOO_MUCH};
+    const verdict = isEqual(both, card) ? 'known' : 'addition';
+    return {...row, verdict, mayBeKnown: false};
   }
 
   return foldRepeats(

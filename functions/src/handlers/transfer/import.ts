@@ -5,7 +5,8 @@ import {strictestRules} from '../../../../src/domain/clients/sharedNumber';
 import type {Client} from '../../../../src/domain/model/client';
 import {isLive, revised} from '../../../../src/domain/model/record';
 import {MAX_IN_VALUES} from '../../../../src/domain/queryLimits';
-import {additionsTo, identityOf} from '../../../../src/domain/transfer/review';
+import {withAdditions} from '../../../../src/domain/transfer/additions';
+import {identityOf} from '../../../../src/domain/transfer/review';
 import {type SalonTransaction, transact} from '../../data/salonScope';
 import {keyedDigest} from '../../digest';
 import type {Handler} from '../../gate/calls';
@@ -49,29 +50,32 @@ async function relatedCards(
   return uniqBy(found.flat(), ({id}) => id);
 }
 
-/** Whether the card exists, by itself or in one that it was merged into. */
-async function livesOn(
+/** The card itself, or the one that it was merged into. */
+async function survivorOf(
   transaction: SalonTransaction,
   id: string,
-): Promise<boolean> {
+): Promise<Client | undefined> {
   const stored = await transaction.read.stored(
     transaction.data.clients.doc(id),
   );
-  if (isLive<Client>(stored)) return true;
-  return stored?.mergedInto ? livesOn(transaction, stored.mergedInto) : false;
+  if (isLive<Client>(stored)) return stored;
+  return stored?.mergedInto
+    ? survivorOf(transaction, stored.mergedInto)
+    : undefined;
 }
 
 /**
- * The same guest always gets the same id, so an earlier import is found however
- * her card has been edited since. Null then; a deleted card's id is passed over.
+ * The same guest always gets the same id, so an earlier import's card is found
+ * however it has been edited since. A deleted card's id is passed over.
  */
-async function freeIdOf(transaction: SalonTransaction, card: CardDetails) {
+async function placeOf(transaction: SalonTransaction, row: CardDetails) {
   const {context, salonId, data, read} = transaction;
   for (let life = 0; ; life += 1) {
-    const key = keyedDigest(context, 'import', salonId, identityOf(card), life);
+    const key = keyedDigest(context, 'import', salonId, identityOf(row), life);
     const id = key.slice(0, 32);
-    if (!(await read.stored(data.clients.doc(id)))) return id;
-    if (await livesOn(transaction, id)) return null;
+    const earlier = await survivorOf(transaction, id);
+    if (earlier || !(await read.stored(data.clients.doc(id))))
+      return {row, id, earlier};
   }
 }
 
@@ -88,25 +92,28 @@ export const importClients: Handler<'client.import'> = ({cards}, call) =>
     const {tx, salonId, data, now} = transaction;
     const staffIds = [call.member.id];
     const guests = uniqBy(cards, identityOf);
-    const [existing, ids] = await Promise.all([
+    const [related, places] = await Promise.all([
       relatedCards(transaction, guests),
-      Promise.all(guests.map(card => freeIdOf(transaction, card))),
+      Promise.all(guests.map(row => placeOf(transaction, row))),
     ]);
-
-    const known = new Map(existing.map(card => [identityOf(card), card]));
-    const added = guests.flatMap((card, index) => {
-      const id = ids[index];
-      return id && !known.has(identityOf(card))
-        ? newClient({...card, id, salonId, staffIds}, now)
-        : [];
-    });
-    const rows = new Map(guests.map(row => [known.get(identityOf(row)), row]));
-    const completed = existing.map(card => {
-      const row = rows.get(card);
-      return {...card, ...(row && additionsTo(card, row)?.changes)};
-    });
+    const known = new Map(related.map(card => [identityOf(card), card]));
+    const existing = [
+      ...related,
+      ...compact(places.map(({earlier}) => earlier)),
+    ];
     const stored = new Map(existing.map(card => [card.id, card]));
-    const clients = underSameRules([...added, ...completed]).flatMap(card => {
+
+    const drafts = new Map(stored);
+    for (const {row, id, earlier} of places) {
+      const hers = drafts.get(
+        (known.get(identityOf(row)) ?? earlier)?.id ?? id,
+      );
+      const card = hers
+        ? (withAdditions(hers, row) ?? hers)
+        : newClient({...row, id, salonId, staffIds}, now);
+      drafts.set(card.id, card);
+    }
+    const clients = underSameRules([...drafts.values()]).flatMap(card => {
       const before = stored.get(card.id);
       if (!before) return card;
       return isEqual(before, card) ? [] : revised(card, {}, now);
