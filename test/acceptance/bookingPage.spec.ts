@@ -147,6 +147,28 @@ test('after a lost answer, choosing another time shows the booking that she has'
   await expect(page.getByRole('alert')).toContainText('újat nem foglaltunk');
   await expect(page.getByText(/11:00/)).toBeVisible();
   expect(await salon.stored('bookings')).toMatchObject([{time: '11:00'}]);
+
+  // One that has been cancelled meanwhile is not in the way of a new one.
+  await guest.tap('Új időpont foglalása');
+  await guest.chooseServices('Szárítás');
+  await guest.tap('14:00');
+  await onNextCall(page, 'booking.create', loseAnswer);
+  await guest.tap('Foglalás');
+  await expect(page.getByRole('alert')).toContainText('Nem értük el');
+  const atTwo = async () =>
+    (await salon.stored('bookings')).filter(({time}) => time === '14:00');
+  const [{id, updatedAt}] = await atTwo();
+  await salon.owner.call('booking.setStatus', {
+    id,
+    updatedAt,
+    status: 'cancelled',
+  });
+  await guest.tap('Foglalás');
+  await expect(guest.heading(CONFIRMED)).toBeVisible();
+  expect((await atTwo()).map(({status}) => status).sort()).toEqual([
+    'cancelled',
+    'confirmed',
+  ]);
 });
 
 test('a raised price is shown first, and a time just gone gives way to the nearest', async ({

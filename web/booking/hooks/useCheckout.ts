@@ -2,10 +2,10 @@ import {useState} from 'preact/hooks';
 import {MINUTE_MS} from '../../../src/domain/daysAndMinutes';
 import type {Slot} from '../../../src/domain/guest/freeTimes';
 import type {RefusalCode} from '../../../src/domain/refusal';
-import {ask, Failure, requestCode, toFailure, verifyCode} from '../api';
-import type {LinkedBooking} from '../boot';
+import {Failure, requestCode, toFailure, verifyCode} from '../api';
+import {type Booked, bookOnce} from '../bookOnce';
 import {usePage} from './usePage';
-import {useSession, type Wanted} from './useSession';
+import {useSession} from './useSession';
 import type {Steps} from './useSteps';
 import type {Visit} from './useVisit';
 
@@ -17,11 +17,6 @@ const OFF_THE_MENU: RefusalCode[] = [
   'staff_not_found',
   'nobody_offers',
 ];
-
-/** `isEarlier` if it is not what she asked for last, but an earlier try. */
-export type Booked = LinkedBooking & {isEarlier: boolean};
-
-const newId = () => crypto.getRandomValues(new Uint32Array(4)).join('x');
 
 /** Takes the guest from her name and number, through the code, to a booking. */
 export function useCheckout(steps: Steps, visit: Visit, onGone: () => void) {
@@ -49,21 +44,13 @@ export function useCheckout(steps: Steps, visit: Visit, onGone: () => void) {
       smsOptIn,
       maxPriceHuf,
     };
-    const {id, tried = []} = sent ?? {id: newId()};
-    remember({sent: {id, tried: [wanted, ...tried]}});
-
-    // If an answer was lost, the id is taken, and she is shown what she has.
-    const send = (one: Wanted, [earlier, ...rest]: Wanted[]): Promise<Booked> =>
-      ask(base, 'booking.create', {...one, id, token: proof}).then(
-        result => ({...result, isEarlier: one !== wanted}),
-        (error: unknown) => {
-          if (toFailure(error).code !== 'already_saved') throw error;
-          if (earlier) return send(earlier, rest);
-          remember({sent: undefined});
-          throw error;
-        },
-      );
-    const result = await send(wanted, tried);
+    const result = await bookOnce({
+      base,
+      token: proof,
+      wanted,
+      sent,
+      onSending: next => remember({sent: next}),
+    });
     remember({sent: undefined, link: result.link});
     setBooked(result);
     // With no time left in the choice, Back cannot lead to booking it twice.

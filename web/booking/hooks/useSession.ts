@@ -1,9 +1,7 @@
 import {attempt} from 'es-toolkit';
 import {useLayoutEffect, useState} from 'preact/hooks';
-import type {GuestInput} from '../../../src/domain/operations/guest';
+import type {Sent} from '../bookOnce';
 import {usePage} from './usePage';
-
-export type Wanted = Omit<GuestInput<'booking.create'>, 'id' | 'token'>;
 
 export type Session = {
   fullName: string;
@@ -11,8 +9,7 @@ export type Session = {
   smsOptIn: boolean;
   codeSent?: {phone: string; at: number};
   verified?: {phone: string; token: string};
-  /** What has gone out since her last booking, latest first, all under one id. */
-  sent?: {id: string; tried?: Wanted[]};
+  sent?: Sent;
   /** Of the latest booking. */
   link?: string;
 };

@@ -1,10 +1,10 @@
 /** @jsxImportSource preact */
 import {useMemo} from 'preact/hooks';
 import {ask} from '../api';
+import type {Booked} from '../bookOnce';
 import {BookingCard} from '../components/BookingCard';
 import {Icon} from '../components/Icon';
 import {Pending} from '../components/Pending';
-import type {Booked} from '../hooks/useCheckout';
 import {useLoaded} from '../hooks/useLoaded';
 import {usePage} from '../hooks/usePage';
 import type {Steps} from '../hooks/useSteps';
