@@ -14,7 +14,8 @@ export function useParamsAhead<Params extends object>(
   useEffect(() => {
     if (!ahead || !isShown) return;
     navigation.setParams(ahead);
-    setAhead(undefined);
+    // Another tap may have come since this was rendered.
+    setAhead(latest => (latest === ahead ? undefined : latest));
   }, [ahead, isShown, navigation]);
 
   return [

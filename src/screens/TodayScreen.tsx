@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../components/common/IconButton';
 import {Screen} from '../components/common/Screen';
-import {TapShield} from '../components/common/TapShield';
 import {SetupChecklist} from '../components/setup/SetupChecklist';
 import {ActionDock} from '../components/today/ActionDock';
 import {AddGuestButtons} from '../components/today/AddGuestButtons';
@@ -14,6 +13,7 @@ import {EmptyDay} from '../components/today/EmptyDay';
 import {JustFinishedCard} from '../components/today/JustFinishedCard';
 import {MemberChips} from '../components/today/MemberChips';
 import {QueueGroup} from '../components/today/QueueGroup';
+import {StepShield} from '../components/today/StepShield';
 import {greetingName} from '../domain/diary/greeting';
 import {formatDate} from '../domain/format';
 import type {Booking} from '../domain/model/booking';
@@ -24,13 +24,7 @@ import {useToday} from '../hooks/useNow';
 
 /** A changed card shows it at once, and the day is put in order just after. */
 export default function TodayScreen() {
-  const bookings = useDayBookings();
-  return (
-    <>
-      <Day bookings={useDeferredValue(bookings)} />
-      <TapShield arrangement={bookings.map(({status}) => status).join()} />
-    </>
-  );
+  return <Day bookings={useDeferredValue(useDayBookings())} />;
 }
 
 const Day = memo(function Day({bookings}: {bookings: readonly Booking[]}) {
@@ -71,15 +65,18 @@ const Day = memo(function Day({bookings}: {bookings: readonly Booking[]}) {
         )
       }
       fab={
-        <ActionDock>
-          {isAtTill && (
-            <JustFinishedCard
-              booking={finished}
-              onClose={() => setFinishedId(undefined)}
-            />
-          )}
-          {!isCrowded && addButtons}
-        </ActionDock>
+        <>
+          <ActionDock>
+            {isAtTill && (
+              <JustFinishedCard
+                booking={finished}
+                onClose={() => setFinishedId(undefined)}
+              />
+            )}
+            {!isCrowded && addButtons}
+          </ActionDock>
+          <StepShield visits={queue.visits} />
+        </>
       }>
       <DayHead queue={queue} />
       {hasVisits && <DayBoard queue={queue} onFinished={setFinishedId} />}

@@ -79,7 +79,11 @@ export function CalendarGrid({
   });
 
   const open = useLatestCallback((item: Booking | Absence) => {
-    if (isGesturing()) return;
+    // For a moment after a turn, a browser still lets the last page be tapped.
+    const isOnPage = grid.columns.some(({bookings, away}) =>
+      [...bookings, ...away.map(({absence}) => absence)].includes(item),
+    );
+    if (isGesturing() || !isOnPage) return;
     if ('services' in item) actions.openBooking(item);
     else actions.openAbsence(item);
   });

@@ -27,7 +27,8 @@ type Props = Shared & {page: CalendarPage};
  * afterwards and wait unseen, so that turning to one has only to show it.
  */
 export function Pages({page, near, liftedId, ...shared}: Props) {
-  const settledPage = useSettled(useIsFocused() ? page : null, null);
+  const paintedPage = useSettled(page);
+  const settledPage = useSettled(useIsFocused() ? paintedPage : null, null);
   const settledNear = useSettled(near);
   const ranges = uniqBy(
     [...(settledPage ? rangesAround(settledPage) : []), page.range],
@@ -36,8 +37,8 @@ export function Pages({page, near, liftedId, ...shared}: Props) {
 
   return ranges.map(range => {
     const isOpen = range.from === page.range.from;
-    // A browser styles a page afresh when this changes, so it changes late.
-    const inert = range.from !== (settledPage ?? page).range.from;
+    // A browser styles a page afresh when this changes, so it follows the paint.
+    const inert = range.from !== paintedPage.range.from;
     return (
       <View
         key={range.from}
@@ -78,5 +79,9 @@ const styles = StyleSheet.create({
     inset: 0,
     ...Platform.select({web: {willChange: 'opacity'}}),
   },
-  waiting: {opacity: 0, zIndex: -1},
+  waiting: {
+    opacity: 0,
+    zIndex: -1,
+    ...Platform.select({native: {pointerEvents: 'none'}}),
+  },
 });
