@@ -7,7 +7,7 @@ import {Skeleton} from '../components/common/Skeleton';
 import {SwitchRow} from '../components/common/SwitchRow';
 import {TextPreviewCard} from '../components/messages/TextPreviewCard';
 import {UsageCard} from '../components/messages/UsageCard';
-import {GUEST_MESSAGE_KINDS} from '../domain/model/notification';
+import {USUAL_MESSAGE_KINDS} from '../domain/model/notification';
 import {useSmsUsage} from '../hooks/messages/useMessages';
 import {useSalon} from '../hooks/salon/useSalon';
 import {useAction} from '../hooks/useAction';
@@ -36,7 +36,7 @@ export default function MessagesScreen({navigation}: ScreenProps<'Messages'>) {
             onChange={smsAccents => update.run({smsAccents})}
           />
         </Card>
-        {GUEST_MESSAGE_KINDS.map(kind => (
+        {USUAL_MESSAGE_KINDS.map(kind => (
           <TextPreviewCard key={kind} kind={kind} />
         ))}
       </Section>

@@ -4,7 +4,7 @@ import {formatStart} from '../../src/domain/diary/describe';
 import {currentItems} from '../../src/domain/messages/inbox';
 import {countSegments, foldForSms} from '../../src/domain/messages/sms';
 import {guestText} from '../../src/domain/messages/texts';
-import {GUEST_MESSAGE_KINDS} from '../../src/domain/model/notification';
+import {USUAL_MESSAGE_KINDS} from '../../src/domain/model/notification';
 import {datesIn, DAY_MS} from '../../src/domain/time';
 import inbox from '../../src/i18n/locales/hu/inbox.json';
 
@@ -36,7 +36,7 @@ test('every text fits one segment, with the longest name, address and date', () 
     when: formatStart(longest),
   };
   const texts = [
-    ...[...GUEST_MESSAGE_KINDS, 'unconfirm'].flatMap(kind =>
+    ...[...USUAL_MESSAGE_KINDS, 'unconfirm'].flatMap(kind =>
       [1, 52].map(occurrences => textOf({kind, occurrences})),
     ),
     ...[

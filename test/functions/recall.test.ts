@@ -1,6 +1,7 @@
 import {groupBy, isEqual, omit} from 'es-toolkit';
 import {outcome} from '../support/apiClient';
 import {storedDocuments} from '../support/audit';
+import {countReads} from '../support/countReads';
 import {FRIDAY} from '../support/guest';
 import {startInstance} from '../support/instance/startInstance';
 import {openSalon} from '../support/salon';
@@ -133,4 +134,24 @@ test('an address leads nowhere once its salon is deleted, and then to its next h
   expect(await outcome(server.guestCall('menu.get', {slug}))).toBe(
     'salon_not_found',
   );
+});
+
+test('a removed member who keeps calling is turned away at one read', async () => {
+  const anna = await salon.addMember();
+  await owner.call('staff.remove', {id: anna.id});
+  const series = {
+    id: 'hers',
+    clientId: 'anyone',
+    staffId: owner.id,
+    serviceIds: ['cut'],
+    date: FRIDAY,
+    time: '10:00',
+    recurrence: {intervalWeeks: 1, count: 52},
+  };
+  const tryOnce = async () =>
+    expect(await outcome(anna.call('booking.create', series))).toBe(
+      'forbidden',
+    );
+  await tryOnce();
+  expect(await countReads(tryOnce)).toBe(1);
 });

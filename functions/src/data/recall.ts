@@ -1,5 +1,6 @@
 import {LRUCache} from 'lru-cache';
 
+import {MINUTE_MS} from '../../../src/domain/time';
 import type {Revision} from './documents';
 import type {Topic} from './revisions';
 import type {SalonScope} from './salonScope';
@@ -9,10 +10,13 @@ type Memory = Revision & {value: unknown};
 /** Something read, and how many records went into it. */
 type Loaded<T> = {value: T; records: number};
 
+/** Bounds the harm of a write that renews no revision, as from the console. */
+const ttl = 15 * MINUTE_MS;
+
 /** Shared by all salons, and sized in records. Each is about 10 MB when full. */
 const memories: Record<Topic, LRUCache<string, Memory>> = {
-  setup: new LRUCache({maxSize: 5000}),
-  diary: new LRUCache({maxSize: 50_000, max: 1000}),
+  setup: new LRUCache({maxSize: 5000, ttl}),
+  diary: new LRUCache({maxSize: 50_000, max: 1000, ttl}),
 };
 
 /**

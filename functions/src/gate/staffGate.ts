@@ -1,4 +1,5 @@
 import {omit} from 'es-toolkit';
+import {LRUCache} from 'lru-cache';
 
 import {membership, type Staff} from '../../../src/domain/model/staff';
 import {type StaffOp, staffOperations} from '../../../src/domain/operations';
@@ -27,8 +28,14 @@ async function admitAccount(context: Context, {uid}: Auth, {op, input}: Asked) {
   return handle(valid, {context, account});
 }
 
+/** Users whom this instance has found to be members no longer. */
+const outsiders = new LRUCache<string, true>({max: 1000});
+
 function entitled(member: Staff | undefined, {uid}: Auth, ability: Ability) {
-  demand(member?.status === 'active' && member.userId === uid);
+  const isMember = member?.status === 'active' && member.userId === uid;
+  if (isMember) outsiders.delete(uid);
+  else outsiders.set(uid, true);
+  demand(isMember);
   demand(can(member, ability));
   return member;
 }
@@ -48,6 +55,9 @@ async function admitMember(
   const record = scope.data.staff.doc(claims.staffId);
 
   if ('needs' in handler) {
+    // Or she could keep the diary locked for as long as her token lasts.
+    if (outsiders.has(auth.uid))
+      entitled(await scope.read.stored(record), auth, ability);
     const valid = checked(schema, input);
     return transactInTurn(scope, async transaction => {
       const {data, read} = transaction;

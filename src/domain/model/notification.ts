@@ -2,7 +2,7 @@ import type {Instant} from '../salonClock';
 import type {InboxItem} from './inbox';
 
 /** The texts of a booking's ordinary course. */
-export const GUEST_MESSAGE_KINDS = [
+export const USUAL_MESSAGE_KINDS = [
   'confirm',
   'reminder',
   'move',
@@ -13,7 +13,7 @@ export const GUEST_MESSAGE_KINDS = [
 
 /** `unconfirm` takes back a confirmation that was given by mistake. */
 export type GuestMessageKind =
-  (typeof GUEST_MESSAGE_KINDS)[number] | 'unconfirm';
+  (typeof USUAL_MESSAGE_KINDS)[number] | 'unconfirm';
 
 /** Why a message was not to be sent. */
 export type SkipReason =
