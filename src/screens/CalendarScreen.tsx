@@ -13,7 +13,7 @@ import {turned} from '../domain/calendar/pages';
 import {formatDate} from '../domain/format';
 import type {AbsenceSubject} from '../domain/schedule/absenceDraft';
 import {preferredMember} from '../domain/team/members';
-import {useBuiltPage, useCalendar} from '../hooks/calendar/useCalendar';
+import {useCalendar, useStaggered} from '../hooks/calendar/useCalendar';
 import {useCalendarActions} from '../hooks/calendar/useCalendarActions';
 import {useMe} from '../hooks/team/useTeam';
 import {useLayout} from '../hooks/useLayout';
@@ -29,7 +29,7 @@ export default function CalendarScreen({
   const me = useMe();
   const [params, setParams] = useParamsAhead(route.params, navigation);
   const page = useCalendar(params);
-  const builtPage = useBuiltPage(page);
+  const shown = useStaggered(page);
   const [absenceSubject, setAbsenceSubject] = useState<AbsenceSubject>();
   const actions = useCalendarActions(setAbsenceSubject);
   const [returnsToToday, setReturnsToToday] = useState(0);
@@ -79,7 +79,7 @@ export default function CalendarScreen({
         )
       }>
       <CalendarToolbar
-        page={page}
+        page={shown.toolbar}
         onBlock={
           toBlock && actions.canBlock({member: toBlock}) ? block : undefined
         }
@@ -88,7 +88,7 @@ export default function CalendarScreen({
         onToday={showToday}
       />
       <CalendarPaper
-        page={builtPage}
+        page={shown.paper}
         returnsToToday={returnsToToday}
         actions={actions}
         onShow={show}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {memo, useDeferredValue, useState} from 'react';
+import {memo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../components/common/IconButton';
@@ -24,7 +24,7 @@ import {useToday} from '../hooks/useNow';
 
 /** A changed card shows it at once, and the day is put in order just after. */
 export default function TodayScreen() {
-  return <Day bookings={useDeferredValue(useDayBookings())} />;
+  return <Day bookings={useDayBookings()} />;
 }
 
 const Day = memo(function Day({bookings}: {bookings: readonly Booking[]}) {

@@ -24,7 +24,7 @@ type Props = {
   onToday: () => void;
 };
 
-export function CalendarToolbar({
+export const CalendarToolbar = memo(function CalendarToolbar({
   page,
   onBlock,
   onShow,
@@ -55,7 +55,7 @@ export function CalendarToolbar({
       {!isDesk && strip}
     </View>
   );
-}
+});
 
 type PartProps<Name extends keyof (Props & CalendarPage)> = Pick<
   Props & CalendarPage,

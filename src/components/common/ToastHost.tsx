@@ -1,4 +1,4 @@
-import {useEffect, useRef} from 'react';
+import {useDeferredValue, useEffect, useRef} from 'react';
 import {AccessibilityInfo, StyleSheet, View, type Animated} from 'react-native';
 import FlashMessage from 'react-native-flash-message';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -17,7 +17,7 @@ const READ_MS = 6000;
 
 export function ToastHost() {
   const flash = useRef<FlashMessage>(null);
-  const {toast} = useStore(toastStore);
+  const toast = useDeferredValue(useStore(toastStore).toast);
 
   useEffect(() => {
     if (!toast) {

@@ -1,5 +1,5 @@
 import {countBy} from 'es-toolkit';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import {ALL_DATES} from '../../domain/diary/listFilter';
 import {
   concernsDay,
@@ -17,10 +17,10 @@ const UNFINISHED = bookingStatus.options.filter(isUnfinished);
 const ofMember = (bookings: Iterable<Booking>, staffId: string | undefined) =>
   [...bookings].filter(booking => !staffId || booking.staffId === staffId);
 
-/** The bookings that Today is made of. */
+/** The bookings that Today is made of, a moment after each change. */
 export function useDayBookings() {
   const today = useToday();
-  const bookings = useSalonStore(state => state.bookings);
+  const bookings = useDeferredValue(useSalonStore(state => state.bookings));
   return useMemo(
     () => [...bookings.values()].filter(booking => concernsDay(booking, today)),
     [bookings, today],

@@ -24,12 +24,15 @@ export function useCalendar(params: CalendarParams) {
   );
 }
 
-/** The page itself if it was built ahead. Else the last one, until it is built. */
-export function useBuiltPage(page: CalendarPage) {
+/**
+ * What answers a tap first: the paper if its page was built ahead, and else the
+ * toolbar. The other keeps the last page for a moment.
+ */
+export function useStaggered(page: CalendarPage) {
   const last = useDeferredValue(page);
   const isBuilt =
     page.view === last.view &&
     page.member === last.member &&
     rangesAround(last).some(({from}) => from === page.range.from);
-  return isBuilt ? page : last;
+  return isBuilt ? {paper: page, toolbar: last} : {paper: last, toolbar: page};
 }
