@@ -18,7 +18,7 @@ export const {
   uploadPhoto,
   site,
   sendMessages,
-  finishLongJobs,
+  tidyUp,
 } = createFunctions({...devContext, ...standInSenders(addToOutbox)});
 
 const tools = express()
@@ -35,7 +35,7 @@ const tools = express()
   .post('/tick', async (_, response) => {
     const event = {scheduleTime: new Date().toISOString()};
     await sendMessages.run(event);
-    await finishLongJobs.run(event);
+    await tidyUp.run(event);
     response.sendStatus(204);
   });
 

@@ -10,6 +10,7 @@ import {routeGuestCall} from './gate/guestGate';
 import {isImport} from './gate/requestLimits';
 import {routePhotoUpload, routeStaffCall} from './gate/staffGate';
 import {requestCode, verifyCode} from './handlers/signIn';
+import {lapseRequests} from './messaging/job/lapseRequests';
 import {sendDueMessages} from './messaging/job/sendDueMessages';
 import {resumeSweeps} from './messaging/queueing/reminderSweep';
 import {createSite} from './site/createSite';
@@ -51,11 +52,16 @@ export const createFunctions = (context: Context) => ({
     {region: REGION, schedule: 'every 1 minutes', timeoutSeconds: 300},
     () => sendDueMessages(context),
   ),
-  // Seldom has anything to do, and each look is billed.
-  finishLongJobs: onSchedule(
-    {region: REGION, schedule: 'every 5 minutes', timeoutSeconds: 300},
+  // Seldom has anything to do, and each look is billed. It keeps to the clock's
+  // fives, where requests start.
+  tidyUp: onSchedule(
+    {region: REGION, schedule: '*/5 * * * *', timeoutSeconds: 300},
     async () => {
-      await Promise.all([resumeSweeps(context), finishErasures(context)]);
+      await Promise.all([
+        lapseRequests(context),
+        resumeSweeps(context),
+        finishErasures(context),
+      ]);
     },
   ),
 });

@@ -24,7 +24,7 @@ export const {
   uploadPhoto,
   site,
   sendMessages,
-  finishLongJobs,
+  tidyUp,
 } = createFunctions({
   db: getFirestore(),
   auth: getAuth(),

@@ -91,7 +91,7 @@ test('an interrupted deletion keeps the salon shut, and is finished later', asyn
   expect(await deleteAccount(salon.owner, 'Tincs Szalon')).toBe('ok');
   server.clock.advance(DAY_MS);
   expect(await sentByJob(server)).toEqual([]);
-  await server.finishLongJobs();
+  await server.tidyUp();
   expect(await tracesOf(salon.id)).toEqual([]);
   expect(await tracesOf(salon.owner.contact)).toEqual([]);
   expect((await authUser(anna)).customClaims?.salonId).toBeUndefined();

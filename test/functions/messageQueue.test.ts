@@ -193,7 +193,7 @@ test('bookings already made follow new reminder times, however many', async () =
   await remindAt(120, 60);
   rushed.mockRestore();
   expect(await salon.stored('reminderSweeps')).toHaveLength(1);
-  await server.finishLongJobs();
+  await server.tidyUp();
 
   const reminders = (await salon.stored('notifications')).filter(
     ({kind}) => kind === 'reminder',

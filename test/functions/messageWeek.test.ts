@@ -94,6 +94,7 @@ test('a week of bookings, moves and cancellations sends exactly these texts', as
     '03-09 12:00 Bea, new number < Tüz Studio: Emlékeztetö! Varunk: marc. 9., kedd 14:00. Modositas, lemondas: …',
   ]);
 
+  await server.tidyUp();
   const lapsed = (await salon.stored('bookings')).find(
     ({id}) => id === bookings.Unanswered.id,
   );

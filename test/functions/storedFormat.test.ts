@@ -97,7 +97,7 @@ test('its guests get free times, their old links and their reminders', async () 
     server.clock.set(date, time);
     return (await sentByJob(server)).map(({to, text}) => [to, text]);
   }
-  await server.finishLongJobs();
+  await server.tidyUp();
   expect(await textsAt('2027-03-03', '09:00')).toEqual([]);
   const reminder = [
     '+36301234561',

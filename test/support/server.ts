@@ -15,7 +15,7 @@ import {apiClient} from './apiClient';
 import {auditDatabase} from './audit';
 
 /** Hands requests over as the Cloud Functions runtime does. */
-function mount(app, {site, sendMessages, finishLongJobs, ...callables}) {
+function mount(app, {site, sendMessages, tidyUp, ...callables}) {
   app.use(
     express.json({
       limit: '32mb',
@@ -78,7 +78,7 @@ export async function startServer({settings = {}, ...replaced} = {}) {
     outbox,
     pushTokens,
     runSender: () => functions.sendMessages.run({}),
-    finishLongJobs: () => functions.finishLongJobs.run({}),
+    tidyUp: () => functions.tidyUp.run({}),
     async stop() {
       listener.close().closeAllConnections();
       await deleteApp(ownProject);

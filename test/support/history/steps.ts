@@ -189,6 +189,7 @@ async function wait(world) {
     : {date: shifted(date, 1), time: '00:07'};
   world.server.clock.set(world.now.date, world.now.time);
   world.model.lapseRequests(instantOf(world.now));
+  await world.server.tidyUp();
   await world.server.runSender();
   return true;
 }

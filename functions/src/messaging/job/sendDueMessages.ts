@@ -9,7 +9,6 @@ import {reserveSms} from '../limits/smsLimits';
 import {type Outgoing, transmit} from '../outgoing';
 import {guestTextWriter} from '../writing/guestTexts';
 import {writeToMember} from '../writing/memberMessages';
-import {lapseRequests} from './lapseRequests';
 import {type Lease, leaseDue, settle} from './leases';
 
 /** The messages of a batch share their reads and their writes to counters. */
@@ -97,7 +96,6 @@ async function drainQueue(context: Context) {
 
 /** The scheduled job. Any number of runs may overlap. */
 export async function sendDueMessages(context: Context) {
-  await lapseRequests(context).catch(logFault);
   await mapAsync(
     await drainQueue(context),
     id => warnOfAllowance(salonScope(context, id)).catch(logFault),
