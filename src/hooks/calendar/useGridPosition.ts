@@ -23,16 +23,15 @@ export function useGridPosition(
     spotAt(grid, {x: across.offset() + size.width * share, y: 0})?.column
       .date ?? date;
 
+  const left = columns.findIndex(column => column.date === date) * columnWidth;
+
   function showDate() {
-    if (columns.every(column => column.date === date)) return;
-    across.scrollTo(
-      columns.findIndex(column => column.date === date) * columnWidth,
-      reach.x,
-    );
+    if (columns.some(column => column.date !== date))
+      across.scrollTo(left, reach.x);
   }
 
   const followDate = useEffectEvent(() => {
-    if (date !== scrolledTo.current) showDate();
+    if (date !== scrolledTo.current && left !== across.offset()) showDate();
     scrolledTo.current = undefined;
   });
   useLayoutEffect(() => followDate(), [date]);

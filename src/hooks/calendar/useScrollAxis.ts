@@ -40,9 +40,7 @@ export function useScrollAxis(axis: 'x' | 'y') {
         },
       ),
       scrollTo(wanted: number, limit: number) {
-        const next = clamp(wanted, 0, Math.max(0, limit));
-        if (next === offset) return;
-        arriveAt(next);
+        arriveAt(clamp(wanted, 0, Math.max(0, limit)));
         // The scroll event comes a frame later, with the ruler wrong till then.
         position.setValue(offset);
         ref.current?.scrollTo({[axis]: offset, animated: false});
