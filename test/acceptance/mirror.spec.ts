@@ -96,7 +96,7 @@ test('the mirror mends itself, and holds only what its owner may see', async ({
     const gone = await salon.addClient({fullName: 'Tóth Lili'});
     await stored().toContain('Tóth Lili');
     await closeApp(app);
-    const [head] = /^{"summary".*/m.exec(await storedText(page));
+    const [head] = /^{"version".*/m.exec(await storedText(page));
     await storedText(page, {
       'mirror/head': head.replaceAll(/"since":\d+/g, '"since":1'),
     });

@@ -25,14 +25,23 @@ async function shownOrder(page) {
 async function dragOver(page, pointer, name, other) {
   const handleOf = hasText =>
     page.getByTestId('service').filter({hasText}).getByTestId('drag-handle');
-  const measured = (card, side) =>
-    expect.poll(async () => (await handleOf(card).boundingBox())[side]);
+  const measured = (card, side, options?) =>
+    expect.poll(
+      async () => (await handleOf(card).boundingBox())[side],
+      options,
+    );
 
   await handleOf(name).hover();
   const target = await centreOf(handleOf(other));
-  await pointer.down(await centreOf(handleOf(name)));
-  // A lifted card grows, and the one under it makes way.
-  await measured(name, 'width').toBeGreaterThan(45);
+  // A lifted card grows, and the one under it makes way. A list that has only
+  // just appeared has yet to measure itself, and lets no card be lifted.
+  let isDown = false;
+  await expect(async () => {
+    if (isDown) await pointer.up();
+    await pointer.down(await centreOf(handleOf(name)));
+    isDown = true;
+    await measured(name, 'width', {timeout: 2000}).toBeGreaterThan(45);
+  }).toPass();
   await pointer.moveTo({...target, y: target.y - 10});
   await measured(other, 'y').toBeGreaterThan(target.y);
   await pointer.up();
