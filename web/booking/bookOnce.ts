@@ -18,6 +18,7 @@ type Order = {
   onSending: (sent: Sent) => void;
 };
 
+/** The domain's `isCalledOff` would bring zod along, which is as big as the page. */
 const CALLED_OFF = ['cancelled', 'declined'];
 
 const newId = () => crypto.getRandomValues(new Uint32Array(4)).join('x');

@@ -43,7 +43,7 @@ export const transferOperations = {
     }),
     result: returns<ImportPreview>(),
   },
-  /** Adds those who have no card yet. Gives the cards that it wrote. */
+  /** Makes the missing cards, and adds to the others. Gives those that it wrote. */
   'client.import': {
     access: 'manageClients',
     input: z.strictObject({

@@ -6,7 +6,7 @@ import {
 } from '../../domain/diary/listFilter';
 import {beforeCursor} from '../../domain/diary/listPaging';
 import {can} from '../../domain/permissions';
-import {MAX_CLIENT_IDS} from '../../services/api/diaryApi';
+import {MAX_IN_VALUES} from '../../domain/queryLimits';
 import {useSalonStore} from '../../store/salonStore';
 import {useClientSearch} from '../clients/useClientSearch';
 import {useMe} from '../team/useTeam';
@@ -25,7 +25,7 @@ export function useBookingList(filter: ListFilter, query: string) {
     query !== '' &&
     hasEveryCard &&
     found.length > 0 &&
-    found.length <= MAX_CLIENT_IDS;
+    found.length <= MAX_IN_VALUES;
   const pages = useBookingPages(
     filter,
     asksByClient

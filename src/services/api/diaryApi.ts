@@ -10,10 +10,7 @@ import {type Cursor, PAGE_SIZE, startsOn} from '../../domain/diary/listPaging';
 import type {BookingStatus} from '../../domain/model/booking';
 import type {Staff} from '../../domain/model/staff';
 import {can} from '../../domain/permissions';
-import {MAX_IN_VALUES} from '../../domain/queryLimits';
 import {fetchVisible} from './queries';
-
-export const MAX_CLIENT_IDS = MAX_IN_VALUES;
 
 /** The filters that have an index. The rest is left to the device. */
 export type Narrowing =
